@@ -1,0 +1,79 @@
+const RECORD_LABELS = {
+  workplaces: 'Workplace',
+  nominationTiers: 'Step',
+  courses: 'Course',
+  options: 'Option',
+  payTerms: 'Rate record',
+  treatments: 'Treatment',
+  expenses: 'Expense',
+  attendances: 'Worked day',
+  payouts: 'Payout',
+};
+
+/** The first pattern that matches a field name gives its label. */
+const FIELD_LABELS = [
+  [/^id$/, 'ID'],
+  [/^workplaceId$/, 'workplace'],
+  [/^courseId$/, 'course'],
+  [/^option(Ids|Snap)$/, 'option'],
+  [/^payTermsId$/, 'rate record'],
+  [/^customerType$/, 'customer type'],
+  [/^category$/, 'category'],
+  [/^tiers$/, 'step'],
+  [/^minMonthlyNominations$/, 'number of nominations'],
+  [/^startTime$/, 'start time'],
+  [/^(note|memo)$/, 'note'],
+  [/^(date|period)$|At$/, 'date'],
+  [/^(name|courseNameSnap)$/, 'name'],
+  [/price/i, 'price'],
+  [/minutes/i, 'number of minutes'],
+  [/Yen$|PaySnap$/, 'amount'],
+  [/Pct$/, 'rate'],
+];
+
+function getFieldLabel(fieldName) {
+  return FIELD_LABELS.find(([pattern]) => pattern.test(fieldName))?.[1] ?? 'setting';
+}
+
+/** Returns the predicate of a sentence whose subject is the record. */
+function describeFieldIssue(code, fieldName) {
+  const fieldLabel = getFieldLabel(fieldName);
+  switch (code) {
+    case 'duplicate_id':
+      return 'has the same ID as an earlier one';
+    case 'duplicate_value':
+      return `has the same ${fieldLabel} as an earlier one at its workplace`;
+    case 'duplicate_tier':
+      return 'has two steps with the same number of nominations';
+    case 'dangling_workplace':
+      return 'belongs to a workplace that is not in the file';
+    case 'dangling_reference':
+      return `has no matching ${fieldLabel} at its workplace`;
+    case 'snapshot_mismatch':
+      return 'has options that do not match their saved prices';
+    default:
+      return code === 'invalid_format' && fieldLabel === 'date'
+        ? 'has a date that does not exist'
+        : `has a missing or invalid ${fieldLabel}`;
+  }
+}
+
+/** Returns one sentence for the user about an issue from appDataSchema or findIntegrityIssue. */
+export function describeIssue({ code, path }) {
+  const [collectionName, recordIndex, fieldName] = path;
+  if (code === 'no_workplace') {
+    return 'It has no workplace.';
+  }
+  if (collectionName === 'meta') {
+    return path.includes('lastBackupAt')
+      ? 'The date of its last backup is missing or invalid.'
+      : 'Its current workplace is missing or archived.';
+  }
+
+  const recordLabel = RECORD_LABELS[collectionName];
+  if (recordIndex === undefined) {
+    return `Its list of ${recordLabel.toLowerCase()}s is missing or damaged.`;
+  }
+  const predicate = fieldName === undefined ? 'is damaged' : describeFieldIssue(code, fieldName);
+  return `${recordLabel} ${recordIndex + 1} ${predicate}.`;
+}
