@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { PREFERENCES_KEY } from './storage/storageKeys';
+import { createTaskQueue } from './storage/taskQueue';
+
+// Each field has a default, so that a value stored before the field existed stays readable.
+const preferencesSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  areAmountsHidden: z.boolean().default(false),
+  isAppLockEnabled: z.boolean().default(false),
+});
+
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+
+/** Persists the settings that belong to the device. They are not part of a backup. */
+export function createPreferencesRepository(storage) {
+  const queue = createTaskQueue();
+
+  /** Rejects on a failed read or a corrupt value, since the defaults would turn the lock off. */
+  function loadPreferences() {
+    return queue.enqueue(async () => {
+      const text = await storage.get(PREFERENCES_KEY);
+      return preferencesSchema.parse(JSON.parse(text ?? '{}'));
+    });
+  }
+
+  function savePreferences(preferences) {
+    return queue.enqueueLatest(() => storage.set(PREFERENCES_KEY, JSON.stringify(preferences)));
+  }
+
+  return { loadPreferences, savePreferences };
+}
