@@ -1,0 +1,49 @@
+// The words that users see for each enum value, on screen and in exported files.
+
+export const TEMPLATE_LABELS = {
+  mensEsthetic: 'Men’s esthetic',
+  relaxation: 'Relaxation',
+  aroma: 'Aroma',
+  custom: 'Custom',
+};
+
+export const PAY_METHOD_LABELS = { salesShare: 'Share of sales', hourly: 'Hourly' };
+
+export const CUSTOMER_TYPE_LABELS = { free: 'Walk-in', nominated: 'Nominated', regular: 'Regular' };
+
+export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card' };
+
+export const EXPENSE_CATEGORY_LABELS = {
+  transport: 'Transport',
+  supplies: 'Supplies',
+  clothing: 'Clothing',
+  other: 'Other',
+};
+
+export const EARNING_LABELS = {
+  course: 'Courses',
+  fixedPayCourse: 'Fixed-pay courses',
+  extension: 'Extensions',
+  option: 'Options',
+  nominationFee: 'Nomination fees',
+  regularFee: 'Regular fees',
+  discount: 'Discounts',
+  bonus: 'Bonuses',
+  penalty: 'Penalties',
+  correction: 'Corrections',
+};
+
+export const TOTAL_LABELS = {
+  salesYen: 'Gross sales',
+  commissionYen: 'Commission',
+  guaranteeYen: 'Minimum guarantee',
+  allowanceYen: 'Transport allowance',
+  withholdingYen: 'Tax withheld',
+  salonFeeYen: 'Salon fee',
+  expectedPayoutYen: 'Due from the salon',
+  expensesYen: 'Expenses',
+  takeHomeYen: 'Take-home',
+};
+
+export const DISCLAIMER =
+  'Tedori is a personal record-keeping aid. Your salon’s own rules decide what you are actually paid.';

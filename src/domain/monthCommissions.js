@@ -1,0 +1,36 @@
+import { calculateCommission } from './commission';
+import { selectRecords } from './datedRecords';
+import { getRecordPayTerms } from './payTerms';
+import { countNominationsByBasis } from './tiers';
+
+/**
+ * Returns `{ treatment, payTerms, commission }` for each treatment of one month at one workplace,
+ * calculated from its own terms and snapshots. `extraNominationCount` simulates more nominations.
+ */
+export function calculateMonthCommissions(
+  appData,
+  { month, workplaceId, extraNominationCount = 0 },
+) {
+  const treatments = selectRecords(appData, 'treatments', { period: month, workplaceId });
+  const nominationCounts = countNominationsByBasis(treatments);
+  return treatments.map((treatment) => {
+    const payTerms = getRecordPayTerms(appData, treatment);
+    const nominationCount = nominationCounts[payTerms.tierBasis] + extraNominationCount;
+    const commission = calculateCommission(treatment, payTerms, nominationCount);
+    return { treatment, payTerms, commission };
+  });
+}
+
+/** Returns the changes, for changeRecords, that bring a month's stored commissions up to date. */
+export function listCommissionChanges(appData, monthScope) {
+  return calculateMonthCommissions(appData, monthScope)
+    .filter(
+      ({ treatment, commission }) =>
+        treatment.commissionYen !== commission.commissionYen ||
+        treatment.appliedRatePct !== commission.appliedRatePct,
+    )
+    .map(({ treatment, commission: { appliedRatePct, commissionYen } }) => ({
+      before: treatment,
+      after: { ...treatment, appliedRatePct, commissionYen },
+    }));
+}
