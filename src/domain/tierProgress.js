@@ -1,0 +1,31 @@
+import { changeRecords, selectRecords } from './datedRecords';
+import { listCommissionChanges } from './monthCommissions';
+import { getCurrentPayTerms } from './payTerms';
+import { countNominationsByBasis, findNextTier } from './tiers';
+import { calculateTotals } from './totals';
+
+/**
+ * Returns the workplace's next tier in `month`, or null when there is none. `gainYen` is what
+ * reaching it would add to the income already logged, by each treatment's own terms.
+ */
+export function calculateTierProgress(appData, { month, workplaceId }) {
+  const scope = { period: month, workplaceId };
+  const terms = getCurrentPayTerms(appData, workplaceId);
+  const treatments = selectRecords(appData, 'treatments', scope);
+  const nominationCount = countNominationsByBasis(treatments)[terms.tierBasis];
+  const tier = findNextTier(terms, nominationCount);
+  if (!tier) return null;
+
+  const remainingCount = tier.minMonthlyNominations - nominationCount;
+  const changes = listCommissionChanges(appData, {
+    month,
+    workplaceId,
+    extraNominationCount: remainingCount,
+  });
+  // Income, not commission: on a guaranteed day, more commission only shrinks the top-up.
+  const gainYen =
+    calculateTotals(changeRecords(appData, 'treatments', changes), scope).incomeYen -
+    calculateTotals(appData, scope).incomeYen;
+
+  return { tier, tierBasis: terms.tierBasis, nominationCount, remainingCount, gainYen };
+}
