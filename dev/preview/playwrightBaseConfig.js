@@ -1,0 +1,33 @@
+const { findChromium } = require('./findChromium');
+const { PREVIEW_DIRECTORY, PREVIEW_URL, ROOT_DIRECTORY } = require('./previewSettings');
+
+/** Settings common to the end-to-end tests and the screenshots. */
+const playwrightBaseConfig = {
+  outputDir: `${PREVIEW_DIRECTORY}-results`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 15_000,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Tokyo',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        '--disable-sync',
+      ],
+    },
+  },
+  webServer: { command: 'node dev/preview/servePreview.js', cwd: ROOT_DIRECTORY, url: PREVIEW_URL },
+};
+
+module.exports = { playwrightBaseConfig };
