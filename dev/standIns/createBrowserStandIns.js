@@ -1,0 +1,27 @@
+import { browserFiles } from './browserFiles';
+import { browserPdf } from './browserPdf';
+import { browserStorage } from './browserStorage';
+import { pickTimeInBrowser } from './pickTimeInBrowser';
+
+/** Returns replacements for the device services that a browser lacks. */
+export function createBrowserStandIns() {
+  const screenCapture = {
+    isProtected: false,
+    async setProtection(isEnabled) {
+      screenCapture.isProtected = isEnabled;
+    },
+  };
+
+  return {
+    storage: browserStorage,
+    files: browserFiles,
+    pdf: browserPdf,
+    dailyCopy: null,
+    authentication: {
+      authenticate: async (promptMessage) => (window.confirm(promptMessage) ? 'success' : 'failed'),
+    },
+    screenCapture,
+    haptics: { playSaveFeedback: async () => {} },
+    pickTime: pickTimeInBrowser,
+  };
+}

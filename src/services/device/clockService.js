@@ -1,0 +1,3 @@
+export const clockService = {
+  getNow: () => new Date(),
+};

@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+
+import appConfig from '../../../app.json';
+import { createErrorReporter } from '../errorReporter';
+import { authenticationService } from './authenticationService';
+import { clockService } from './clockService';
+import { dailyCopyService } from './dailyCopyService';
+import { fileService } from './fileService';
+import { hapticsService } from './hapticsService';
+import { createId } from './idService';
+import { pdfService } from './pdfService';
+import { screenCaptureService } from './screenCaptureService';
+import { storageService } from './storageService';
+import { pickTime } from './timePickerService';
+
+/** Returns the `services` prop of App for a phone. */
+export function createDeviceServices() {
+  return {
+    storage: storageService,
+    clock: clockService,
+    createId,
+    haptics: hapticsService,
+    files: fileService,
+    // iOS has no daily copy because iCloud backs up the documents directory.
+    dailyCopy: Platform.OS === 'android' ? dailyCopyService : null,
+    pdf: pdfService,
+    authentication: authenticationService,
+    screenCapture: screenCaptureService,
+    errorReporter: createErrorReporter({
+      endpointUrl: appConfig.expo.extra.errorReportUrl,
+      appVersion: appConfig.expo.version,
+    }),
+    pickTime,
+  };
+}

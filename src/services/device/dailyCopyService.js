@@ -1,0 +1,52 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// expo-file-system has no atomic replace: a move with `overwrite` deletes the destination first.
+// Each copy therefore gets a new sequence number, and older copies are deleted last.
+const COPY_NAME_PATTERN = /^\d+\.json$/;
+
+function getDirectory() {
+  return new Directory(Paths.document, 'DailyCopy');
+}
+
+function getSequenceNumber(file) {
+  return Number.parseInt(file.name, 10);
+}
+
+/** Returns the completely written copies, newest first. */
+function listCopies() {
+  const directory = getDirectory();
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .filter((file) => COPY_NAME_PATTERN.test(file.name))
+    .sort((first, second) => getSequenceNumber(second) - getSequenceNumber(first));
+}
+
+export const dailyCopyService = {
+  async getWrittenAt() {
+    const [newestCopy] = listCopies();
+    return newestCopy ? new Date(newestCopy.lastModified) : null;
+  },
+
+  async read() {
+    const [newestCopy] = listCopies();
+    return newestCopy ? newestCopy.text() : null;
+  },
+
+  async write(text) {
+    const oldCopies = listCopies();
+    const sequenceNumber = oldCopies.length > 0 ? getSequenceNumber(oldCopies[0]) + 1 : 1;
+    const directory = getDirectory();
+    directory.create({ idempotent: true });
+
+    const temporaryFile = new File(directory, 'copy.tmp');
+    temporaryFile.write(text);
+    temporaryFile.rename(`${sequenceNumber}.json`);
+    oldCopies.forEach((file) => file.delete());
+  },
+
+  async remove() {
+    const directory = getDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

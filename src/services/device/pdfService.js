@@ -1,0 +1,20 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { prepareExportFile } from './cacheFiles';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+// Only iOS reads this option. Android takes its margins from the @page rule in the HTML.
+const MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+async function sharePdf({ fileName, html }) {
+  const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: MARGINS_POINTS });
+  // expo-print gives its output a random name, which the recipient would see.
+  const file = prepareExportFile(fileName);
+  await new File(uri).move(file, { overwrite: true });
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+export const pdfService = { sharePdf };

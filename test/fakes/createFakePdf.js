@@ -1,0 +1,9 @@
+export function createFakePdf() {
+  const sharedPdfs = [];
+  return {
+    sharedPdfs,
+    async sharePdf(pdf) {
+      sharedPdfs.push(pdf);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../../../src/services/device/createDeviceServices';
+import { dailyCopyService } from '../../../src/services/device/dailyCopyService';
+import { createFakeServices } from '../../fakes/createFakeServices';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid-from-expo-crypto' }));
+
+test('has the same services as createFakeServices', () => {
+  expect(Object.keys(createDeviceServices())).toEqual(Object.keys(createFakeServices()));
+});
+
+test('has a daily copy only on Android', () => {
+  expect(createDeviceServices().dailyCopy).toBe(
+    Platform.select({ android: dailyCopyService, ios: null }),
+  );
+});
+
+test('creates ids with expo-crypto', () => {
+  expect(createDeviceServices().createId()).toBe('uuid-from-expo-crypto');
+});
+
+test('reads the system clock', () => {
+  jest.useFakeTimers({ now: new Date('2026-10-23T12:40:00Z') });
+
+  expect(createDeviceServices().clock.getNow().toISOString()).toBe('2026-10-23T12:40:00.000Z');
+});

@@ -1,0 +1,106 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { fileService } from '../../../src/services/device/fileService';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function shareFile(overrides) {
+  await fileService.shareTextFile({
+    fileName: 'backup.json',
+    text: '{}',
+    fileType: 'json',
+    ...overrides,
+  });
+  const [uri, options] = shareAsync.mock.lastCall;
+  return { file: new File(uri), options };
+}
+
+function createCacheFile(directoryName, text = 'text') {
+  const file = new File(Paths.cache, directoryName, 'file.txt');
+  file.parentDirectory.create({ idempotent: true });
+  file.write(text);
+  return file;
+}
+
+describe('shareTextFile', () => {
+  test('writes UTF-8 and keeps the BOM', async () => {
+    const { file } = await shareFile({ text: '\uFEFF円' });
+
+    expect([...(await file.bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xe5, 0x86, 0x86]);
+  });
+
+  test('replaces a file of the same name', async () => {
+    await shareFile({ text: 'first version' });
+    const { file } = await shareFile({ text: 'second' });
+
+    expect(await file.text()).toBe('second');
+  });
+
+  test('replaces reserved characters in fileName', async () => {
+    const { file } = await shareFile({ fileName: '../A[1].json' });
+
+    expect(file.uri).toBe(`${Paths.cache.uri}Exports/.._A_1_.json`);
+  });
+
+  test.each([
+    ['json', 'application/json', 'public.json'],
+    ['csv', 'text/csv', 'public.comma-separated-values-text'],
+  ])('shares %s with its MIME type and UTI', async (fileType, mimeType, UTI) => {
+    const { options } = await shareFile({ fileType });
+
+    expect(options).toEqual({ mimeType, UTI });
+  });
+});
+
+describe('pickFile', () => {
+  beforeEach(() => {
+    const { uri } = createCacheFile('DocumentPicker', '手取り');
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, size: null }] });
+  });
+
+  test('accepts every file type', async () => {
+    await fileService.pickFile();
+
+    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: true });
+  });
+
+  test('resolves to null when cancelled', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await fileService.pickFile()).toBeNull();
+  });
+
+  test('measures a file whose provider reports no size', async () => {
+    expect((await fileService.pickFile()).sizeBytes).toBe(9);
+  });
+
+  test('reads the picked file as text', async () => {
+    const pickedFile = await fileService.pickFile();
+
+    expect(await pickedFile.readText()).toBe('手取り');
+  });
+});
+
+describe('clearCache', () => {
+  test.each(['Exports', 'Print', 'DocumentPicker'])(
+    'removes files in %s',
+    async (directoryName) => {
+      const file = createCacheFile(directoryName);
+
+      await fileService.clearCache();
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  test('keeps the cache files of other modules', async () => {
+    const file = createCacheFile('Fonts');
+
+    await fileService.clearCache();
+
+    expect(file.exists).toBe(true);
+  });
+});
