@@ -1,9 +1,9 @@
 import { SCHEMA_VERSION } from './appData';
 
-/** MIGRATIONS[n - 1] turns a version n document into version n + 1, including meta.schemaVersion. */
+/** MIGRATIONS[n - 1] upgrades a version n document, and sets meta.schemaVersion to n + 1. */
 const MIGRATIONS = [];
 
-/** Returns 'supported', 'newer' or 'invalid' for the meta.schemaVersion of any parsed JSON value. */
+/** Returns 'supported', 'newer' or 'invalid' for the meta.schemaVersion of any JSON value. */
 export function getSchemaVersionStatus(value) {
   const schemaVersion = value?.meta?.schemaVersion;
   if (!Number.isInteger(schemaVersion) || schemaVersion < 1) {
