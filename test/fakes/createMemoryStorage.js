@@ -10,7 +10,7 @@ function isReadable(value) {
   );
 }
 
-/** An in-memory { get, set, remove }. initialEntries is an iterable of [key, value], such as a Map. */
+/** An in-memory { get, set, remove }. initialEntries is a Map or an array of [key, value]. */
 export function createMemoryStorage(initialEntries = []) {
   const values = new Map(initialEntries);
   let isReadFailing = false;

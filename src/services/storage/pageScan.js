@@ -36,7 +36,7 @@ export async function scanPages(storage, rootKey, pageTable = createPageTable())
   return { probes, isComplete };
 }
 
-/** Resolves to each page key that may exist and that pageTable does not list, in ascending order. */
+/** Resolves to each page key that may exist but is not in pageTable, in ascending order. */
 export async function findUnlistedKeys(storage, rootKey, pageTable) {
   const { probes, isComplete } = await scanPages(storage, rootKey, pageTable);
   if (!isComplete) {

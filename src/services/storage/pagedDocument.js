@@ -86,11 +86,14 @@ export function createPagedDocument(storage, rootKey) {
   }
 
   async function resolveLayout() {
+    if (layout === null) {
+      return discoverLayout();
+    }
     if (unconfirmedCommit) {
       const hasLanded = (await storage.get(rootKey)) === unconfirmedCommit.rootText;
       setLayout(hasLanded ? unconfirmedCommit.layout : layout);
     }
-    return layout ?? discoverLayout();
+    return layout;
   }
 
   async function commitRoot(rootText, pageTable) {

@@ -1,0 +1,57 @@
+import {
+  createPreferencesRepository,
+  DEFAULT_PREFERENCES,
+} from '../../src/services/preferencesRepository';
+import { createMemoryStorage } from '../fakes/createMemoryStorage';
+
+function loadPreferences(storage) {
+  return createPreferencesRepository(storage).loadPreferences();
+}
+
+test('resolves to the defaults when nothing is stored', async () => {
+  expect(await loadPreferences(createMemoryStorage())).toEqual({
+    theme: 'system',
+    areAmountsHidden: false,
+    isAppLockEnabled: false,
+  });
+});
+
+test('loads the saved preferences', async () => {
+  const storage = createMemoryStorage();
+  const preferences = { theme: 'dark', areAmountsHidden: true, isAppLockEnabled: true };
+
+  await createPreferencesRepository(storage).savePreferences(preferences);
+
+  expect(await loadPreferences(storage)).toEqual(preferences);
+});
+
+test('uses the default for an absent field', async () => {
+  const storage = createMemoryStorage([['tedori/preferences', '{"theme":"dark"}']]);
+
+  expect(await loadPreferences(storage)).toEqual({ ...DEFAULT_PREFERENCES, theme: 'dark' });
+});
+
+test.each(['', '{"theme"', 'null', '{"isAppLockEnabled":"yes"}'])(
+  'rejects the corrupt value %j',
+  async (text) => {
+    await expect(
+      loadPreferences(createMemoryStorage([['tedori/preferences', text]])),
+    ).rejects.toThrow();
+  },
+);
+
+test('rejects when the read fails', async () => {
+  const storage = createMemoryStorage();
+  storage.setReadFailure(true);
+
+  await expect(loadPreferences(storage)).rejects.toThrow('read failure');
+});
+
+test('rejects when the write fails', async () => {
+  const storage = createMemoryStorage();
+  storage.setWriteFailure(true);
+
+  await expect(
+    createPreferencesRepository(storage).savePreferences(DEFAULT_PREFERENCES),
+  ).rejects.toThrow('write failure');
+});
