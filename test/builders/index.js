@@ -1,0 +1,5 @@
+export { appendRecords, buildTreatmentDraft } from './appendRecords';
+export { appendWorkplace, buildAppData } from './buildAppData';
+export { createContext } from './createContext';
+export { changePaySettings, editTreatment } from './edits';
+export { getByName, getScope, getTotals, listTreatmentValues } from './queries';

@@ -1,0 +1,24 @@
+import { sortByCreation } from '../../src/domain/datedRecords';
+import { calculateTotals } from '../../src/domain/totals';
+
+/** Returns the workplace, course or option called `name`. */
+export function getByName(records, name) {
+  const record = records.find((candidate) => candidate.name === name);
+  if (!record) throw new RangeError(`name must match a record, received ${name}`);
+  return record;
+}
+
+/** Returns the `{ period, workplaceId }` of the active workplace. */
+export function getScope(appData, period) {
+  return { period, workplaceId: appData.meta.activeWorkplaceId };
+}
+
+/** Returns the totals of the active workplace. */
+export function getTotals(appData, period) {
+  return calculateTotals(appData, getScope(appData, period));
+}
+
+/** Returns one field of every treatment, in the order in which they were logged. */
+export function listTreatmentValues(appData, fieldName) {
+  return sortByCreation(appData.treatments).map((treatment) => treatment[fieldName]);
+}
