@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+
+import { addAttendance } from '../../src/domain/attendances';
+import { getMonth, getYear } from '../../src/domain/dates';
+import { saveExpense } from '../../src/domain/expenses';
+import { findPayout, savePayout } from '../../src/domain/payouts';
+import { calculateTotals } from '../../src/domain/totals';
+import { findById, groupBy } from '../../src/utils/arrays';
+import { getSampleToday } from './dayPlans';
+import { addMonthTreatments } from './sampleTreatments';
+import { applyYearlyRates, createSampleWorkplaces, getWorkplaceId } from './sampleWorkplaces';
+
+const SHORT_PAYOUT_PROBABILITY = 0.05;
+const SHORTFALLS_YEN = [500, 1000, 2000];
+const DAYS_SINCE_BACKUP = 12;
+
+/** Checks the payout that covers a worked day, unless its day or month is still in progress. */
+function addPayout(appData, { date, workplaceId }, context) {
+  const { random, today } = context;
+  const isPaidDaily = findById(appData.workplaces, workplaceId).payCycle === 'daily';
+  const scope = { period: isPaidDaily ? date : getMonth(date), workplaceId };
+  if (today.startsWith(scope.period) || findPayout(appData, scope)) return appData;
+
+  const expectedYen = calculateTotals(appData, scope).expectedPayoutYen;
+  const isShort = random.getBoolean(SHORT_PAYOUT_PROBABILITY);
+  const receivedYen = expectedYen - (isShort ? random.pickItem(SHORTFALLS_YEN) : 0);
+  return savePayout(appData, { ...scope, expectedYen, receivedYen }, context);
+}
+
+/** Adds a day's expenses, attendance and payout. Its month's treatments must be in `appData`. */
+function addDayRecords(appData, dayPlan, context) {
+  const { date, workplaceId } = dayPlan;
+  let nextAppData = appData;
+  for (const expense of dayPlan.expenses) {
+    nextAppData = saveExpense(nextAppData, { workplaceId, date, ...expense }, context);
+  }
+  if (!dayPlan.isWorked) return nextAppData;
+  if (dayPlan.treatments.length === 0) nextAppData = addAttendance(nextAppData, dayPlan, context);
+  return addPayout(nextAppData, dayPlan, context);
+}
+
+function addMonthRecords(appData, { month, dayPlans }, context) {
+  const yearsAgo = Number(getYear(context.today)) - Number(getYear(month));
+  let nextAppData = applyYearlyRates(appData, yearsAgo, context);
+  nextAppData = addMonthTreatments(nextAppData, { month, dayPlans }, context);
+  for (const dayPlan of dayPlans) {
+    nextAppData = addDayRecords(nextAppData, dayPlan, context);
+  }
+  return nextAppData;
+}
+
+/** Returns the document that logging `dayPlans`, which are in date order, would have produced. */
+export function generateAppData({ dayPlans, tiers, now, random }) {
+  const context = { now, createId: random.createId, random, today: getSampleToday(now) };
+  const firstRunAt = dayjs(dayPlans[0].date).toDate();
+  let appData = createSampleWorkplaces(tiers, { ...context, now: firstRunAt });
+
+  const dayPlansByMonth = groupBy(
+    dayPlans.map((plan) => ({ ...plan, workplaceId: getWorkplaceId(appData, plan.profile) })),
+    (plan) => getMonth(plan.date),
+  );
+  for (const [month, monthDayPlans] of dayPlansByMonth) {
+    appData = addMonthRecords(appData, { month, dayPlans: monthDayPlans }, context);
+  }
+
+  const lastBackupAt = dayjs(now).subtract(DAYS_SINCE_BACKUP, 'day').toISOString();
+  return { ...appData, meta: { ...appData.meta, lastBackupAt } };
+}

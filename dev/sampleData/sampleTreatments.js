@@ -1,0 +1,62 @@
+// saveTreatment copies the collection and recalculates the month on every call, which is quadratic
+// over a long history. Here a month's treatments are added together and calculated once.
+import dayjs from 'dayjs';
+
+import { changeRecords } from '../../src/domain/datedRecords';
+import { getSelectableMenu } from '../../src/domain/menu';
+import { listCommissionChanges } from '../../src/domain/monthCommissions';
+import { getCurrentPayTerms, storePayTerms } from '../../src/domain/payTerms';
+import { createCourseSnapshot, createOptionSnapshot } from '../../src/domain/snapshots';
+import { toShiftMinutes } from '../../src/domain/times';
+import { findById } from '../../src/utils/arrays';
+
+const MS_PER_MINUTE = 60_000;
+
+/** Returns a day's treatment records, which still lack appliedRatePct and commissionYen. */
+function createDayTreatments(appData, { dayPlan, payTermsId }, { now, createId }) {
+  const { date, workplaceId } = dayPlan;
+  const workplace = findById(appData.workplaces, workplaceId);
+  const menu = getSelectableMenu(appData, workplaceId);
+  const midnightMs = dayjs(date).valueOf();
+
+  return dayPlan.treatments.map(({ courseName, optionNames, ...fields }) => {
+    const course = menu.courses.find(({ name }) => name === courseName);
+    const options = menu.options.filter(({ name }) => optionNames.includes(name));
+    const startMs = midnightMs + toShiftMinutes(fields.startTime, workplace) * MS_PER_MINUTE;
+    // Earlier than `now`, so that a treatment which the user adds is the last one created.
+    const createdAt = new Date(Math.min(startMs, now.getTime() - MS_PER_MINUTE)).toISOString();
+    return {
+      id: createId(),
+      workplaceId,
+      date,
+      ...fields,
+      courseId: course.id,
+      ...createCourseSnapshot(course),
+      optionIds: options.map((option) => option.id),
+      optionSnap: options.map(createOptionSnapshot),
+      payTermsId,
+      createdAt,
+      updatedAt: createdAt,
+    };
+  });
+}
+
+/** Adds the treatments of `dayPlans`, which are all in `month`, under the current pay terms. */
+export function addMonthTreatments(appData, { month, dayPlans }, context) {
+  let nextAppData = appData;
+  const additions = [];
+  for (const dayPlan of dayPlans) {
+    const payTerms = getCurrentPayTerms(nextAppData, dayPlan.workplaceId);
+    const stored = storePayTerms(nextAppData, payTerms, context.createId);
+    nextAppData = stored.appData;
+    const day = { dayPlan, payTermsId: stored.payTermsId };
+    additions.push(...createDayTreatments(nextAppData, day, context).map((after) => ({ after })));
+  }
+  nextAppData = changeRecords(nextAppData, 'treatments', additions);
+
+  for (const { id: workplaceId } of appData.workplaces) {
+    const changes = listCommissionChanges(nextAppData, { month, workplaceId });
+    nextAppData = changeRecords(nextAppData, 'treatments', changes);
+  }
+  return nextAppData;
+}

@@ -1,0 +1,39 @@
+import { createEmptyAppData } from '../../src/domain/appData';
+import { listActiveMenuItems, updateMenuItem } from '../../src/domain/menu';
+import { savePaySettings } from '../../src/domain/paySettings';
+import { activateWorkplace, addWorkplace } from '../../src/domain/workplaces';
+import { HINOKI_PROFILE, SALON_PROFILES } from './salonProfiles';
+
+export function getWorkplaceId(appData, profile) {
+  return appData.workplaces.find((workplace) => workplace.name === profile.name).id;
+}
+
+function addSampleWorkplace(appData, profile, context) {
+  let nextAppData = addWorkplace(appData, profile, context);
+  const workplaceId = getWorkplaceId(nextAppData, profile);
+  for (const { id, name } of listActiveMenuItems(nextAppData, 'courses', workplaceId)) {
+    const fields = { fixedPayYen: profile.fixedPayByCourseName[name] ?? null };
+    nextAppData = updateMenuItem(nextAppData, { collectionName: 'courses', id, fields });
+  }
+  return nextAppData;
+}
+
+/** Returns a document with each profile's workplace and menu. Salon Hinoki is active and has `tiers`. */
+export function createSampleWorkplaces(tiers, context) {
+  const appData = SALON_PROFILES.reduce(
+    (nextAppData, profile) => addSampleWorkplace(nextAppData, profile, context),
+    createEmptyAppData(),
+  );
+  const workplaceId = getWorkplaceId(appData, HINOKI_PROFILE);
+  const request = { workplaceId, fields: { tiers } };
+  return activateWorkplace(savePaySettings(appData, request, context), workplaceId);
+}
+
+/** Gives each workplace the pay fields that it had `yearsAgo` calendar years before the present. */
+export function applyYearlyRates(appData, yearsAgo, context) {
+  return SALON_PROFILES.reduce((nextAppData, profile) => {
+    const workplaceId = getWorkplaceId(appData, profile);
+    const fields = { ...profile.getPayFields(yearsAgo), hasReviewedRates: true };
+    return savePaySettings(nextAppData, { workplaceId, fields }, context);
+  }, appData);
+}

@@ -1,0 +1,95 @@
+import { createDemoAppData } from '../../../dev/sampleData/createDemoAppData';
+import { parseBackup, serializeBackup } from '../../../src/domain/backup';
+import { getDay, listDays } from '../../../src/domain/days';
+import { buildLedger } from '../../../src/domain/ledger';
+import { checkPayout } from '../../../src/domain/payouts';
+import { calculateTierProgress } from '../../../src/domain/tierProgress';
+import { getActiveWorkplace } from '../../../src/domain/workplaces';
+import { getByName, getScope } from '../../builders';
+import { DEFAULT_NOW } from '../../fakes/createFakeClock';
+
+const appData = createDemoAppData(DEFAULT_NOW);
+const hinokiId = getByName(appData.workplaces, 'Salon Hinoki').id;
+const midoriId = getByName(appData.workplaces, 'ほぐし処 みどり').id;
+
+test('is a valid backup', () => {
+  expect(parseBackup(serializeBackup(appData))).toEqual(appData);
+});
+
+test('is the same on every call', () => {
+  expect(serializeBackup(createDemoAppData(DEFAULT_NOW))).toBe(serializeBackup(appData));
+});
+
+test('opens on Salon Hinoki', () => {
+  expect(getActiveWorkplace(appData).name).toBe('Salon Hinoki');
+});
+
+test('covers the two years up to today', () => {
+  expect(appData.treatments[0].date).toMatch(/^2024-10/);
+  expect(appData.treatments.at(-1).date).toBe('2026-10-23');
+});
+
+test.each(['treatments', 'expenses', 'attendances'])('lists %s in date order', (collectionName) => {
+  const dates = appData[collectionName].map((record) => record.date);
+  expect(dates).toEqual([...dates].sort());
+});
+
+test('has three treatments and an expense today', () => {
+  const day = getDay(appData, { date: '2026-10-23', workplaceId: hinokiId });
+  expect([day.treatments.length, day.expenses.length]).toEqual([3, 1]);
+});
+
+test('ends on the previous date during a shift past midnight', () => {
+  const { treatments } = createDemoAppData(new Date(2026, 10, 1, 2, 0));
+  expect(treatments.at(-1).date).toBe('2026-10-31');
+});
+
+test.each([
+  ['2026-10', DEFAULT_NOW],
+  ['2027-01', new Date(2027, 0, 1, 9, 0)],
+])('leaves %s at most five nominations short of a tier', (month, now) => {
+  const demoAppData = createDemoAppData(now);
+  const workplaceId = demoAppData.meta.activeWorkplaceId;
+  const { remainingCount } = calculateTierProgress(demoAppData, { month, workplaceId });
+  expect(remainingCount).toBeLessThanOrEqual(5);
+});
+
+test('uses the salon rules at Salon Hinoki', () => {
+  const ledger = buildLedger(appData, getScope(appData, '2026'));
+  const lines = [...ledger.earningLines, ...ledger.supplementLines, ...ledger.deductionLines];
+  expect(lines.map((line) => line.label)).toEqual([
+    'Courses',
+    'Fixed-pay courses',
+    'Extensions',
+    'Options',
+    'Nomination fees',
+    'Regular fees',
+    'Discounts',
+    'Bonuses',
+    'Penalties',
+    'Minimum guarantee',
+    'Transport allowance',
+    'Tax withheld',
+    'Salon fee',
+  ]);
+});
+
+test('uses no salon rule at the hourly workplace', () => {
+  expect(buildLedger(appData, { period: '2026', workplaceId: midoriId })).toMatchObject({
+    hasTreatmentRules: false,
+    hasDayRules: false,
+  });
+});
+
+test('has days with only an expense', () => {
+  const days = listDays(appData, getScope(appData, '2026'));
+  expect(days).toContainEqual(expect.objectContaining({ payTerms: null }));
+});
+
+test('has a short payout this month', () => {
+  expect(checkPayout(appData, getScope(appData, '2026-10')).differenceYen).toBeLessThan(0);
+});
+
+test('checks the hourly workplace by month', () => {
+  expect(checkPayout(appData, { period: '2026-09', workplaceId: midoriId }).basis).toBe('month');
+});
