@@ -2,12 +2,18 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { PAGE_MARGIN_POINTS } from '../pdf/stylesheet';
 import { prepareExportFile } from './cacheFiles';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 // Only iOS reads this option. Android takes its margins from the @page rule in the HTML.
-const MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+const MARGINS_POINTS = {
+  top: PAGE_MARGIN_POINTS,
+  right: PAGE_MARGIN_POINTS,
+  bottom: PAGE_MARGIN_POINTS,
+  left: PAGE_MARGIN_POINTS,
+};
 
 async function sharePdf({ fileName, html }) {
   const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: MARGINS_POINTS });
