@@ -1,0 +1,37 @@
+import { buildStatement } from '../domain/statement';
+import { buildStatementDays } from '../domain/statementDays';
+import { formatMonthWithYear } from '../utils/formatDate';
+import { formatPayoutDifference } from '../utils/formatPayout';
+import { formatYen } from '../utils/formatYen';
+import { renderCaption, renderHeadline, renderLedgerSection } from './pdf/receiptParts';
+import { renderDayTable } from './pdf/renderDayTable';
+import { renderDocument } from './pdf/renderDocument';
+
+const NOTICE = 'Made with Tedori from the therapist’s own records. It is not issued by the salon.';
+
+function createSummarySheet({ workplaceName, totals, payoutCheck, sections }) {
+  const headlineHtml = renderHeadline({
+    label: `Due from ${workplaceName}`,
+    amountYen: totals.expectedPayoutYen,
+    badge: payoutCheck && {
+      text: formatPayoutDifference(payoutCheck.differenceYen, formatYen),
+      isWarning: payoutCheck.differenceYen !== 0,
+    },
+  });
+  const bodyHtml = headlineHtml + sections.map(renderLedgerSection).join('');
+  return { title: 'Pay statement', bodyHtml };
+}
+
+function createDaySheet(statement, statementDays) {
+  const tableHtml = renderDayTable(statement, statementDays);
+  return { title: 'By day', bodyHtml: renderCaption(statement.workplaceName) + tableHtml };
+}
+
+/** Returns the pay statement of one workplace and month as HTML for an A4 PDF. */
+export function buildStatementHtml(appData, { period, workplaceId }) {
+  const statement = buildStatement(appData, { period, workplaceId });
+  const statementDays = buildStatementDays(appData, { period, workplaceId });
+  const sheets = [createSummarySheet(statement)];
+  if (statementDays.days.length > 0) sheets.push(createDaySheet(statement, statementDays));
+  return renderDocument({ periodLabel: formatMonthWithYear(period), notice: NOTICE, sheets });
+}
