@@ -1,5 +1,6 @@
 import { findById, groupBy, sortBy } from '../utils/arrays';
 import { selectRecords, sortByCreation } from './datedRecords';
+import { EXPENSE_CATEGORIES } from './enums';
 import { getRecordPayTerms } from './payTerms';
 import { toShiftMinutes } from './times';
 
@@ -7,11 +8,24 @@ function getDayKey(record) {
   return `${record.date} ${record.workplaceId}`;
 }
 
+/** An expense has no time, and its position in the collection changes with edits and restarts. */
+function sortByCategory(expenses) {
+  const expensesById = sortBy(expenses, (expense) => expense.id);
+  return sortBy(expensesById, (expense) => EXPENSE_CATEGORIES.indexOf(expense.category));
+}
+
 /** A day has the terms of its first-created treatment, or else those of its attendance. */
 function createDay(appData, { date, workplaceId, treatments = [], expenses = [], attendance }) {
   const firstRecord = sortByCreation(treatments)[0] ?? attendance;
   const payTerms = firstRecord ? getRecordPayTerms(appData, firstRecord) : null;
-  return { date, workplaceId, treatments, expenses, attendance, payTerms };
+  return {
+    date,
+    workplaceId,
+    treatments,
+    expenses: sortByCategory(expenses),
+    attendance,
+    payTerms,
+  };
 }
 
 /**
