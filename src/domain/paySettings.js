@@ -40,7 +40,8 @@ export function savePaySettings(appData, { workplaceId, fields, shouldApplyToMon
   let nextAppData = updatePayFields(appData, { workplaceId, fields }, context);
   if (!shouldApplyToMonth) return nextAppData;
 
-  for (const month of listOpenMonths(nextAppData, workplaceId, context.now)) {
+  // The months are read before the edit, because a new dayCutoffHour can change the current month.
+  for (const month of listOpenMonths(appData, workplaceId, context.now)) {
     const request = { workplaceId, fromDate: getFirstDate(month), shouldUseCurrentRates: true };
     nextAppData = recalculateFromDate(nextAppData, request, context);
   }
@@ -49,7 +50,7 @@ export function savePaySettings(appData, { workplaceId, fields, shouldApplyToMon
 
 /**
  * Returns this month's take-home without and with `shouldApplyToMonth`, as compareTakeHome does.
- * Returns null when there is nothing to ask: the terms are unchanged, or no record would move.
+ * Returns null when there is nothing to ask: the terms are unchanged, or no open month has a record.
  */
 export function previewPaySettings(appData, { workplaceId, fields }, context) {
   if (listOpenMonths(appData, workplaceId, context.now).length === 0) return null;
