@@ -1,0 +1,52 @@
+import { createStore } from 'zustand';
+
+import { createAppDataRepository } from '../services/appDataRepository';
+import {
+  createPreferencesRepository,
+  DEFAULT_PREFERENCES,
+} from '../services/preferencesRepository';
+import { createEditActions } from './editActions';
+import { createLoadActions } from './loadActions';
+import { createLockActions } from './lockActions';
+import { createPersistence } from './persistence';
+import { createRestoreActions } from './restoreActions';
+
+/** Creates the working copy of the app's state. Its `actions` object never changes. */
+export function createAppStore(services) {
+  const repository = createAppDataRepository(services.storage);
+  const preferencesRepository = createPreferencesRepository(services.storage);
+
+  return createStore((set, get) => {
+    const dependencies = { set, get, services, repository, preferencesRepository };
+    const { commitAppData, updatePreferences, retrySave } = createPersistence(dependencies);
+
+    return {
+      // 'loading', or a status of repository.loadAppData. appData is null unless it is 'loaded'.
+      status: 'loading',
+      appData: null,
+      // The document before the last edit, while that edit can be undone.
+      undoAppData: null,
+      preferences: DEFAULT_PREFERENCES,
+      hasAppDataSaveError: false,
+      hasPreferencesSaveError: false,
+      // The ISO time of the restore that can be undone.
+      replacedAt: null,
+      // The Date of Android's daily copy.
+      dailyCopyWrittenAt: null,
+      isLocked: false,
+      isInBackground: false,
+      // Drives "today" on screen. Edits read the clock itself.
+      now: services.clock.getNow(),
+
+      actions: {
+        ...createLoadActions(dependencies),
+        ...createEditActions({ ...dependencies, commitAppData }),
+        ...createRestoreActions(dependencies),
+        ...createLockActions({ ...dependencies, updatePreferences }),
+        updatePreferences,
+        retrySave,
+        refreshNow: () => set({ now: services.clock.getNow() }),
+      },
+    };
+  });
+}

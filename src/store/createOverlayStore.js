@@ -1,0 +1,50 @@
+import { createStore } from 'zustand';
+
+/** Holds what is shown above the screens: at most one dialog, sheet, toast and busy indicator. */
+export function createOverlayStore() {
+  let lastId = 0;
+
+  function addId(options) {
+    lastId += 1;
+    return { ...options, id: lastId };
+  }
+
+  return createStore((set, get) => ({
+    dialog: null,
+    // A closed sheet stays here until its exit animation ends.
+    sheet: null,
+    isSheetOpen: false,
+    toast: null,
+    // The y coordinate where the focused screen's content ends. A toast sits just above it.
+    contentBottom: null,
+    busyLabel: null,
+
+    actions: {
+      /** Takes the props of Dialog. Resolves to true when the user confirms. */
+      showDialog(options) {
+        get().dialog?.resolve(false);
+        return new Promise((resolve) => set({ dialog: addId({ ...options, resolve }) }));
+      },
+
+      closeDialog(isConfirmed) {
+        get().dialog?.resolve(isConfirmed);
+        set({ dialog: null });
+      },
+
+      /** Takes `{ title, renderContent(closeSheet) }`. */
+      openSheet: (options) => set({ sheet: addId(options), isSheetOpen: true }),
+      closeSheet: () => set({ isSheetOpen: false }),
+
+      removeSheet(sheetId) {
+        if (get().sheet?.id === sheetId) set({ sheet: null, isSheetOpen: false });
+      },
+
+      /** Takes `{ message, amountYen, detail, canUndo, isError }`; only `message` is required. */
+      showToast: (options) => set({ toast: addId(options) }),
+      hideToast: () => set({ toast: null }),
+      setContentBottom: (contentBottom) => set({ contentBottom }),
+
+      setBusyLabel: (busyLabel) => set({ busyLabel }),
+    },
+  }));
+}

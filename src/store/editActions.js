@@ -1,0 +1,75 @@
+import { createEmptyAppData } from '../domain/appData';
+import { addAttendance, deleteAttendance } from '../domain/attendances';
+import { markBackedUp } from '../domain/backupReminder';
+import { deleteExpense, saveExpense } from '../domain/expenses';
+import { addMenuItem, deleteMenuItem, reorderMenuItems, updateMenuItem } from '../domain/menu';
+import { deletePayout, savePayout } from '../domain/payouts';
+import { previewPaySettings, savePaySettings } from '../domain/paySettings';
+import { previewRecalculation, recalculateFromDate } from '../domain/recalculation';
+import { deleteTreatment, saveTreatment } from '../domain/treatments';
+import {
+  activateWorkplace,
+  addWorkplace,
+  archiveWorkplace,
+  deleteWorkplace,
+  unarchiveWorkplace,
+  updateWorkplace,
+} from '../domain/workplaces';
+
+const UNDOABLE = { isUndoable: true };
+
+/** Binds each domain function `(appData, input, { now, createId })` to the store as `(input)`. */
+export function createEditActions({ get, services, commitAppData }) {
+  function callDomain(domainFunction, input) {
+    const context = { now: services.clock.getNow(), createId: services.createId };
+    return domainFunction(get().appData ?? createEmptyAppData(), input, context);
+  }
+
+  function createAction(edit, options) {
+    return (input) => commitAppData(callDomain(edit, input), options);
+  }
+
+  /** A treatment edit also returns what it recalculated, for the toast. */
+  function createTreatmentAction(edit) {
+    return (input) => {
+      const { appData, ...result } = callDomain(edit, input);
+      commitAppData(appData, UNDOABLE);
+      return result;
+    };
+  }
+
+  return {
+    saveTreatment: createTreatmentAction(saveTreatment),
+    deleteTreatment: createTreatmentAction(deleteTreatment),
+    saveExpense: createAction(saveExpense),
+    deleteExpense: createAction(deleteExpense, UNDOABLE),
+    addAttendance: createAction(addAttendance),
+    deleteAttendance: createAction(deleteAttendance),
+    savePayout: createAction(savePayout, UNDOABLE),
+    deletePayout: createAction(deletePayout, UNDOABLE),
+
+    addWorkplace: createAction(addWorkplace),
+    updateWorkplace: createAction(updateWorkplace),
+    activateWorkplace: createAction(activateWorkplace),
+    archiveWorkplace: createAction(archiveWorkplace),
+    unarchiveWorkplace: createAction(unarchiveWorkplace),
+    deleteWorkplace: createAction(deleteWorkplace),
+
+    addMenuItem: createAction(addMenuItem),
+    updateMenuItem: createAction(updateMenuItem),
+    deleteMenuItem: createAction(deleteMenuItem, UNDOABLE),
+    reorderMenuItems: createAction(reorderMenuItems),
+
+    previewPaySettings: (request) => callDomain(previewPaySettings, request),
+    savePaySettings: createAction(savePaySettings),
+    previewRecalculation: (request) => callDomain(previewRecalculation, request),
+    recalculateFromDate: createAction(recalculateFromDate, UNDOABLE),
+
+    markBackedUp: () => commitAppData(markBackedUp(get().appData, services.clock.getNow())),
+
+    undoLastEdit() {
+      const { undoAppData } = get();
+      if (undoAppData) commitAppData(undoAppData);
+    },
+  };
+}

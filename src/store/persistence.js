@@ -1,0 +1,40 @@
+/** Changes state at once and stores it afterwards. A failed write keeps the state and sets a flag. */
+export function createPersistence({ set, get, services, repository, preferencesRepository }) {
+  async function trackSave(savePromise, errorFlagName) {
+    try {
+      await savePromise;
+      set({ [errorFlagName]: false });
+    } catch (error) {
+      set({ [errorFlagName]: true });
+      services.errorReporter.reportError(error);
+    }
+  }
+
+  function saveAppData() {
+    return trackSave(repository.saveAppData(get().appData), 'hasAppDataSaveError');
+  }
+
+  function savePreferences() {
+    return trackSave(
+      preferencesRepository.savePreferences(get().preferences),
+      'hasPreferencesSaveError',
+    );
+  }
+
+  return {
+    commitAppData(appData, { isUndoable = false } = {}) {
+      set({ status: 'loaded', appData, undoAppData: isUndoable ? get().appData : null });
+      saveAppData();
+    },
+
+    updatePreferences(fields) {
+      set({ preferences: { ...get().preferences, ...fields } });
+      savePreferences();
+    },
+
+    async retrySave() {
+      if (get().hasAppDataSaveError) await saveAppData();
+      if (get().hasPreferencesSaveError) await savePreferences();
+    },
+  };
+}
