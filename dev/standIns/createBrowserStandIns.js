@@ -22,6 +22,7 @@ export function createBrowserStandIns() {
     },
     screenCapture,
     haptics: { playSaveFeedback: async () => {} },
+    appearance: { setTheme: () => {} },
     pickTime: pickTimeInBrowser,
   };
 }

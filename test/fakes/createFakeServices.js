@@ -1,4 +1,5 @@
 import { createRecordingErrorReporter } from '../../dev/standIns/createRecordingErrorReporter';
+import { createFakeAppearance } from './createFakeAppearance';
 import { createFakeAuthentication } from './createFakeAuthentication';
 import { createFakeClock, DEFAULT_NOW } from './createFakeClock';
 import { createFakeDailyCopy } from './createFakeDailyCopy';
@@ -25,6 +26,7 @@ export function createFakeServices({
     clock,
     createId,
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
     files: createFakeFiles(),
     dailyCopy: createFakeDailyCopy(clock),
     pdf: createFakePdf(),

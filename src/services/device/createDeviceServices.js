@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import appConfig from '../../../app.json';
 import { createErrorReporter } from '../errorReporter';
+import { appearanceService } from './appearanceService';
 import { authenticationService } from './authenticationService';
 import { clockService } from './clockService';
 import { dailyCopyService } from './dailyCopyService';
@@ -20,6 +21,7 @@ export function createDeviceServices() {
     clock: clockService,
     createId,
     haptics: hapticsService,
+    appearance: appearanceService,
     files: fileService,
     // iOS has no daily copy because iCloud backs up the documents directory.
     dailyCopy: Platform.OS === 'android' ? dailyCopyService : null,
