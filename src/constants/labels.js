@@ -13,6 +13,15 @@ export const CUSTOMER_TYPE_LABELS = { free: 'Walk-in', nominated: 'Nominated', r
 
 export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card' };
 
+export const PERIOD_UNIT_LABELS = { month: 'Month', year: 'Year' };
+
+export const DISCOUNT_POLICY_LABELS = {
+  beforeRate: 'Taken off before my rate',
+  salon: 'The salon covers it',
+  split: 'Split in half',
+  therapist: 'I cover it',
+};
+
 export const EXPENSE_CATEGORY_LABELS = {
   transport: 'Transport',
   supplies: 'Supplies',

@@ -3,6 +3,7 @@
 import { sumBy } from '../utils/arrays';
 import { changeRecords, selectRecords } from './datedRecords';
 import { getPeriodUnit } from './dates';
+import { listDays } from './days';
 import { calculateTotals, calculateTotalsByDate, sumSales } from './totals';
 
 export function findPayout(appData, scope) {
@@ -89,4 +90,10 @@ export function calculateCashSettlement(appData, scope) {
   const cashSalesYen = sumSales(appData, cashTreatments);
   const { expectedPayoutYen } = calculateTotals(appData, scope);
   return { cashSalesYen, cashSettlementYen: cashSalesYen - expectedPayoutYen };
+}
+
+/** Returns true for a daily-paid worked day, and for a month with a monthly-paid worked day. */
+export function isPayoutPeriod(appData, scope) {
+  const payCycle = getPeriodUnit(scope.period) === 'day' ? 'daily' : 'monthly';
+  return listDays(appData, scope).some((day) => day.payTerms?.payCycle === payCycle);
 }

@@ -17,3 +17,8 @@ export function joinCaption(...parts) {
 export function joinAccessibilityLabel(...parts) {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Returns the text of a number input. `blankValue`, and an absent value, leave the input empty. */
+export function toInputText(value, blankValue = null) {
+  return value === undefined || value === blankValue ? '' : String(value);
+}

@@ -90,11 +90,15 @@ export const noteInput = z.string().trim().pipe(noteSchema);
 
 export const yenInput = createNumberInput(YEN_FORMAT, yenSchema);
 export const positiveYenInput = createNumberInput(YEN_FORMAT, positiveYenSchema);
+export const yenOrZeroInput = createNumberInput(YEN_FORMAT, yenSchema, { blankValue: 0 });
 export const optionalYenInput = createNumberInput(YEN_FORMAT, yenSchema.nullable(), {
   blankValue: null,
 });
 
 export const percentInput = createNumberInput(PERCENT_FORMAT, percentSchema);
+export const percentOrZeroInput = createNumberInput(PERCENT_FORMAT, percentSchema, {
+  blankValue: 0,
+});
 export const optionalPercentInput = createNumberInput(PERCENT_FORMAT, percentSchema.nullable(), {
   blankValue: null,
 });

@@ -1,0 +1,23 @@
+import { calculateCommission } from './commission';
+import { listActiveMenuItems } from './menu';
+import { createCourseSnapshot } from './snapshots';
+
+const FALLBACK_COURSE = { name: '60-minute course', minutes: 60, priceYen: 10000 };
+
+/** Prefers a course that is paid by rate, since fixed pay would not show what a rate changes. */
+export function getExampleCourse(appData, workplaceId) {
+  const courses = listActiveMenuItems(appData, 'courses', workplaceId);
+  return courses.find((course) => !course.fixedPayYen) ?? courses[0] ?? FALLBACK_COURSE;
+}
+
+/** Returns calculateCommission for a walk-in `course` before any tier, with `treatmentFields` set. */
+export function calculateExample(course, payTerms, treatmentFields) {
+  const treatment = {
+    ...createCourseSnapshot(course),
+    customerType: 'free',
+    optionSnap: [],
+    extensionMinutes: 0,
+    ...treatmentFields,
+  };
+  return calculateCommission(treatment, payTerms, 0);
+}

@@ -1,0 +1,41 @@
+// Ledger lines for the payout check of a day or a month at one workplace.
+import { formatCheckedDays } from '../utils/formatPayout';
+import { getPeriodUnit } from './dates';
+import { createTotalLine } from './ledger';
+import { calculateCashSettlement, checkPayout } from './payouts';
+import { calculateTotals } from './totals';
+
+export function listPayoutLines(appData, scope) {
+  const dueLine = createTotalLine(calculateTotals(appData, scope), 'expectedPayoutYen');
+  const payoutCheck = checkPayout(appData, scope);
+  if (!payoutCheck) return [dueLine];
+
+  const { basis, expectedYen, receivedYen, differenceYen, changedSincePayoutYen } = payoutCheck;
+  const isSumOfDays = basis === 'days' && getPeriodUnit(scope.period) === 'month';
+  const hasChanged = changedSincePayoutYen !== 0;
+  return [
+    dueLine,
+    hasChanged && { label: 'Changed since payout', amountYen: changedSincePayoutYen, role: 'part' },
+    (isSumOfDays || hasChanged) && {
+      label: 'Due when paid',
+      detail: isSumOfDays ? formatCheckedDays(payoutCheck) : undefined,
+      amountYen: expectedYen,
+      role: 'item',
+    },
+    { label: 'Received', amountYen: receivedYen, role: 'item' },
+    { label: 'Difference', amountYen: differenceYen, role: 'subtotal' },
+  ].filter(Boolean);
+}
+
+export function listCashLines(appData, scope) {
+  const { cashSalesYen, cashSettlementYen } = calculateCashSettlement(appData, scope);
+  return [
+    { label: 'Cash from customers', amountYen: cashSalesYen, role: 'item' },
+    { label: 'Your pay', amountYen: cashSettlementYen - cashSalesYen, role: 'item' },
+    {
+      label: cashSettlementYen < 0 ? 'The salon owes you' : 'Hand to the salon',
+      amountYen: Math.abs(cashSettlementYen),
+      role: 'total',
+    },
+  ];
+}
