@@ -1,0 +1,24 @@
+import { useFormField } from '../../hooks/useFormField';
+import ChoiceCard from '../common/ChoiceCard';
+import Grid from '../common/Grid';
+import Field from './Field';
+
+/** Selects one of `choices`, each `{ value, title, caption, icon }`. `children` follow the cards. */
+export default function ChoiceField({ name, label, labelVariant, choices, columnCount, children }) {
+  const { value: selectedValue, setValue, errorMessage } = useFormField(name);
+  return (
+    <Field label={label} labelVariant={labelVariant} errorMessage={errorMessage}>
+      <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
+        {choices.map(({ value, ...choice }) => (
+          <ChoiceCard
+            key={value}
+            isSelected={value === selectedValue}
+            onPress={() => setValue(value)}
+            {...choice}
+          />
+        ))}
+      </Grid>
+      {children}
+    </Field>
+  );
+}

@@ -1,0 +1,12 @@
+import { useFormField } from '../../hooks/useFormField';
+import SegmentedControl from '../common/SegmentedControl';
+import Field from './Field';
+
+export default function SegmentedField({ name, label, labels }) {
+  const { value, setValue } = useFormField(name);
+  return (
+    <Field label={label}>
+      <SegmentedControl label={label} labels={labels} value={value} onChange={setValue} />
+    </Field>
+  );
+}

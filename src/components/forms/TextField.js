@@ -1,0 +1,29 @@
+import { useFormField } from '../../hooks/useFormField';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import LabelledInput from './LabelledInput';
+
+const UNIT_PROPS = {
+  yen: { inputMode: 'numeric', prefix: '¥' },
+  percent: { inputMode: 'decimal', suffix: '%' },
+  minutes: { inputMode: 'numeric', suffix: 'min' },
+  count: { inputMode: 'numeric' },
+};
+
+/** A form's text input. `unit` selects the keypad and the unit sign of a number. */
+export default function TextField({ name, unit, shouldShowError = true, ...props }) {
+  const { value, setValue, errorMessage, validateField, attachInput } = useFormField(name);
+  const { inputMaskText } = useYenFormatter();
+  return (
+    <LabelledInput
+      ref={attachInput}
+      value={value}
+      maskText={unit === 'yen' ? inputMaskText : undefined}
+      isInvalid={Boolean(errorMessage)}
+      errorMessage={shouldShowError ? errorMessage : undefined}
+      onChangeText={setValue}
+      onBlur={validateField}
+      {...UNIT_PROPS[unit]}
+      {...props}
+    />
+  );
+}

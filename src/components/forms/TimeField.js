@@ -1,0 +1,18 @@
+import { useFormField } from '../../hooks/useFormField';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
+import PickerField from './PickerField';
+
+export default function TimeField({ name, label }) {
+  const { value, setValue } = useFormField(name);
+  const { pickTime } = useServices();
+  const { openSheet } = useOverlays();
+  return (
+    <PickerField
+      label={label}
+      icon="time-outline"
+      valueText={value}
+      onPress={() => pickTime({ time: value, onPick: setValue, openSheet })}
+    />
+  );
+}

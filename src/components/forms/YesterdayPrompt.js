@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { getLocalDate, shiftPeriod } from '../../domain/dates';
+import { useFormField } from '../../hooks/useFormField';
+import { useServices } from '../../hooks/useServices';
+import InlineAction from '../common/InlineAction';
+import Notice from '../common/Notice';
+
+const PROMPT_END_HOUR = 5;
+
+/** Until PROMPT_END_HOUR, offers to move a new record from the new date to the shift that just ended. */
+export default function YesterdayPrompt() {
+  const { clock } = useServices();
+  const [openedAt] = useState(() => clock.getNow());
+  const { value: date, setValue: setDate } = useFormField('date');
+  if (openedAt.getHours() >= PROMPT_END_HOUR || date !== getLocalDate(openedAt)) return null;
+  return (
+    <Notice icon="moon-outline" tone="info" message="Logging last night’s shift?">
+      <InlineAction label="Yesterday" color="info" onPress={() => setDate(shiftPeriod(date, -1))} />
+    </Notice>
+  );
+}

@@ -1,0 +1,31 @@
+import { FormProvider } from 'react-hook-form';
+
+import Button from '../common/Button';
+import IconButton from '../common/IconButton';
+import Screen from './Screen';
+import TitleHeader from './TitleHeader';
+
+/** `screenForm` is the result of useScreenForm. `deleteAction` is `{ label, onPress }`. */
+export default function FormScreen({
+  screenForm,
+  title,
+  subtitle,
+  deleteAction,
+  saveLabel = 'Save',
+  footer = <Button label={saveLabel} onPress={screenForm.submitForm} />,
+  children,
+}) {
+  const action = deleteAction && (
+    <IconButton icon="trash-outline" color="onPrimary" {...deleteAction} />
+  );
+  return (
+    <FormProvider {...screenForm.form}>
+      <Screen
+        header={<TitleHeader title={title} subtitle={subtitle} exit="close" action={action} />}
+        footer={footer}
+      >
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}

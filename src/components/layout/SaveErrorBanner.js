@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import InlineAction from '../common/InlineAction';
+import Notice from '../common/Notice';
+
+export default function SaveErrorBanner() {
+  const { tw } = useTheme();
+  const { retrySave } = useActions();
+  const hasSaveError = useAppStore(
+    (state) => state.hasAppDataSaveError || state.hasPreferencesSaveError,
+  );
+  if (!hasSaveError) return null;
+  return (
+    <View style={tw`px-4 py-2`}>
+      <Notice role="alert" icon="warning-outline" message={SAVE_ERROR_MESSAGE}>
+        <InlineAction label="Retry" color="warning" onPress={retrySave} />
+      </Notice>
+    </View>
+  );
+}

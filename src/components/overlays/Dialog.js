@@ -1,0 +1,108 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useTheme } from '../../hooks/useTheme';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import IconTile from '../common/IconTile';
+import LabelledInput from '../forms/LabelledInput';
+import ScaleInView from './ScaleInView';
+
+/** Ignores the differences that keyboards introduce: width, case, curly quotes and outer spaces. */
+function normalizeTypedText(text) {
+  return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').trim().toLowerCase();
+}
+
+/**
+ * Without a `confirmLabel` the dialog only informs. `isCancelDefault` makes cancelling the prominent
+ * choice. `confirmationText` must be typed before the dialog confirms.
+ */
+export default function Dialog({
+  icon,
+  isDestructive,
+  tone = isDestructive ? 'danger' : 'accent',
+  title,
+  message,
+  content,
+  confirmLabel,
+  cancelLabel = confirmLabel ? 'Cancel' : 'OK',
+  isCancelDefault = !confirmLabel,
+  confirmationText,
+  onClose,
+}) {
+  const { tw } = useTheme();
+  const [typedText, setTypedText] = useState('');
+  const [errorMessage, setErrorMessage] = useState();
+  const cancelDialog = () => onClose(false);
+  useAndroidBack(cancelDialog);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  function confirmDialog() {
+    if (
+      confirmationText &&
+      normalizeTypedText(typedText) !== normalizeTypedText(confirmationText)
+    ) {
+      setErrorMessage('That does not match.');
+    } else {
+      onClose(true);
+    }
+  }
+
+  function updateTypedText(text) {
+    setTypedText(text);
+    setErrorMessage(undefined);
+  }
+
+  const cancelButton = { label: cancelLabel, onPress: cancelDialog };
+  const confirmButton = confirmLabel && { label: confirmLabel, onPress: confirmDialog };
+  const primaryButton = isCancelDefault ? cancelButton : confirmButton;
+  const secondaryButton = isCancelDefault ? confirmButton : cancelButton;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={tw`absolute inset-0 bg-backdrop`}>
+      <SafeAreaView style={tw`flex-1 items-center justify-center p-4`}>
+        <ScaleInView
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          style={tw`max-h-full w-full max-w-100 rounded-sheet bg-surface`}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-3 px-5 pt-5`}
+          >
+            <IconTile icon={icon} tone={tone} size={52} />
+            <AppText role="heading" variant="subheading">
+              {title}
+            </AppText>
+            <AppText color="muted">{message}</AppText>
+            {content && <View style={tw`rounded-card bg-page px-3.5`}>{content}</View>}
+          </ScrollView>
+          <View style={tw`gap-3 px-5 pb-5 pt-4`}>
+            {confirmationText && (
+              <LabelledInput
+                label={`Type “${confirmationText}” to confirm`}
+                value={typedText}
+                errorMessage={errorMessage}
+                autoCapitalize="none"
+                onChangeText={updateTypedText}
+              />
+            )}
+            <ButtonRow>
+              {secondaryButton && <Button variant="outline" {...secondaryButton} />}
+              <Button variant={isDestructive ? 'danger' : 'primary'} {...primaryButton} />
+            </ButtonRow>
+          </View>
+        </ScaleInView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
+import AppText from '../common/AppText';
+import Caption from '../common/Caption';
+import Icon from '../common/Icon';
+import InlineAction from '../common/InlineAction';
+import ScaleInView from './ScaleInView';
+
+const SHORT_TIMEOUT_MS = 3000;
+const LONG_TIMEOUT_MS = 7000;
+
+/** `amountYen` is formatted here, so that hiding amounts also covers a toast that is showing. */
+export default function Toast({ message, amountYen, detail, canUndo, isError, onHide }) {
+  const { tw } = useTheme();
+  const { formatYen } = useYenFormatter();
+  const { undoLastEdit } = useActions();
+  const isUndoAvailable = useAppStore((state) => state.undoAppData !== null);
+  const text = joinCaption(message, amountYen !== undefined && formatYen(amountYen));
+  const timeoutMs = canUndo || isError || detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(joinAccessibilityLabel(text, detail));
+    const timeoutId = setTimeout(onHide, timeoutMs);
+    return () => clearTimeout(timeoutId);
+  }, [text, detail, timeoutMs, onHide]);
+
+  function undoAndHide() {
+    undoLastEdit();
+    onHide();
+  }
+
+  return (
+    <ScaleInView
+      role="status"
+      style={tw`flex-row items-center gap-2.5 rounded-button bg-inverse px-4`}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'inverseAction' : 'inverseAccent'}
+        size={22}
+      />
+      <View style={tw`flex-1 py-3`}>
+        <AppText color="onInverse" isCompact>
+          {text}
+        </AppText>
+        {detail && (
+          <Caption color="onInverse" isCompact>
+            {detail}
+          </Caption>
+        )}
+      </View>
+      {canUndo && isUndoAvailable && (
+        <InlineAction label="Undo" color="inverseAction" onPress={undoAndHide} />
+      )}
+    </ScaleInView>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { FUTURE_DATE_MESSAGE } from '../../constants/messages';
+import { getDayOfMonth, getLocalDate, getMaxRecordDate, getMonth } from '../../domain/dates';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import { formatSpokenDate } from '../../utils/formatDate';
+import Notice from '../common/Notice';
+import MonthGrid from './MonthGrid';
+import PeriodStepper from './PeriodStepper';
+import PickerCell from './PickerCell';
+
+export default function DatePicker({ value, isMonthFixed, onPick }) {
+  const { tw } = useTheme();
+  const now = useAppStore((state) => state.now);
+  const [month, setMonth] = useState(getMonth(value));
+  const today = getLocalDate(now);
+  const maxDate = getMaxRecordDate(now);
+
+  function renderDate(date, weekendColor) {
+    return (
+      <PickerCell
+        text={getDayOfMonth(date)}
+        label={formatSpokenDate(date)}
+        color={weekendColor}
+        isSelected={date === value}
+        isCurrent={date === today}
+        disabled={date > maxDate}
+        onPress={() => onPick(date)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!isMonthFixed && <PeriodStepper period={month} onChange={setMonth} />}
+      {/* As tall as six weeks, so that the arrows stay under the finger from month to month. */}
+      <View style={!isMonthFixed && tw`min-h-72`}>
+        <MonthGrid month={month} renderDate={renderDate} />
+      </View>
+      {month >= getMonth(maxDate) && (
+        <Notice icon="information-circle-outline" message={FUTURE_DATE_MESSAGE} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import AddRow from '../common/AddRow';
+import DividedList from '../common/DividedList';
+import RadioRow from '../common/RadioRow';
+import { getWorkplaceRowProps } from '../workplace/workplaceSummary';
+
+/** With `hasAllChoice` the first row picks null, for every workplace. `onAdd` adds a last row. */
+export default function WorkplacePicker({ workplaces, value, hasAllChoice, onPick, onAdd }) {
+  const { formatYen } = useYenFormatter();
+  return (
+    <DividedList>
+      {hasAllChoice && (
+        <RadioRow
+          icon="albums-outline"
+          title="All"
+          caption="Every workplace together"
+          isSelected={value === null}
+          onPress={() => onPick(null)}
+        />
+      )}
+      {workplaces.map((workplace) => (
+        <RadioRow
+          key={workplace.id}
+          {...getWorkplaceRowProps(workplace, formatYen)}
+          isSelected={workplace.id === value}
+          onPress={() => onPick(workplace.id)}
+        />
+      ))}
+      {onAdd && <AddRow label="Add workplace" onPress={onAdd} />}
+    </DividedList>
+  );
+}

@@ -1,0 +1,30 @@
+import { useOverlays } from './useOverlays';
+import { useServices } from './useServices';
+
+function waitForPaint() {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+}
+
+/**
+ * Returns `runBusyTask({ label, errorMessage }, task)`, which blocks the screen while `task` runs.
+ * It resolves to the task's result; if the task throws, it shows `errorMessage` and resolves to null.
+ */
+export function useBusyTask() {
+  const { setBusyLabel, showToast } = useOverlays();
+  const { errorReporter } = useServices();
+
+  return async function runBusyTask({ label, errorMessage }, task) {
+    setBusyLabel(label);
+    try {
+      // The task may block the JavaScript thread, so the indicator is painted first.
+      await waitForPaint();
+      return await task();
+    } catch (error) {
+      errorReporter.reportError(error);
+      showToast({ message: errorMessage, isError: true });
+      return null;
+    } finally {
+      setBusyLabel(null);
+    }
+  };
+}

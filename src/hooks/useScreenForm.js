@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useOverlays } from './useOverlays';
+import { useServices } from './useServices';
+
+const DISCARD_DIALOG = {
+  icon: 'create-outline',
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * The behaviour that every form screen shares: it validates on blur and on Save, saves once however
+ * often Save is tapped, and asks before it discards edits.
+ *
+ * `getSchema(values)` returns the zod schema of the fields that are visible for `values`.
+ * `onSave(parsedValues)` stores them and navigates away. `exitForm()` goes back without the question,
+ * for a form whose record was just deleted.
+ */
+export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const { showDialog } = useOverlays();
+  const isFinishedRef = useRef(false);
+  const [defaultValues] = useState(getDefaultValues);
+  const form = useForm({
+    defaultValues,
+    mode: 'onBlur',
+    reValidateMode: 'onBlur',
+    resolver: (values, ...rest) => zodResolver(getSchema(values))(values, ...rest),
+  });
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (isFinishedRef.current || (await showDialog(DISCARD_DIALOG))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function exitForm() {
+    isFinishedRef.current = true;
+    navigation.goBack();
+  }
+
+  async function saveOnce(values) {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    await onSave(values);
+    haptics.playSaveFeedback();
+  }
+
+  return { form, submitForm: () => form.handleSubmit(saveOnce)(), exitForm };
+}

@@ -1,0 +1,8 @@
+import { useContext } from 'react';
+
+import { ThemeContext } from '../context/ThemeContext';
+
+/** Returns `{ tw, colors, isDark }`. */
+export function useTheme() {
+  return useContext(ThemeContext);
+}
