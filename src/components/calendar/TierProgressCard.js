@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { calculateTierProgress } from '../../domain/tierProgress';
+import { useAppData } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import { formatCount, joinCaption } from '../../utils/formatText';
+import Amount from '../common/Amount';
+import AppText from '../common/AppText';
+import Caption from '../common/Caption';
+import Card from '../common/Card';
+import ProgressBar from '../common/ProgressBar';
+
+const REMAINING_NOUNS = { allNominations: 'more nomination', regularOnly: 'more regular' };
+
+export default function TierProgressCard({ month, workplaceId }) {
+  const { tw } = useTheme();
+  const progress = calculateTierProgress(useAppData(), { month, workplaceId });
+  if (!progress) return null;
+
+  const { tier, tierBasis, nominationCount, remainingCount, gainYen } = progress;
+  return (
+    <Card style={tw`gap-2 py-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <AppText variant="strong" style={tw`min-w-1/2 flex-1`}>
+          {`${formatCount(remainingCount, REMAINING_NOUNS[tierBasis])} to +${tier.bonusPct}%`}
+        </AppText>
+        {gainYen > 0 && (
+          <Amount amountYen={gainYen} format="formatSignedYen" variant="strong" color="accent" />
+        )}
+      </View>
+      <ProgressBar fraction={nominationCount / tier.minMonthlyNominations} />
+      <Caption>
+        {joinCaption(
+          `${nominationCount} of ${tier.minMonthlyNominations}`,
+          gainYen > 0 && 'raises this month’s earlier treatments too',
+        )}
+      </Caption>
+    </Card>
+  );
+}

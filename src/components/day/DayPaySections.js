@@ -1,0 +1,28 @@
+import { listTakeHomeLines } from '../../domain/ledger';
+import { listCashLines } from '../../domain/payoutLines';
+import { findPayout, isPayoutPeriod } from '../../domain/payouts';
+import { useAppData } from '../../hooks/useAppStore';
+import LedgerCard from '../common/LedgerCard';
+import Section from '../common/Section';
+import PayoutSection from '../payout/PayoutSection';
+
+/** What salon rules add to Day detail. With every rule off it shows nothing. */
+export default function DayPaySections({ scope, ledger }) {
+  const appData = useAppData();
+  const isDailyPaid = isPayoutPeriod(appData, scope);
+  return (
+    <>
+      {(ledger.hasTreatmentRules || ledger.hasDayRules) && (
+        <Section title="How it adds up">
+          <LedgerCard lines={listTakeHomeLines(ledger)} />
+        </Section>
+      )}
+      {isDailyPaid && (
+        <Section title="Cash">
+          <LedgerCard lines={listCashLines(appData, scope)} />
+        </Section>
+      )}
+      {(isDailyPaid || findPayout(appData, scope)) && <PayoutSection scope={scope} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
+import { EXPENSE_CATEGORY_LABELS } from '../../constants/labels';
+import { joinAccessibilityLabel } from '../../utils/formatText';
+import Caption from '../common/Caption';
+import IconTile from '../common/IconTile';
+import RecordRow from './RecordRow';
+
+export default function ExpenseRow({ expense: { id, category, amountYen, memo } }) {
+  const navigation = useNavigation();
+  const title = EXPENSE_CATEGORY_LABELS[category];
+  return (
+    <RecordRow
+      label={joinAccessibilityLabel(title, memo)}
+      leading={<IconTile icon={EXPENSE_CATEGORY_ICONS[category]} tone="warning" />}
+      title={title}
+      amountYen={-amountYen}
+      onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}
+    >
+      {memo !== '' && <Caption numberOfLines={2}>{memo}</Caption>}
+    </RecordRow>
+  );
+}

@@ -1,0 +1,24 @@
+import { listPayoutLines } from '../../domain/payoutLines';
+import { checkPayout } from '../../domain/payouts';
+import { useAppData } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import Card from '../common/Card';
+import Ledger from '../common/Ledger';
+import Section from '../common/Section';
+import PayoutButtons from './PayoutButtons';
+import PayoutNotice from './PayoutNotice';
+
+export default function PayoutSection({ scope }) {
+  const { tw } = useTheme();
+  const appData = useAppData();
+  const payoutCheck = checkPayout(appData, scope);
+  return (
+    <Section title="Payout check">
+      <Card style={tw`gap-2 pt-1`}>
+        <Ledger lines={listPayoutLines(appData, scope)} />
+        {payoutCheck && <PayoutNotice differenceYen={payoutCheck.differenceYen} />}
+        <PayoutButtons scope={scope} />
+      </Card>
+    </Section>
+  );
+}

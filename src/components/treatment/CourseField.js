@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { useTruncatedList } from '../../hooks/useTruncatedList';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import Button from '../common/Button';
+import ListCard from '../common/ListCard';
+import ListRow from '../common/ListRow';
+import ChoiceField from '../forms/ChoiceField';
+import { formatCourseCaption } from '../menu/menuCaptions';
+
+const COLLAPSED_COURSE_COUNT = 6;
+
+export default function CourseField({ workplaceId, courses }) {
+  const navigation = useNavigation();
+  const { formatYen } = useYenFormatter();
+  const { setValue } = useFormContext();
+  const courseId = useWatch({ name: 'courseId' });
+  const { visibleItems, isTruncated, showAll } = useTruncatedList(courses, COLLAPSED_COURSE_COUNT, [
+    courseId,
+  ]);
+
+  // Selects the course that the user has just added to an empty menu.
+  useEffect(() => {
+    if (!courseId && courses.length > 0)
+      setValue('courseId', courses[0].id, { shouldValidate: true });
+  }, [courseId, courses, setValue]);
+
+  const choices = visibleItems.map((course) => ({
+    value: course.id,
+    title: course.name,
+    caption: formatCourseCaption(course, formatYen),
+  }));
+
+  return (
+    <ChoiceField name="courseId" label="Course" choices={choices}>
+      {isTruncated && (
+        <Button variant="text" label={`Show all ${courses.length} courses`} onPress={showAll} />
+      )}
+      {courses.length === 0 && (
+        <ListCard>
+          <ListRow
+            icon="add"
+            title="Add a course"
+            caption="This workplace has no courses yet."
+            onPress={() => navigation.navigate('CourseEditor', { workplaceId })}
+          />
+        </ListCard>
+      )}
+    </ChoiceField>
+  );
+}

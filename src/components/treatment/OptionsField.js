@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useFormField } from '../../hooks/useFormField';
+import { useTheme } from '../../hooks/useTheme';
+import { useTruncatedList } from '../../hooks/useTruncatedList';
+import Button from '../common/Button';
+import Chip from '../common/Chip';
+import Field from '../forms/Field';
+
+const COLLAPSED_OPTION_COUNT = 8;
+
+export default function OptionsField({ options }) {
+  const { tw } = useTheme();
+  const { value: optionIds, setValue, validateField, errorMessage } = useFormField('optionIds');
+  const [initialOptionIds] = useState(optionIds);
+  const { visibleItems, isTruncated, showAll } = useTruncatedList(
+    options,
+    COLLAPSED_OPTION_COUNT,
+    initialOptionIds,
+  );
+
+  function toggleOption(optionId) {
+    const otherIds = optionIds.filter((id) => id !== optionId);
+    setValue(optionIds.includes(optionId) ? otherIds : [...otherIds, optionId]);
+    validateField();
+  }
+
+  return (
+    <Field label="Options" errorMessage={errorMessage}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {visibleItems.map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            aria-checked={optionIds.includes(id)}
+            label={name}
+            isSelected={optionIds.includes(id)}
+            onPress={() => toggleOption(id)}
+          />
+        ))}
+      </View>
+      {isTruncated && (
+        <Button variant="text" label={`Show all ${options.length} options`} onPress={showAll} />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import BackupReminder from '../../components/calendar/BackupReminder';
+import CalendarCard from '../../components/calendar/CalendarCard';
+import TierProgressCard from '../../components/calendar/TierProgressCard';
+import TodayBar from '../../components/calendar/TodayBar';
+import WorkplaceSwitcher from '../../components/calendar/WorkplaceSwitcher';
+import AmountVisibilityButton from '../../components/common/AmountVisibilityButton';
+import EmptyCard from '../../components/common/EmptyCard';
+import ListCard from '../../components/common/ListCard';
+import ListRow from '../../components/common/ListRow';
+import HeaderBar from '../../components/layout/HeaderBar';
+import Hero from '../../components/layout/Hero';
+import HeroFigure from '../../components/layout/HeroFigure';
+import Screen from '../../components/layout/Screen';
+import PayoutNotice from '../../components/payout/PayoutNotice';
+import { getMonth } from '../../domain/dates';
+import { checkPayout } from '../../domain/payouts';
+import { calculateTotals } from '../../domain/totals';
+import { getActiveWorkplace } from '../../domain/workplaces';
+import { useAppData, useToday } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
+import { formatMonthName } from '../../utils/formatDate';
+
+export default function CalendarScreen({ navigation }) {
+  const { tw } = useTheme();
+  const appData = useAppData();
+  const workplace = getActiveWorkplace(appData);
+  const workplaceId = workplace.id;
+  const today = useToday(workplace);
+  const currentMonth = getMonth(today);
+  // null follows today, so the calendar moves on when a new month starts.
+  const [selectedMonth, setSelectedMonth] = useState(null);
+  const month = selectedMonth ?? currentMonth;
+
+  const scope = { period: month, workplaceId };
+  const totals = calculateTotals(appData, scope);
+  const payoutDifferenceYen = checkPayout(appData, scope)?.differenceYen ?? 0;
+
+  const header = (
+    <HeaderBar style={tw`pr-1.5`}>
+      <WorkplaceSwitcher workplace={workplace} />
+      <AmountVisibilityButton />
+    </HeaderBar>
+  );
+
+  const hero = (
+    <Hero isOverlapped>
+      <View style={tw`flex-row items-end gap-3`}>
+        <HeroFigure
+          label={`${formatMonthName(month)} take-home`}
+          amountYen={totals.takeHomeYen}
+          style={tw`flex-1`}
+        />
+        <HeroFigure
+          label="Sales"
+          variant="title"
+          amountYen={totals.salesYen}
+          style={tw`max-w-2/5 items-end pb-1.5`}
+        />
+      </View>
+    </Hero>
+  );
+
+  return (
+    <Screen
+      header={header}
+      hero={hero}
+      footer={<TodayBar workplaceId={workplaceId} today={today} />}
+    >
+      <BackupReminder />
+      <CalendarCard
+        scope={scope}
+        today={today}
+        onMonthChange={(nextMonth) =>
+          setSelectedMonth(nextMonth === currentMonth ? null : nextMonth)
+        }
+      />
+      {payoutDifferenceYen !== 0 && <PayoutNotice differenceYen={payoutDifferenceYen} />}
+      {totals.treatmentCount === 0 && (
+        <EmptyCard message="No treatments yet — tap a day to add one." />
+      )}
+      {workplace.hasReviewedRates === false && (
+        <ListCard>
+          <ListRow
+            icon="calculator-outline"
+            tone="warning"
+            title="Check these rates against your salon’s"
+            onPress={() => navigation.navigate('WorkplaceEditor', { workplaceId })}
+          />
+        </ListCard>
+      )}
+      {month === currentMonth && <TierProgressCard month={month} workplaceId={workplaceId} />}
+    </Screen>
+  );
+}
