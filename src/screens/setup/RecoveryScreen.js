@@ -1,0 +1,83 @@
+import Button from '../../components/common/Button';
+import StatusLayout from '../../components/layout/StatusLayout';
+import { useActions, useAppStore, useToday } from '../../hooks/useAppStore';
+import { useBusyTask } from '../../hooks/useBusyTask';
+import { useFileSharing } from '../../hooks/useFileSharing';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useRestore } from '../../hooks/useRestore';
+import { formatDateWithYear } from '../../utils/formatDate';
+
+const STATUS_MESSAGES = {
+  unreadable: 'Nothing has been erased. Try again, or restore from a backup file.',
+  unsupportedSchemaVersion:
+    'They were saved by a newer version of Tedori. Nothing has been erased. Update the app, then try again.',
+  empty: 'This phone’s storage lost them, but Tedori kept a daily copy that you can restore.',
+};
+
+const START_OVER_DIALOG = {
+  icon: 'trash-outline',
+  title: 'Erase everything and start over?',
+  message: 'The records on this phone will be gone for good. Save a copy of them first.',
+  confirmationText: 'erase',
+  confirmLabel: 'Erase',
+  isDestructive: true,
+};
+
+export default function RecoveryScreen() {
+  const status = useAppStore((state) => state.status);
+  const dailyCopyWrittenAt = useAppStore((state) => state.dailyCopyWrittenAt);
+  const today = useToday();
+  const { loadStoredState, dumpStoredValues, resetAppData } = useActions();
+  const { showDialog, showToast } = useOverlays();
+  const { restoreFromFile, restoreFromDailyCopy } = useRestore();
+  const { shareTextFile } = useFileSharing();
+  const runBusyTask = useBusyTask();
+
+  async function retryLoad() {
+    const errorMessage = 'Your records still cannot be opened.';
+    const nextStatus = await runBusyTask(
+      { label: 'Opening your records…', errorMessage },
+      loadStoredState,
+    );
+    if (nextStatus === status) showToast({ message: errorMessage, isError: true });
+  }
+
+  function shareDamagedData() {
+    shareTextFile({
+      fileName: `tedori-damaged-data-${today}.json`,
+      fileType: 'json',
+      createText: async () => JSON.stringify(await dumpStoredValues()),
+    });
+  }
+
+  async function startOver() {
+    if (!(await showDialog(START_OVER_DIALOG))) return;
+    await runBusyTask(
+      { label: 'Erasing…', errorMessage: 'Could not erase, try again' },
+      resetAppData,
+    );
+  }
+
+  return (
+    <StatusLayout
+      icon="file-tray-full-outline"
+      tone="warning"
+      title="We couldn’t open your records"
+      message={STATUS_MESSAGES[status]}
+    >
+      <Button label="Try again" onPress={retryLoad} />
+      {dailyCopyWrittenAt && (
+        <Button
+          variant="outline"
+          label={`Use the copy from ${formatDateWithYear(dailyCopyWrittenAt)}`}
+          onPress={restoreFromDailyCopy}
+        />
+      )}
+      <Button variant="outline" label="Restore from a backup" onPress={restoreFromFile} />
+      {status !== 'empty' && (
+        <Button variant="text" label="Save a copy of the damaged data" onPress={shareDamagedData} />
+      )}
+      <Button variant="dangerText" label="Start over" onPress={startOver} />
+    </StatusLayout>
+  );
+}
