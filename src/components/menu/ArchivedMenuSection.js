@@ -1,0 +1,40 @@
+import { listArchivedMenuItems } from '../../domain/menu';
+import { useActions, useAppData } from '../../hooks/useAppStore';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import InlineAction from '../common/InlineAction';
+import ListCard from '../common/ListCard';
+import ListRow from '../common/ListRow';
+import Section from '../common/Section';
+import { MENU_KINDS } from './menuKinds';
+
+export default function ArchivedMenuSection({ collectionName, workplaceId }) {
+  const { formatYen } = useYenFormatter();
+  const { updateMenuItem } = useActions();
+  const items = listArchivedMenuItems(useAppData(), collectionName, workplaceId);
+  if (items.length === 0) return null;
+
+  function renderUnarchiveAction({ id, name }) {
+    return (
+      <InlineAction
+        label="Unarchive"
+        aria-label={`Unarchive ${name}`}
+        onPress={() => updateMenuItem({ collectionName, id, fields: { archived: false } })}
+      />
+    );
+  }
+
+  return (
+    <Section title="Archived" count={items.length}>
+      <ListCard>
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            title={item.name}
+            caption={MENU_KINDS[collectionName].formatCaption(item, formatYen)}
+            trailing={renderUnarchiveAction(item)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

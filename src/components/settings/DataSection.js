@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { isBackupOverdue } from '../../domain/backupReminder';
+import { useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
+import { useRestore } from '../../hooks/useRestore';
+import { formatDateWithYear } from '../../utils/formatDate';
+import { formatLastBackup } from '../../utils/formatBackup';
+import ListCard from '../common/ListCard';
+import ListRow from '../common/ListRow';
+import Section from '../common/Section';
+
+export default function DataSection() {
+  const navigation = useNavigation();
+  const appData = useAppData();
+  const today = useToday();
+  const replacedAt = useAppStore((state) => state.replacedAt);
+  const { restoreFromFile, undoRestore } = useRestore();
+  return (
+    <Section title="Your data">
+      <ListCard>
+        <ListRow
+          icon="archive-outline"
+          tone={isBackupOverdue(appData, today) ? 'warning' : 'accent'}
+          title="Back up"
+          caption={formatLastBackup(appData, today)}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <ListRow
+          icon="refresh-outline"
+          title="Restore"
+          caption="Replace everything from a backup"
+          onPress={restoreFromFile}
+        />
+        {replacedAt && (
+          <ListRow
+            icon="arrow-undo-outline"
+            title="Undo last restore"
+            caption={`Bring back what was replaced on ${formatDateWithYear(replacedAt)}`}
+            onPress={undoRestore}
+          />
+        )}
+        <ListRow
+          icon="document-text-outline"
+          title="Export CSV"
+          caption="A month or a year, for your tax return"
+          onPress={() => navigation.navigate('CsvExport')}
+        />
+      </ListCard>
+    </Section>
+  );
+}

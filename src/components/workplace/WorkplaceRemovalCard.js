@@ -1,0 +1,72 @@
+import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/workplaces';
+import { useActions, useAppData } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { formatCount } from '../../utils/formatText';
+import ListCard from '../common/ListCard';
+import ListRow from '../common/ListRow';
+import Notice from '../common/Notice';
+
+export default function WorkplaceRemovalCard({ workplace: { id, name, archived }, onDeleting }) {
+  const appData = useAppData();
+  const { archiveWorkplace, unarchiveWorkplace, deleteWorkplace } = useActions();
+  const { showDialog, showToast } = useOverlays();
+
+  if (isLastUnarchivedWorkplace(appData, id)) {
+    return (
+      <Notice
+        icon="information-circle-outline"
+        tone="neutral"
+        message="This is your only workplace in use, so it cannot be archived or deleted. Add another one first."
+      />
+    );
+  }
+
+  function toggleArchived() {
+    if (archived) {
+      unarchiveWorkplace(id);
+    } else {
+      archiveWorkplace(id);
+    }
+    showToast({ message: archived ? `${name} is back on the calendar` : `${name} archived` });
+  }
+
+  async function confirmDeletion() {
+    const { treatmentCount, expenseCount } = countWorkplaceRecords(appData, id);
+    const isConfirmed = await showDialog({
+      icon: 'trash-outline',
+      title: 'Delete this workplace?',
+      message: `Its ${formatCount(treatmentCount, 'treatment')} and ${formatCount(expenseCount, 'expense')} will be deleted with it. This cannot be undone.`,
+      confirmationText: name,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onDeleting();
+    deleteWorkplace(id);
+    showToast({ message: `${name} deleted` });
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={archived ? 'arrow-undo-outline' : 'file-tray-outline'}
+        title={archived ? 'Unarchive workplace' : 'Archive workplace'}
+        caption={
+          archived
+            ? 'Show it on the calendar again'
+            : 'Hide it from the calendar, and keep it in reports'
+        }
+        trailing={null}
+        onPress={toggleArchived}
+      />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="Delete workplace"
+        caption="Remove it with all of its records"
+        trailing={null}
+        onPress={confirmDeletion}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import WorkplacePicker from '../components/pickers/WorkplacePicker';
+import { getMonth, getPeriodUnit, getYear } from '../domain/dates';
+import { getActiveWorkplace, listWorkplaces } from '../domain/workplaces';
+import { findById } from '../utils/arrays';
+import { useToday } from './useAppStore';
+import { usePickerSheet } from './usePickerSheet';
+
+/** The choice of a month or a year, and of one workplace or all. It starts on the active workplace. */
+export function useScopeSelection(appData) {
+  const openPicker = usePickerSheet();
+  const [unit, setUnit] = useState('month');
+  const [selectedMonth, setSelectedMonth] = useState(null);
+  // null selects all. An id that is unset or deleted follows the active workplace.
+  const [selectedWorkplaceId, setSelectedWorkplaceId] = useState();
+
+  const workplaces = listWorkplaces(appData);
+  const workplace = findById(workplaces, selectedWorkplaceId) ?? getActiveWorkplace(appData);
+  const isAll = selectedWorkplaceId === null;
+  const today = useToday(workplace);
+  const month = selectedMonth ?? getMonth(today);
+  const scope = {
+    period: unit === 'year' ? getYear(month) : month,
+    workplaceId: isAll ? null : workplace.id,
+  };
+
+  function selectPeriod(period) {
+    const nextUnit = getPeriodUnit(period);
+    setUnit(nextUnit);
+    setSelectedMonth(nextUnit === 'year' ? month.replace(getYear(month), period) : period);
+  }
+
+  function openWorkplacePicker() {
+    openPicker('Workplace', WorkplacePicker, {
+      workplaces,
+      value: scope.workplaceId,
+      hasAllChoice: true,
+      onPick: setSelectedWorkplaceId,
+    });
+  }
+
+  const workplaceName = isAll ? 'All' : workplace.name;
+  return { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker };
+}

@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
+
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
+import SegmentedControl from '../../components/common/SegmentedControl';
+import TextField from '../../components/forms/TextField';
+import Screen from '../../components/layout/Screen';
+import TitleHeader from '../../components/layout/TitleHeader';
+import { MENU_KINDS } from '../../components/menu/menuKinds';
+import MenuList from '../../components/menu/MenuList';
+import PayFields from '../../components/workplace/PayFields';
+import PayFooter from '../../components/workplace/PayFooter';
+import WorkplaceRemovalCard from '../../components/workplace/WorkplaceRemovalCard';
+import { useActions, useWorkplace } from '../../hooks/useAppStore';
+import { usePayForm } from '../../hooks/usePayForm';
+import { useTheme } from '../../hooks/useTheme';
+
+const SECTION_LABELS = { pay: 'Pay', courses: 'Courses', options: 'Options' };
+
+/** The pay form lives here, so that its edits survive a visit to the other sections. */
+function WorkplaceEditor({ workplace, navigation }) {
+  const { tw } = useTheme();
+  const { updateWorkplace } = useActions();
+  const { form, submitForm, exitForm } = usePayForm(workplace);
+  const [section, setSection] = useState('pay');
+  const { id: workplaceId, hasReviewedRates } = workplace;
+
+  useEffect(() => {
+    if (hasReviewedRates === false) updateWorkplace({ id: workplaceId, hasReviewedRates: true });
+  }, [workplaceId, hasReviewedRates, updateWorkplace]);
+
+  const header = (
+    <>
+      <TitleHeader title={workplace.name} subtitle={workplace.archived && 'Archived'} />
+      <View style={tw`px-4 pb-1 pt-3`}>
+        <SegmentedControl
+          label="Section"
+          labels={SECTION_LABELS}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+    </>
+  );
+
+  if (section !== 'pay') {
+    const { noun, editorRoute } = MENU_KINDS[section];
+    const openEditor = () => navigation.navigate(editorRoute, { workplaceId });
+    return (
+      <Screen
+        header={header}
+        footer={<Button icon="add" label={`Add ${noun}`} onPress={openEditor} />}
+        hasOwnScrolling
+      >
+        <MenuList key={section} collectionName={section} workplaceId={workplaceId} />
+      </Screen>
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen header={header} footer={<PayFooter workplaceId={workplaceId} onSave={submitForm} />}>
+        <PayFields workplaceId={workplaceId} />
+        <Card>
+          <TextField name="name" label="Workplace name" />
+        </Card>
+        <WorkplaceRemovalCard workplace={workplace} onDeleting={exitForm} />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+export default function WorkplaceEditorScreen({ navigation, route }) {
+  // The workplace is gone for one render between its deletion and this screen's removal.
+  const workplace = useWorkplace(route.params.workplaceId);
+  return workplace ? <WorkplaceEditor workplace={workplace} navigation={navigation} /> : null;
+}
