@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import Caption from '../common/Caption';
+import Ledger from '../common/Ledger';
+
+export default function ReceiptSection({ section: { title, lines, note } }) {
+  const { tw } = useTheme();
+  return (
+    <View>
+      <View style={tw`border-b border-gold py-1`}>
+        <Caption role="heading" color="warning" style={tw`uppercase tracking-[1px]`}>
+          {title}
+        </Caption>
+      </View>
+      <View style={tw`border-b border-statementRule`}>
+        <Ledger lines={lines} ruleColor="statementRule" />
+      </View>
+      {note && <Caption style={tw`pt-2`}>{note}</Caption>}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import PayoutButtons from '../../components/payout/PayoutButtons';
+import PayoutNotice from '../../components/payout/PayoutNotice';
+import ReceiptLayout from '../../components/receipt/ReceiptLayout';
+import { buildStatement } from '../../domain/statement';
+import { useAppData } from '../../hooks/useAppStore';
+import { buildStatementHtml } from '../../services/statementHtml';
+import { formatMonthWithYear } from '../../utils/formatDate';
+
+/** Takes `{ workplaceId, period }` for a month. */
+export default function StatementScreen({ route: { params: scope } }) {
+  const appData = useAppData();
+  const { workplaceName, totals, payoutCheck, sections } = buildStatement(appData, scope);
+  return (
+    <ReceiptLayout
+      title="Pay statement"
+      subtitle={formatMonthWithYear(scope.period)}
+      headline={{ label: `Due from ${workplaceName}`, amountYen: totals.expectedPayoutYen }}
+      notice={payoutCheck && <PayoutNotice differenceYen={payoutCheck.differenceYen} />}
+      sections={sections}
+      pdfFile={{
+        fileName: `tedori-statement-${scope.period}.pdf`,
+        createHtml: () => buildStatementHtml(appData, scope),
+      }}
+    >
+      <PayoutButtons scope={scope} />
+    </ReceiptLayout>
+  );
+}
