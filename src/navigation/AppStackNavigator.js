@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAppStore } from '../hooks/useAppStore';
+import DayDetailScreen from '../screens/calendar/DayDetailScreen';
+import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
+import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
+import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
+import RecalculateScreen from '../screens/reports/RecalculateScreen';
+import StatementScreen from '../screens/reports/StatementScreen';
+import TaxSummaryScreen from '../screens/reports/TaxSummaryScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import BackupScreen from '../screens/settings/BackupScreen';
+import CourseEditorScreen from '../screens/settings/CourseEditorScreen';
+import CsvExportScreen from '../screens/settings/CsvExportScreen';
+import OptionEditorScreen from '../screens/settings/OptionEditorScreen';
+import SalonRuleEditorScreen from '../screens/settings/SalonRuleEditorScreen';
+import SalonRulesScreen from '../screens/settings/SalonRulesScreen';
+import WorkplaceEditorScreen from '../screens/settings/WorkplaceEditorScreen';
+import AddWorkplaceScreen from '../screens/setup/AddWorkplaceScreen';
+import FirstRunScreen from '../screens/setup/FirstRunScreen';
+import RecoveryScreen from '../screens/setup/RecoveryScreen';
+import MainTabNavigator from './MainTabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const MAIN_SCREENS = {
+  Tabs: MainTabNavigator,
+  DayDetail: DayDetailScreen,
+  TreatmentForm: TreatmentFormScreen,
+  ExpenseForm: ExpenseFormScreen,
+  PayoutForm: PayoutFormScreen,
+  Recalculate: RecalculateScreen,
+  Statement: StatementScreen,
+  TaxSummary: TaxSummaryScreen,
+  AddWorkplace: AddWorkplaceScreen,
+  WorkplaceEditor: WorkplaceEditorScreen,
+  CourseEditor: CourseEditorScreen,
+  OptionEditor: OptionEditorScreen,
+  SalonRules: SalonRulesScreen,
+  SalonRuleEditor: SalonRuleEditorScreen,
+  Backup: BackupScreen,
+  CsvExport: CsvExportScreen,
+  About: AboutScreen,
+};
+const FIRST_RUN_SCREENS = { FirstRun: FirstRunScreen };
+const RECOVERY_SCREENS = { Recovery: RecoveryScreen };
+
+function selectScreens({ status, dailyCopyWrittenAt }) {
+  if (status === 'loaded') return MAIN_SCREENS;
+  // Empty storage beside a daily copy is not a new install: Android has dropped the database.
+  return status === 'empty' && !dailyCopyWrittenAt ? FIRST_RUN_SCREENS : RECOVERY_SCREENS;
+}
+
+/** No screen is a native modal, because on iOS one would cover the overlays and the lock screen. */
+export default function AppStackNavigator() {
+  const screens = useAppStore(selectScreens);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import Button from '../../components/common/Button';
+import StatusLayout from '../../components/layout/StatusLayout';
+import { useAppData } from '../../hooks/useAppStore';
+import { useBackupSharing } from '../../hooks/useBackupSharing';
+import { useRestore } from '../../hooks/useRestore';
+
+export default function ErrorScreen({ onRetry }) {
+  const hasAppData = useAppData() !== null;
+  const shareBackup = useBackupSharing();
+  const { restoreFromFile } = useRestore({ onRestored: onRetry });
+  return (
+    <StatusLayout
+      icon="bandage-outline"
+      tone="warning"
+      title="Something went wrong"
+      message="Your records are still on this phone. Try again, and if it keeps happening, save a backup."
+    >
+      <Button label="Try again" onPress={onRetry} />
+      {hasAppData && <Button variant="outline" label="Save a backup" onPress={shareBackup} />}
+      <Button variant="text" label="Restore from a backup" onPress={restoreFromFile} />
+    </StatusLayout>
+  );
+}
