@@ -1,0 +1,142 @@
+// Empty, busy and error states. Each is `{ getAppOptions(), runSteps(page) }`, where the options are
+// those of openApp. `expectsError` marks a scene that makes the app log an error.
+import { serializeBackup } from '../../../src/domain/backup';
+import { APP_DATA_KEY } from '../../../src/services/storage/storageKeys';
+import {
+  fillFields,
+  getControl,
+  openTab,
+  pressButtons,
+  uploadFile,
+} from '../../../test/e2e/support/actions';
+import { createTemplateAppData, createTypicalAppData } from './sceneData';
+import { openMenuSection, openWorkplaceEditor, openYearReport, TODAY_CELL } from './screenScenes';
+
+const PLAIN_DAY = {
+  workplace: { withholdingOn: true },
+  tiers: [{ minMonthlyNominations: 4, bonusPct: 5 }],
+  treatments: [
+    { startTime: '13:00', optionNames: ['Lymph care'] },
+    {
+      startTime: '15:30',
+      courseName: 'Standard 90',
+      customerType: 'nominated',
+      optionNames: ['Extra oil'],
+    },
+    { startTime: '19:00', courseName: 'Long 120', customerType: 'regular' },
+  ],
+  expenses: [{ amountYen: 596, memo: 'Train, round trip' }],
+};
+
+function createTemplateScene(description, runSteps, otherOptions) {
+  return {
+    getAppOptions: () => ({ appData: createTemplateAppData(description), ...otherOptions }),
+    runSteps,
+  };
+}
+
+function createRecoveryScene(runSteps) {
+  return { getAppOptions: () => ({ storedValues: { [APP_DATA_KEY]: '{"meta":' } }), runSteps };
+}
+
+function waitForButton(page, name) {
+  return getControl(page, 'button', name).waitFor();
+}
+
+async function restoreFromSettings(page, text) {
+  await openTab(page, 'Settings');
+  await uploadFile(page, /^Restore,/, text);
+  await page.getByRole('alertdialog').waitFor();
+}
+
+export const STATE_SCENES = {
+  'first-run': {
+    getAppOptions: () => ({}),
+    runSteps: (page) => waitForButton(page, 'Start tracking'),
+  },
+  'first-run-error': {
+    getAppOptions: () => ({}),
+    runSteps: (page) => pressButtons(page, 'Start tracking'),
+  },
+  'calendar-empty': createTemplateScene({ workplace: { hasReviewedRates: false } }, (page) =>
+    openTab(page, 'Calendar'),
+  ),
+  'calendar-reminder': createTemplateScene(
+    PLAIN_DAY,
+    (page) => waitForButton(page, 'Dismiss backup reminder'),
+    {
+      now: new Date('2026-11-30T12:00:00+09:00'),
+    },
+  ),
+  'day-plain': createTemplateScene(PLAIN_DAY, (page) => pressButtons(page, TODAY_CELL)),
+  'day-too-far-ahead': createTemplateScene({}, async (page) => {
+    await pressButtons(page, /choose a month/, 'Next year');
+    await getControl(page, 'radio', 'December 2027').tap();
+    await pressButtons(page, 'Friday 3 December');
+  }),
+  'treatment-plain': createTemplateScene(PLAIN_DAY, (page) =>
+    pressButtons(page, TODAY_CELL, /^15:30/),
+  ),
+  'treatment-yesterday': createTemplateScene({}, (page) => pressButtons(page, 'Add treatment'), {
+    now: new Date('2026-10-24T01:30:00+09:00'),
+  }),
+  'treatment-no-course': createTemplateScene({ courses: [] }, (page) =>
+    pressButtons(page, 'Add treatment', 'Save'),
+  ),
+  'expense-error': createTemplateScene({}, (page) =>
+    pressButtons(page, TODAY_CELL, 'Add expense', 'Save'),
+  ),
+  'discard-dialog': createTemplateScene({}, async (page) => {
+    await pressButtons(page, 'Add treatment');
+    await fillFields(page, { Note: '肩こり' });
+    await pressButtons(page, 'Close');
+  }),
+  'save-failure': createTemplateScene(PLAIN_DAY, async (page) => {
+    await pressButtons(page, TODAY_CELL);
+    await page.evaluate(() => {
+      globalThis.devServices.storage.set = () => Promise.reject(new Error('Storage is full'));
+    });
+    await pressButtons(page, /^Add Long 120/);
+  }),
+  'workplace-error': createTemplateScene({}, async (page) => {
+    await openWorkplaceEditor(page);
+    await fillFields(page, { Regular: '160' });
+    await pressButtons(page, 'Save changes');
+  }),
+  'options-empty': createTemplateScene({ options: [] }, (page) => openMenuSection(page, 'Options')),
+  'courses-archived': createTemplateScene(PLAIN_DAY, (page) =>
+    openMenuSection(page, 'Courses', /^Standard 60/, 'Delete course', 'Archive'),
+  ),
+  'report-empty': createTemplateScene({}, (page) => openTab(page, 'Reports')),
+  'report-one-day': createTemplateScene(PLAIN_DAY, (page) => openTab(page, 'Reports')),
+  'report-negative-month': createTemplateScene({ expenses: [{ amountYen: 4200 }] }, (page) =>
+    openTab(page, 'Reports'),
+  ),
+  'report-negative-year': createTemplateScene(
+    { treatments: [{}], expenses: [{ date: '2026-03-02', amountYen: 4200 }] },
+    (page) => openYearReport(page),
+  ),
+  'csv-empty': createTemplateScene({}, async (page) => {
+    await openTab(page, 'Settings');
+    await pressButtons(page, /^Export CSV/, 'Export');
+  }),
+  'restore-dialog': createTemplateScene(PLAIN_DAY, (page) =>
+    restoreFromSettings(page, serializeBackup(createTypicalAppData())),
+  ),
+  'restore-invalid': createTemplateScene({}, (page) => restoreFromSettings(page, 'date,workplace')),
+  'restore-busy': createTemplateScene({}, async (page) => {
+    await openTab(page, 'Settings');
+    // The picker stays open, so the busy state does too.
+    await Promise.all([page.waitForEvent('filechooser'), pressButtons(page, /^Restore,/)]);
+  }),
+  recovery: createRecoveryScene((page) => pressButtons(page, 'Try again')),
+  'recovery-start-over': createRecoveryScene((page) => pressButtons(page, 'Start over', 'Erase')),
+  lock: createTemplateScene({}, (page) => waitForButton(page, 'Unlock'), {
+    preferences: { isAppLockEnabled: true },
+  }),
+  error: {
+    getAppOptions: () => ({ appData: { ...createTemplateAppData(PLAIN_DAY), payTerms: [] } }),
+    runSteps: (page) => waitForButton(page, 'Save a backup'),
+    expectsError: true,
+  },
+};
