@@ -5,17 +5,17 @@ import { countNominationsByBasis } from './tiers';
 
 /**
  * Returns `{ treatment, payTerms, commission }` for each treatment of one month at one workplace,
- * calculated from its own terms and snapshots. `extraNominationCount` simulates more nominations.
+ * calculated from its own terms and snapshots. `simulatedTreatments` only count towards tiers.
  */
 export function calculateMonthCommissions(
   appData,
-  { month, workplaceId, extraNominationCount = 0 },
+  { month, workplaceId, simulatedTreatments = [] },
 ) {
   const treatments = selectRecords(appData, 'treatments', { period: month, workplaceId });
-  const nominationCounts = countNominationsByBasis(treatments);
+  const nominationCounts = countNominationsByBasis([...treatments, ...simulatedTreatments]);
   return treatments.map((treatment) => {
     const payTerms = getRecordPayTerms(appData, treatment);
-    const nominationCount = nominationCounts[payTerms.tierBasis] + extraNominationCount;
+    const nominationCount = nominationCounts[payTerms.tierBasis];
     const commission = calculateCommission(treatment, payTerms, nominationCount);
     return { treatment, payTerms, commission };
   });

@@ -1,3 +1,4 @@
+import { createRange } from '../utils/arrays';
 import { changeRecords, selectRecords } from './datedRecords';
 import { listCommissionChanges } from './monthCommissions';
 import { getCurrentPayTerms } from './payTerms';
@@ -17,11 +18,10 @@ export function calculateTierProgress(appData, { month, workplaceId }) {
   if (!tier) return null;
 
   const remainingCount = tier.minMonthlyNominations - nominationCount;
-  const changes = listCommissionChanges(appData, {
-    month,
-    workplaceId,
-    extraNominationCount: remainingCount,
-  });
+  // Regulars are assumed only where the tier needs them, since older terms may count nothing else.
+  const customerType = terms.tierBasis === 'regularOnly' ? 'regular' : 'nominated';
+  const simulatedTreatments = createRange(0, remainingCount).map(() => ({ customerType }));
+  const changes = listCommissionChanges(appData, { month, workplaceId, simulatedTreatments });
   // Income, not commission: on a guaranteed day, more commission only shrinks the top-up.
   const gainYen =
     calculateTotals(changeRecords(appData, 'treatments', changes), scope).incomeYen -
