@@ -1,7 +1,6 @@
 import { sumBy } from '../utils/arrays';
 import { formatMonthName } from '../utils/formatDate';
 import { listExpensesByCategory } from './breakdowns';
-import { hasAmount } from './ledger';
 import { listSubperiodTotals } from './report';
 import { calculateTotals } from './totals';
 import { listWorkplaces } from './workplaces';
@@ -39,10 +38,11 @@ export function buildTaxSummary(appData, year) {
     name,
     totals: calculateTotals(appData, { period: year, workplaceId: id }),
   }));
+  // The form asks for the tax withheld by each payer, so one that withheld nothing is listed too.
   const listByWorkplace = (totalName) =>
     workplaces
-      .map((workplace) => ({ label: workplace.name, amountYen: workplace.totals[totalName] }))
-      .filter(hasAmount);
+      .filter((workplace) => workplace.totals.incomeYen > 0)
+      .map((workplace) => ({ label: workplace.name, amountYen: workplace.totals[totalName] }));
 
   const sections = [
     { title: 'Income 収入金額', items: listByWorkplace('incomeYen') },
