@@ -6,8 +6,10 @@ import { listDays } from './days';
 import { CUSTOMER_TYPES } from './enums';
 import { sumDays } from './totals';
 
+/** The label breaks ties, since the order of records has no meaning. */
 function sortLargestFirst(rows) {
-  return sortBy(rows, (row) => -row.amountYen);
+  const rowsByLabel = sortBy(rows, (row) => row.label);
+  return sortBy(rowsByLabel, (row) => -row.amountYen);
 }
 
 function summarizeTreatments(treatments) {
