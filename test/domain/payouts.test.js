@@ -1,4 +1,9 @@
-import { calculateCashSettlement, checkPayout, deletePayout } from '../../src/domain/payouts';
+import {
+  calculateCashSettlement,
+  checkPayout,
+  deletePayout,
+  isPayoutPeriod,
+} from '../../src/domain/payouts';
 import { deleteTreatment } from '../../src/domain/treatments';
 import { appendRecords, appendWorkplace, buildAppData, getScope, getTotals } from '../builders';
 
@@ -136,3 +141,17 @@ describe('calculateCashSettlement', () => {
     },
   );
 });
+
+test.each([
+  ['daily', '2026-10-23', true],
+  ['daily', '2026-10-22', false],
+  ['daily', '2026-10', false],
+  ['monthly', '2026-10-23', false],
+  ['monthly', '2026-10', true],
+])(
+  'after a %s-paid shift on 23 October, isPayoutPeriod for %s is %s',
+  (payCycle, period, expected) => {
+    const appData = buildAppData({ workplace: { payCycle }, treatments: [{}] });
+    expect(isPayoutPeriod(appData, getScope(appData, period))).toBe(expected);
+  },
+);

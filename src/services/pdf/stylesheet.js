@@ -57,6 +57,8 @@ footer { break-before: avoid; }
 .note { margin-top: 6pt; font-size: 9pt; }
 .ledger th, .caption { overflow-wrap: anywhere; }
 .negative { color: ${colors.warning}; }
+.part { color: ${colors.muted}; }
+.part th { padding-left: 12pt; }
 .subtotal { font-weight: bold; }
 .columns { display: flex; justify-content: space-between; break-inside: avoid; }
 .columns section { width: 47.5%; }
