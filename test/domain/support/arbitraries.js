@@ -1,0 +1,133 @@
+// fast-check generators of the descriptions that the builders take.
+import * as fc from 'fast-check';
+
+import {
+  CUSTOMER_TYPES,
+  DISCOUNT_POLICIES,
+  EXPENSE_CATEGORIES,
+  PAY_CYCLES,
+  PAY_METHODS,
+  PAYMENT_METHODS,
+  TIER_BASES,
+} from '../../../src/domain/enums';
+import { MAX_YEN } from '../../../src/domain/limits';
+
+const COURSE_NAMES = ['Standard', 'ロング, "特別"'];
+const OPTION_NAMES = ['Head', 'Hand'];
+
+// Also the lowest course price, so that no discount exceeds its course.
+const MAX_DISCOUNT_YEN = 3000;
+
+const yen = fc.oneof({ arbitrary: fc.nat(20000), weight: 9 }, fc.constantFrom(0, MAX_YEN));
+const percent = fc.nat(10000).map((basisPoints) => basisPoints / 100);
+const minutes = fc.integer({ min: 1, max: 600 });
+
+export const priceArbitrary = yen.map((amountYen) => Math.max(MAX_DISCOUNT_YEN, amountYen));
+
+/** Few dates, so that records share days and months. The default clock is in October 2026. */
+export const dateArbitrary = fc.constantFrom(
+  '2025-12-31',
+  '2026-09-01',
+  '2026-09-30',
+  '2026-10-01',
+  '2026-10-23',
+  '2026-10-31',
+  '2026-11-01',
+);
+
+const expenseArbitrary = fc.record({
+  date: dateArbitrary,
+  category: fc.constantFrom(...EXPENSE_CATEGORIES),
+  amountYen: fc.integer({ min: 1, max: MAX_YEN }),
+});
+
+const PAY_FIELDS = {
+  payMethod: fc.constantFrom('salesShare', ...PAY_METHODS),
+  hourlyRateYen: yen,
+  rateFreePct: percent,
+  rateNominatedPct: percent,
+  rateRegularPct: percent,
+  nominationFeeYen: yen,
+  nominationFeeSharePct: percent,
+  withholdingOn: fc.boolean(),
+  withholdingPct: percent,
+  tiers: fc.uniqueArray(
+    fc.record({ minMonthlyNominations: fc.integer({ min: 1, max: 4 }), bonusPct: percent }),
+    { selector: (tier) => tier.minMonthlyNominations, maxLength: 3 },
+  ),
+};
+
+const SALON_RULE_FIELDS = {
+  regularFeeYen: fc.option(yen),
+  regularFeeSharePct: fc.option(percent),
+  extensionUnitMinutes: minutes,
+  extensionPriceYen: yen,
+  extensionFixedPayYen: fc.option(yen),
+  discountPolicy: fc.constantFrom(...DISCOUNT_POLICIES),
+  tierBasis: fc.constantFrom(...TIER_BASES),
+  dailyGuaranteeYen: yen,
+  dailyAllowanceYen: yen,
+  salonFeePerDayYen: yen,
+  salonFeePerTreatmentYen: yen,
+  salonFeePct: percent,
+  salonFeeDailyCapYen: fc.option(yen),
+  payCycle: fc.constantFrom(...PAY_CYCLES),
+  dayCutoffHour: fc.nat(11),
+};
+
+const TREATMENT_FIELDS = {
+  date: dateArbitrary,
+  startTime: fc.constantFrom('02:00', '12:00', '23:30'),
+  courseName: fc.constantFrom(...COURSE_NAMES),
+  customerType: fc.constantFrom(...CUSTOMER_TYPES),
+  optionNames: fc.shuffledSubarray(OPTION_NAMES),
+  extensionMinutes: fc.nat(600),
+  note: fc.string({ unit: 'binary' }),
+};
+
+const TREATMENT_RULE_FIELDS = {
+  discountYen: fc.nat(MAX_DISCOUNT_YEN),
+  adjustmentYen: fc.integer({ min: -5000, max: 5000 }),
+  paymentMethod: fc.constantFrom(...PAYMENT_METHODS),
+};
+
+const COURSE_RULE_FIELDS = {
+  fixedPayYen: fc.option(fc.record({ free: yen, nominated: yen, regular: yen }), { freq: 2 }),
+};
+
+const RULE_COLLECTIONS = {
+  attendances: fc.array(fc.record({ date: dateArbitrary }), { maxLength: 3 }),
+  payouts: fc.array(
+    fc.record({ period: fc.oneof(dateArbitrary, fc.constant('2026-09')), receivedYen: yen }),
+    { maxLength: 3 },
+  ),
+};
+
+function createMenuArbitrary(names, fields) {
+  return fc.tuple(...names.map((name) => fc.record({ name: fc.constant(name), ...fields })));
+}
+
+/** Without `hasSalonRules`, every salon rule keeps its default. */
+export function createArbitraries({ hasSalonRules }) {
+  const addRuleFields = (fields, ruleFields) =>
+    hasSalonRules ? { ...fields, ...ruleFields } : fields;
+  const payFields = fc.record(addRuleFields(PAY_FIELDS, SALON_RULE_FIELDS));
+  const treatment = fc.record(addRuleFields(TREATMENT_FIELDS, TREATMENT_RULE_FIELDS));
+  const collections = addRuleFields(
+    {
+      treatments: fc.array(treatment, { minLength: 1 }),
+      expenses: fc.array(expenseArbitrary, { maxLength: 3 }),
+    },
+    RULE_COLLECTIONS,
+  );
+  const workplace = fc.record({
+    workplace: payFields,
+    courses: createMenuArbitrary(
+      COURSE_NAMES,
+      addRuleFields({ minutes, priceYen: priceArbitrary }, COURSE_RULE_FIELDS),
+    ),
+    options: createMenuArbitrary(OPTION_NAMES, { priceYen: yen, sharePct: percent }),
+    ...collections,
+  });
+  return { payFields, treatment, records: fc.record(collections), workplace };
+}
