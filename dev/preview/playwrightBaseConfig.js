@@ -22,6 +22,8 @@ const playwrightBaseConfig = {
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        // Software compositing is several times faster than an emulated GPU.
+        '--disable-gpu',
         '--disable-quic',
         '--disable-sync',
       ],

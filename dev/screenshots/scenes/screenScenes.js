@@ -49,7 +49,7 @@ export const SCREEN_SCENES = {
   'treatment-edit': (page) => pressButtons(page, TODAY_CELL, TREATMENT_ROW),
   'treatment-delete': (page) => pressButtons(page, TODAY_CELL, TREATMENT_ROW, 'Delete treatment'),
   'date-picker': (page) => pressButtons(page, 'Add treatment', /^Date,/),
-  'expense-edit': (page) => pressButtons(page, TODAY_CELL, /^Transport,/),
+  'expense-edit': (page) => pressButtons(page, TODAY_CELL, /^(Transport|Supplies),/),
   'payout-form': async (page) => {
     await pressButtons(page, TODAY_CELL, 'Enter amount');
     await fillFields(page, { 'Amount received': '20000' });

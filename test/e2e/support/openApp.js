@@ -1,25 +1,6 @@
-import { createAppDataRepository } from '../../../src/services/appDataRepository';
-import {
-  createPreferencesRepository,
-  DEFAULT_PREFERENCES,
-} from '../../../src/services/preferencesRepository';
-import { createMemoryStorage } from '../../fakes/createMemoryStorage';
+import { createSeededStorage } from '../../fakes/createSeededStorage';
 
 const DEFAULT_NOW = new Date('2026-10-23T21:40:00+09:00');
-
-async function buildStorageEntries({ appData, preferences, storedValues = {} }) {
-  const storage = createMemoryStorage();
-  if (appData) {
-    await createAppDataRepository(storage).saveAppData(appData);
-  }
-  if (preferences) {
-    await createPreferencesRepository(storage).savePreferences({
-      ...DEFAULT_PREFERENCES,
-      ...preferences,
-    });
-  }
-  return [...storage.values, ...Object.entries(storedValues)];
-}
 
 /** Writes from an empty page on the app's origin. An init script would run again on each reload. */
 async function seedBrowserStorage(page, entries) {
@@ -39,7 +20,8 @@ export async function openApp(
   page,
   { appData, preferences, storedValues, now = DEFAULT_NOW } = {},
 ) {
-  await seedBrowserStorage(page, await buildStorageEntries({ appData, preferences, storedValues }));
+  const storage = await createSeededStorage({ appData, preferences, storedValues });
+  await seedBrowserStorage(page, [...storage.values]);
   await page.clock.install({ time: now });
   await page.goto('/');
 }

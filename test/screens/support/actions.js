@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './renderApp';
+
+async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Presses each button in turn. */
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressControl('button', name);
+  }
+}
+
+export function selectRadio(name) {
+  return pressControl('radio', name);
+}
+
+export function toggleSwitch(name) {
+  return pressControl('switch', name);
+}
+
+export function toggleCheckbox(name) {
+  return pressControl('checkbox', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+/** Replaces the text of each labelled input, then leaves it. */
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    const input = screen.getByLabelText(label);
+    fireEvent(input, 'focus');
+    fireEvent.changeText(input, text);
+    fireEvent(input, 'blur');
+    await advanceTime();
+  }
+}
