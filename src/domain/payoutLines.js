@@ -27,13 +27,18 @@ export function listPayoutLines(appData, scope) {
   ].filter(Boolean);
 }
 
+/** Subtracts the smaller of the cash and the pay from the larger, so the result is never negative. */
 export function listCashLines(appData, scope) {
   const { cashSalesYen, cashSettlementYen } = calculateCashSettlement(appData, scope);
+  const cashLine = { label: 'Cash from customers', amountYen: cashSalesYen, role: 'item' };
+  const payLine = { label: 'Your pay', amountYen: cashSalesYen - cashSettlementYen, role: 'item' };
+  const isOwedBySalon = cashSettlementYen < 0;
+  const [largerLine, smallerLine] = isOwedBySalon ? [payLine, cashLine] : [cashLine, payLine];
   return [
-    { label: 'Cash from customers', amountYen: cashSalesYen, role: 'item' },
-    { label: 'Your pay', amountYen: cashSettlementYen - cashSalesYen, role: 'item' },
+    largerLine,
+    { ...smallerLine, amountYen: 0 - smallerLine.amountYen },
     {
-      label: cashSettlementYen < 0 ? 'The salon owes you' : 'Hand to the salon',
+      label: isOwedBySalon ? 'The salon owes you' : 'Hand to the salon',
       amountYen: Math.abs(cashSettlementYen),
       role: 'total',
     },

@@ -35,17 +35,25 @@ describe('listPayoutLines', () => {
   });
 });
 
-test.each([
-  ['cash', 10000, 'Hand to the salon', 3000],
-  ['card', 0, 'The salon owes you', 7000],
-])(
-  'listCashLines says who owes whom after a %s payment',
-  (paymentMethod, cashSalesYen, label, amountYen) => {
+describe('listCashLines', () => {
+  function listLinesForPayment(paymentMethod) {
     const appData = buildAppData({ treatments: [{ customerType: 'regular', paymentMethod }] });
-    expect(listCashLines(appData, getScope(appData, '2026-10-23'))).toMatchObject([
-      { label: 'Cash from customers', amountYen: cashSalesYen },
+    return listCashLines(appData, getScope(appData, '2026-10-23'));
+  }
+
+  test('subtracts the pay from larger cash sales', () => {
+    expect(listLinesForPayment('cash')).toMatchObject([
+      { label: 'Cash from customers', amountYen: 10000 },
       { label: 'Your pay', amountYen: -7000 },
-      { label, amountYen },
+      { label: 'Hand to the salon', amountYen: 3000 },
     ]);
-  },
-);
+  });
+
+  test('subtracts smaller cash sales from the pay', () => {
+    expect(listLinesForPayment('card')).toMatchObject([
+      { label: 'Your pay', amountYen: 7000 },
+      { label: 'Cash from customers', amountYen: 0 },
+      { label: 'The salon owes you', amountYen: 7000 },
+    ]);
+  });
+});

@@ -1,12 +1,20 @@
-import DividedList from './DividedList';
+import { View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
 import LedgerRow from './LedgerRow';
 
-export default function Ledger({ lines, ruleColor }) {
+/** Draws a rule between lines, except above the parts of an item. */
+export default function Ledger({ lines, ruleColor = 'border' }) {
+  const { tw } = useTheme();
   return (
-    <DividedList ruleColor={ruleColor}>
+    <View>
       {lines.map((line, index) => (
-        <LedgerRow key={index} line={line} />
+        <LedgerRow
+          key={index}
+          line={line}
+          style={index > 0 && line.role !== 'part' && tw`border-t border-${ruleColor}`}
+        />
       ))}
-    </DividedList>
+    </View>
   );
 }

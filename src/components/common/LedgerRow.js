@@ -10,7 +10,7 @@ import LabelledGroup from './LabelledGroup';
 
 const ROLE_STYLES = {
   item: { classes: 'py-2.5', variant: 'body', color: 'text' },
-  part: { classes: 'py-1.5 pl-4', variant: 'caption', color: 'muted' },
+  part: { classes: '-mt-1 pb-2 pl-4', variant: 'caption', color: 'muted' },
   compact: { classes: 'py-0.5', variant: 'caption', color: 'text' },
   compactReference: { classes: 'py-0.5', variant: 'caption', color: 'muted' },
   reference: { classes: 'py-2.5', variant: 'body', color: 'muted' },
@@ -19,14 +19,14 @@ const ROLE_STYLES = {
 };
 
 /** Shows one ledger line, `{ label, detail, amountYen, role }`. */
-export default function LedgerRow({ line: { label, detail, amountYen, role } }) {
+export default function LedgerRow({ line: { label, detail, amountYen, role }, style }) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
   const { classes, variant, color, amountColor = color } = ROLE_STYLES[role];
   return (
     <LabelledGroup
       label={joinAccessibilityLabel(label, detail, formatSpokenYen(amountYen))}
-      style={tw`flex-row items-center gap-3 ${classes}`}
+      style={[tw`flex-row items-center gap-3 ${classes}`, style]}
     >
       <View style={tw`min-w-2/5 flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
         <AppText variant={variant} color={color} style={tw`shrink`}>

@@ -12,17 +12,17 @@ export default function DayPaySections({ scope, ledger }) {
   const isDailyPaid = isPayoutPeriod(appData, scope);
   return (
     <>
-      {(ledger.hasTreatmentRules || ledger.hasDayRules) && (
-        <Section title="How it adds up">
-          <LedgerCard lines={listTakeHomeLines(ledger)} />
-        </Section>
-      )}
       {isDailyPaid && (
         <Section title="Cash">
           <LedgerCard lines={listCashLines(appData, scope)} />
         </Section>
       )}
       {(isDailyPaid || findPayout(appData, scope)) && <PayoutSection scope={scope} />}
+      {(ledger.hasTreatmentRules || ledger.hasDayRules) && (
+        <Section title="How it adds up">
+          <LedgerCard lines={listTakeHomeLines(ledger)} />
+        </Section>
+      )}
     </>
   );
 }

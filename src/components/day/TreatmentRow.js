@@ -42,6 +42,7 @@ export default function TreatmentRow({ treatment }) {
         <Badge label={customerLabel} tone={CUSTOMER_TYPE_TONES[customerType]} />
         {caption !== '' && <Caption style={tw`shrink`}>{caption}</Caption>}
       </View>
+      {treatment.note !== '' && <Caption numberOfLines={1}>{treatment.note}</Caption>}
     </RecordRow>
   );
 }

@@ -6,7 +6,6 @@ import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 
 const MOVE_OFFSETS = { moveUp: -1, moveDown: 1 };
-const DRAG_DELAY_MS = 80;
 
 /** A course or an option. It is reordered by a drag, or by a screen reader's move actions. */
 export default function MenuItemRow({
@@ -20,8 +19,7 @@ export default function MenuItemRow({
   onMove,
 }) {
   const { tw } = useTheme();
-  const reorderProps = {
-    onLongPress: onDragStart,
+  const moveActionProps = {
     accessibilityActions: [
       !isFirst && { name: 'moveUp', label: 'Move up' },
       !isLast && { name: 'moveDown', label: 'Move down' },
@@ -42,7 +40,8 @@ export default function MenuItemRow({
             caption={caption}
             trailing={null}
             onPress={onPress}
-            {...reorderProps}
+            onLongPress={onDragStart}
+            {...moveActionProps}
           />
         </View>
         <IconButton
@@ -50,9 +49,9 @@ export default function MenuItemRow({
           label={`Reorder ${title}`}
           color="muted"
           size={26}
-          delayLongPress={DRAG_DELAY_MS}
-          style={tw`w-14 self-stretch`}
-          {...reorderProps}
+          onPressIn={onDragStart}
+          style={[tw`w-14 self-stretch`, { touchAction: 'none' }]}
+          {...moveActionProps}
         />
       </Card>
     </View>

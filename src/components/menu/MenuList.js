@@ -52,7 +52,7 @@ export default function MenuList({ collectionName, workplaceId }) {
     <View style={tw`gap-3 px-4 pb-16`}>
       {items.length === 0 && <EmptyCard message={emptyMessage} />}
       {items.length > 1 && (
-        <Caption>Hold and drag to change the order in the treatment form.</Caption>
+        <Caption>Drag a handle to change the order in the treatment form.</Caption>
       )}
       <ArchivedMenuSection collectionName={collectionName} workplaceId={workplaceId} />
     </View>

@@ -32,7 +32,7 @@ export default function MonthActions({ scope, hasWorkedDays }) {
           <ListRow
             icon="calculator-outline"
             title="Recalculate"
-            caption="Correct this month with today’s rates or prices"
+            caption="Use today’s rates or prices"
             onPress={() => navigation.navigate('Recalculate', scope)}
           />
         </ListCard>

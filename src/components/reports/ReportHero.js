@@ -12,13 +12,13 @@ import LabelledGroup from '../common/LabelledGroup';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
 
-/** 'Sep', '1–23 Sep', '2025' or '2025 to 23 Oct'. */
+/** 'Sep', '1–23 Sep', '2025' or, on two lines, '2025 to 23 Oct'. */
 function formatPreviousSpan({ previousPeriod, previousLastDate }) {
   const isYear = getPeriodUnit(previousPeriod) === 'year';
   if (!previousLastDate) return isYear ? previousPeriod : formatShortMonth(previousPeriod);
   const lastDay = getDayOfMonth(previousLastDate);
   const lastDateText = `${lastDay} ${formatShortMonth(previousLastDate)}`;
-  if (isYear) return `${previousPeriod} to ${lastDateText}`;
+  if (isYear) return `${previousPeriod}\nto ${lastDateText}`;
   return lastDay === 1 ? lastDateText : `1–${lastDateText}`;
 }
 
@@ -27,12 +27,9 @@ function ChangeLabel({ comparison }) {
   const isDown = comparison.changePct < 0;
   const text = `${formatInteger(Math.abs(comparison.changePct))}% vs ${formatPreviousSpan(comparison)}`;
   return (
-    <LabelledGroup
-      label={`${isDown ? 'Down' : 'Up'} ${text}`}
-      style={tw`flex-row items-center gap-1`}
-    >
+    <LabelledGroup label={`${isDown ? 'Down' : 'Up'} ${text}`} style={tw`flex-row gap-1`}>
       <Icon name={isDown ? 'trending-down' : 'trending-up'} size={16} color="headerHighlight" />
-      <Caption color="headerHighlight" isCompact style={tw`shrink`}>
+      <Caption color="headerHighlight" isCompact style={tw`shrink text-right`}>
         {text}
       </Caption>
     </LabelledGroup>

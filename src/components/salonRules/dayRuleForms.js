@@ -16,7 +16,7 @@ function formatDailyAmount(amountYen, formatYen) {
 const guarantee = {
   icon: 'shield-checkmark-outline',
   title: 'Minimum guarantee',
-  description: 'On a slow day, the salon tops your commission up to this amount (最低保証).',
+  description: '最低保証: on a slow day, the salon tops your commission up to this amount.',
   listFields: () => [createNumberField('dailyGuaranteeYen', 'yen', 'Guarantee a day')],
   formatValue: ({ terms, formatYen }) => formatDailyAmount(terms.dailyGuaranteeYen, formatYen),
   formatExample({ terms, course, formatYen }) {
@@ -29,7 +29,7 @@ const guarantee = {
 const allowance = {
   icon: 'train-outline',
   title: 'Transport allowance',
-  description: 'What the salon adds for each day that you work (交通費).',
+  description: '交通費: what the salon adds for each day that you work.',
   listFields: () => [createNumberField('dailyAllowanceYen', 'yen', 'Allowance a day')],
   formatValue: ({ terms, formatYen }) => formatDailyAmount(terms.dailyAllowanceYen, formatYen),
   formatExample: ({ terms, formatYen }) =>
@@ -40,7 +40,7 @@ const salonFee = {
   icon: 'remove-circle-outline',
   title: 'Salon fee',
   description:
-    'What the salon takes for the room, towels and oil (雑費) on a day with customers. The parts add up.',
+    '雑費: what the salon takes for the room, towels and oil on a day with customers. The parts add up.',
   listFields: () => [
     createNumberField('salonFeePerDayYen', 'yen', 'Each day'),
     createNumberField('salonFeePerTreatmentYen', 'yen', 'Each treatment'),
@@ -68,8 +68,8 @@ const salonFee = {
 };
 
 const PAY_CYCLE_CHOICES = [
-  { value: 'monthly', title: 'Monthly', caption: 'One payment for the month' },
-  { value: 'daily', title: 'Daily', caption: 'At the end of each shift (日払い)' },
+  { value: 'monthly', title: 'Monthly', caption: '月払い: one payment for the month' },
+  { value: 'daily', title: 'Daily', caption: '日払い: at the end of each shift' },
 ];
 
 const payCycle = {

@@ -10,7 +10,7 @@ const EXAMPLE_DISCOUNT_YEN = 2000;
 const regularFee = {
   icon: 'heart-outline',
   title: 'Fee for regulars',
-  description: 'Some salons charge a regular (本指名) more than a first nomination.',
+  description: '本指名料: some salons charge a regular more than a first nomination.',
   listFields: () => [
     createNumberField('regularFeeYen', 'optionalYen', 'Regular fee', 'Same as a nomination'),
     createNumberField(
@@ -34,7 +34,7 @@ const regularFee = {
 const extension = {
   icon: 'timer-outline',
   title: 'Paid extension',
-  description: 'What a customer pays to stay longer (延長).',
+  description: '延長: what a customer pays to stay longer.',
   listFields: (terms) =>
     [
       createNumberField('extensionPriceYen', 'yen', 'Customer pays'),

@@ -57,7 +57,7 @@ export function listPreviewLines(preview, formatYen) {
     })),
     ...preview.dayRuleLines.map((line) => ({
       ...line,
-      detail: 'for the day',
+      detail: '(whole day)',
       role: 'compactReference',
     })),
   ];

@@ -26,7 +26,7 @@ export default function PayFields({ workplaceId }) {
       <PayMethodCard />
       <Card
         title="Nominations"
-        caption="What a customer pays to ask for you, and how much you keep."
+        caption="指名料: what a customer pays to ask for you, and how much of it you keep."
       >
         <TextFieldRow fields={NOMINATION_FEE_FIELDS} />
       </Card>
@@ -36,7 +36,7 @@ export default function PayFields({ workplaceId }) {
           name="withholdingOn"
           icon="receipt-outline"
           title="Tax withheld at source"
-          caption="The salon keeps back income tax (源泉徴収). Many do not."
+          caption="源泉徴収: the salon keeps back income tax. Many do not."
         />
         {isWithholdingOn && (
           <View style={tw`py-3`}>

@@ -18,6 +18,12 @@ const RATE_FIELDS = Object.entries(RATE_FIELD_NAMES).map(([customerType, name]) 
   unit: 'percent',
 }));
 
+const RATE_HINT = [
+  'Your share of the course price.',
+  'Nominated (指名): asked for you.',
+  'Regular (本指名): came back for you.',
+].join('\n');
+
 export default function PayMethodCard() {
   const payMethod = useWatch({ name: 'payMethod' });
   return (
@@ -36,10 +42,7 @@ export default function PayMethodCard() {
           hint="Paid for the minutes of each course and its extension."
         />
       ) : (
-        <TextFieldRow
-          fields={RATE_FIELDS}
-          hint="Your share of the course price. A nominated customer (指名) asked for you; a regular (本指名) came back for you."
-        />
+        <TextFieldRow fields={RATE_FIELDS} hint={RATE_HINT} />
       )}
     </Card>
   );

@@ -32,7 +32,7 @@ export default function TiersCard() {
   return (
     <Card
       title="Steps"
-      caption="Some salons raise your rate for the whole month once you reach a number of nominations (スライド). Only the highest step counts."
+      caption="スライド: your rate rises for the whole month once you reach a number of nominations. Only the highest step counts."
       style={tw`pb-1.5`}
     >
       {tiers.map((tier, index) => (

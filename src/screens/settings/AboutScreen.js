@@ -40,6 +40,11 @@ export default function AboutScreen() {
             caption="A backup, CSV or PDF goes only where you send it."
           />
           <ListRow
+            icon="swap-horizontal-outline"
+            title="A transfer that you start"
+            caption="Some Android phones include app data when you copy everything to a new phone."
+          />
+          <ListRow
             icon="bug-outline"
             title="Error reports"
             caption="If the app fails, it may send its version and where the fault happened. Never a name, note, date or amount."
