@@ -30,34 +30,38 @@ function scrollForward(element, stepRatio) {
 }
 
 /** Waits for two equal images, because Playwright cannot finish animations driven by JavaScript. */
-async function saveStableScreenshot(page, filePath) {
+async function takeStableScreenshot(page) {
   let image = await page.screenshot({ animations: 'disabled' });
   await expect(async () => {
     const previousImage = image;
     await page.waitForTimeout(150);
     image = await page.screenshot({ animations: 'disabled' });
-    expect(image.equals(previousImage), `${filePath} is still animating`).toBe(true);
+    expect(image.equals(previousImage), 'The page is still animating').toBe(true);
   }).toPass({ intervals: [0], timeout: 20_000 });
-  await writeFile(filePath, image);
+  return image;
 }
 
-/** Writes build/screenshots/<project>/<name>.png, then <name>-2.png and on while it scrolls. */
+async function saveInEachScheme(page, fileName) {
+  for (const colorScheme of ['light', 'dark']) {
+    const directoryName = `${colorScheme}-${test.info().project.name}`;
+    const outputDirectory = path.join(ROOT_DIRECTORY, 'build/screenshots', directoryName);
+    await mkdir(outputDirectory, { recursive: true });
+    await page.emulateMedia({ colorScheme });
+    await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));
+  }
+}
+
+/** Writes build/screenshots/<scheme>-<width>/<name>.png, then <name>-2.png and on as it scrolls. */
 export async function captureScreen(page, name) {
-  const outputDirectory = path.join(ROOT_DIRECTORY, 'build/screenshots', test.info().project.name);
-  await mkdir(outputDirectory, { recursive: true });
   await page.evaluate(() => document.fonts.ready);
-  await saveStableScreenshot(page, path.join(outputDirectory, `${name}.png`));
+  await saveInEachScheme(page, `${name}.png`);
 
   const scroller = (await page.evaluateHandle(findVisibleScroller)).asElement();
   if (!scroller) return;
 
-  const initialScrollTop = await scroller.evaluate((element) => element.scrollTop);
   let imageCount = 1;
   while (await scroller.evaluate(scrollForward, SCROLL_STEP_RATIO)) {
     imageCount += 1;
-    await saveStableScreenshot(page, path.join(outputDirectory, `${name}-${imageCount}.png`));
+    await saveInEachScheme(page, `${name}-${imageCount}.png`);
   }
-  await scroller.evaluate((element, scrollTop) => {
-    element.scrollTop = scrollTop;
-  }, initialScrollTop);
 }

@@ -2,7 +2,6 @@ const { defineConfig } = require('@playwright/test');
 
 const { playwrightBaseConfig } = require('../preview/playwrightBaseConfig');
 
-const COLOR_SCHEMES = ['light', 'dark'];
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -12,10 +11,8 @@ const VIEWPORTS = [
 module.exports = defineConfig({
   ...playwrightBaseConfig,
   testMatch: '*.scenes.js',
-  projects: COLOR_SCHEMES.flatMap((colorScheme) =>
-    VIEWPORTS.map((viewport) => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport, deviceScaleFactor: 2 },
-    })),
-  ),
+  projects: VIEWPORTS.map((viewport) => ({
+    name: String(viewport.width),
+    use: { viewport, deviceScaleFactor: 1.5 },
+  })),
 });

@@ -7,30 +7,15 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../../../test/e2e/support/actions';
+import {
+  openFromTab,
+  openMenuSection,
+  openWorkplaceEditor,
+  openYearReport,
+  TODAY_CELL,
+} from '../../../test/e2e/support/routes';
 
-export const TODAY_CELL = /^Friday 23 October/;
 const TREATMENT_ROW = /^\d\d:\d\d,/;
-
-async function openFromTab(page, tabName, ...buttonNames) {
-  await openTab(page, tabName);
-  await pressButtons(page, ...buttonNames);
-}
-
-export function openWorkplaceEditor(page, ...buttonNames) {
-  return openFromTab(page, 'Settings', /, Active,/, ...buttonNames);
-}
-
-export async function openMenuSection(page, sectionName, ...buttonNames) {
-  await openWorkplaceEditor(page);
-  await selectRadio(page, sectionName);
-  await pressButtons(page, ...buttonNames);
-}
-
-export async function openYearReport(page, ...buttonNames) {
-  await openTab(page, 'Reports');
-  await selectRadio(page, 'Year');
-  await pressButtons(page, ...buttonNames);
-}
 
 function openSalonRule(page, ruleName) {
   return openWorkplaceEditor(page, /^More salon rules/, ruleName);
@@ -49,6 +34,7 @@ export const SCREEN_SCENES = {
   'treatment-edit': (page) => pressButtons(page, TODAY_CELL, TREATMENT_ROW),
   'treatment-delete': (page) => pressButtons(page, TODAY_CELL, TREATMENT_ROW, 'Delete treatment'),
   'date-picker': (page) => pressButtons(page, 'Add treatment', /^Date,/),
+  'time-picker': (page) => pressButtons(page, 'Add treatment', /^Start time,/),
   'expense-edit': (page) => pressButtons(page, TODAY_CELL, /^(Transport|Supplies),/),
   'payout-form': async (page) => {
     await pressButtons(page, TODAY_CELL, 'Enter amount');

@@ -10,7 +10,12 @@ import {
   uploadFile,
 } from '../../../test/e2e/support/actions';
 import { createTemplateAppData, createTypicalAppData } from './sceneData';
-import { openMenuSection, openWorkplaceEditor, openYearReport, TODAY_CELL } from './screenScenes';
+import {
+  openMenuSection,
+  openWorkplaceEditor,
+  openYearReport,
+  TODAY_CELL,
+} from '../../../test/e2e/support/routes';
 
 const PLAIN_DAY = {
   workplace: { withholdingOn: true },

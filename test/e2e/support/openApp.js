@@ -1,9 +1,13 @@
+import { expect } from '@playwright/test';
+
+import { APP_DATA_KEY } from '../../../src/services/storage/storageKeys';
 import { createSeededStorage } from '../../fakes/createSeededStorage';
 
 const DEFAULT_NOW = new Date('2026-10-23T21:40:00+09:00');
 
 /** Writes from an empty page on the app's origin. An init script would run again on each reload. */
-async function seedBrowserStorage(page, entries) {
+export async function seedBrowserStorage(page, contents) {
+  const entries = [...(await createSeededStorage(contents)).values];
   await page.route('/seed', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
     times: 1,
   });
@@ -20,8 +24,15 @@ export async function openApp(
   page,
   { appData, preferences, storedValues, now = DEFAULT_NOW } = {},
 ) {
-  const storage = await createSeededStorage({ appData, preferences, storedValues });
-  await seedBrowserStorage(page, [...storage.values]);
+  await seedBrowserStorage(page, { appData, preferences, storedValues });
   await page.clock.install({ time: now });
   await page.goto('/');
+}
+
+/** Reloads once the document is stored. IndexedDB runs the read after any pending write. */
+export async function reloadApp(page) {
+  const readRoot = () =>
+    page.evaluate((key) => globalThis.devServices.storage.get(key), APP_DATA_KEY);
+  await expect.poll(readRoot).not.toBeNull();
+  await page.reload();
 }

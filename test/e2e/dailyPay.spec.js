@@ -1,0 +1,67 @@
+import {
+  expectFigure,
+  fillFields,
+  getControl,
+  pressButtons,
+  selectRadio,
+  toggleSwitch,
+} from './support/actions';
+import { openApp } from './support/openApp';
+import { expect, test } from './support/test';
+
+async function saveRule(page, ruleName, textByLabel) {
+  await pressButtons(page, ruleName);
+  await fillFields(page, textByLabel);
+  await pressButtons(page, 'Save');
+}
+
+async function setUpDailyPaidSalon(page) {
+  await fillFields(page, { 'Workplace name': 'Salon Hinoki' });
+  await pressButtons(page, 'Start tracking', /^Check these rates/);
+  await toggleSwitch(page, /^Tax withheld/);
+  await pressButtons(page, /^More salon rules/, /^Payday/);
+  await selectRadio(page, /^Daily/);
+  await pressButtons(page, 'Save');
+  await saveRule(page, /^Salon fee/, { 'Each treatment': '1000', 'At most a day': '2000' });
+  await saveRule(page, /^Transport allowance/, { 'Allowance a day': '500' });
+  await pressButtons(page, 'Back', 'Save changes');
+}
+
+async function logTreatment(page, { startTime, course, paymentMethod }) {
+  await pressButtons(page, 'Add treatment', /^Start time/);
+  await page.getByLabel('Time', { exact: true }).fill(startTime);
+  await pressButtons(page, 'Done');
+  await selectRadio(page, course);
+  await selectRadio(page, paymentMethod);
+  await pressButtons(page, 'Save', 'Back');
+}
+
+test('finds a ¥1,000 short payout for a shift from 20:00 to 03:00 across a month’s end', async ({
+  page,
+}) => {
+  await openApp(page, { now: new Date('2026-10-31T21:30:00+09:00') });
+  await setUpDailyPaidSalon(page);
+
+  await logTreatment(page, { startTime: '20:00', course: /^Standard 90/, paymentMethod: 'Cash' });
+  await page.clock.fastForward('05:30:00');
+  await logTreatment(page, { startTime: '01:00', course: /^Long 120/, paymentMethod: 'Cash' });
+  await logTreatment(page, { startTime: '23:00', course: /^Standard 60/, paymentMethod: 'Card' });
+  await pressButtons(page, /^Saturday 31 October/);
+
+  await expect(page.getByRole('button', { name: /^\d\d:\d\d/ })).toContainText([
+    '20:00',
+    '23:00',
+    '01:00',
+  ]);
+  // 24,000 commission + 500 allowance − 2,501 withheld − 2,000 salon fee.
+  await expectFigure(page, 'Due from the salon, 19,999 yen');
+  await expectFigure(page, 'Hand to the salon, 16,001 yen');
+
+  await pressButtons(page, 'Enter amount');
+  await fillFields(page, { 'Amount received': '18,999' });
+  await pressButtons(page, 'Save', 'Back');
+
+  const cellLabel =
+    'Saturday 31 October, take-home 19,999 yen, Paid 1,000 yen less than your records';
+  await expect(getControl(page, 'button', cellLabel)).toBeVisible();
+});
