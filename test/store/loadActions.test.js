@@ -1,0 +1,68 @@
+import { launchStore, startStore } from './support';
+
+const FAIL_CLOSED_STATE = {
+  isLocked: true,
+  preferences: { isAppLockEnabled: true, areAmountsHidden: true },
+};
+
+test('starts empty and unlocked on a new phone', async () => {
+  const { getState } = await startStore({ appData: null });
+
+  expect(getState()).toMatchObject({ status: 'empty', appData: null, isLocked: false });
+});
+
+test('clears the file cache at launch', async () => {
+  const { services } = await startStore();
+
+  expect(services.files.clearCacheCount).toBe(1);
+});
+
+test.each([
+  ['unreadable', '{"meta":'],
+  ['unsupportedSchemaVersion', '{"meta":{"schemaVersion":999}}'],
+])('leaves storage unchanged when the status is %s', async (status, rootText) => {
+  const { getState, storage } = await startStore({ storedValues: { 'tedori/appData': rootText } });
+
+  expect(getState()).toMatchObject({ status, appData: null });
+  expect([...storage.values]).toEqual([['tedori/appData', rootText]]);
+});
+
+test.each(['{"theme":', 'null', '{"isAppLockEnabled":"yes"}'])(
+  'locks and hides amounts when the stored preferences are %s',
+  async (text) => {
+    const { getState } = await startStore({ storedValues: { 'tedori/preferences': text } });
+
+    expect(getState()).toMatchObject({ status: 'loaded', ...FAIL_CLOSED_STATE });
+  },
+);
+
+describe('when reads fail at launch', () => {
+  let store;
+
+  beforeEach(async () => {
+    const { services, storage } = await startStore({ preferences: { isAppLockEnabled: true } });
+    storage.setReadFailure(true);
+    store = await launchStore(services);
+    storage.setReadFailure(false);
+  });
+
+  test('locks and hides amounts', () => {
+    expect(store.getState()).toMatchObject({ status: 'unreadable', ...FAIL_CLOSED_STATE });
+  });
+
+  test('a second load reads the document and the stored preferences', async () => {
+    await store.actions.loadStoredState();
+
+    expect(store.getState()).toMatchObject({
+      status: 'loaded',
+      preferences: { areAmountsHidden: false },
+    });
+  });
+
+  test('a second load does not lock an unlocked app', async () => {
+    await store.actions.unlockApp();
+    await store.actions.loadStoredState();
+
+    expect(store.getState().isLocked).toBe(false);
+  });
+});
