@@ -1,12 +1,16 @@
 import { format } from 'node:util';
 
+// react-native-draggable-flatlist calls InteractionManager when its data changes.
+const IGNORED_MESSAGE_PATTERN = /^InteractionManager has been deprecated/;
+
 // Messages are collected, not thrown, because the code under test could catch the exception.
 // A test that expects output replaces the method with jest.spyOn and asserts on the spy.
 const messages = [];
 
 for (const methodName of ['warn', 'error']) {
   console[methodName] = (...args) => {
-    messages.push(`console.${methodName}: ${format(...args)}`);
+    const message = format(...args);
+    if (!IGNORED_MESSAGE_PATTERN.test(message)) messages.push(`console.${methodName}: ${message}`);
   };
 }
 
