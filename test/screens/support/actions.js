@@ -40,3 +40,11 @@ export async function fillFields(textByLabel) {
     await advanceTime();
   }
 }
+
+/** The second press arrives before the app has handled the first. */
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+}

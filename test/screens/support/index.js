@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './assertions';
+export * from './deviceEvents';
+export * from './flows';
+export * from './renderApp';
