@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+
+import { createErrorReporter } from '../../src/services/errorReporter';
+import { appendWorkplace, buildAppData, listTreatmentValues } from '../builders';
+import {
+  deleteWorkplace,
+  expectHeading,
+  expectLabels,
+  expectText,
+  fillFields,
+  listLabels,
+  listTreatmentLabels,
+  loadStoredAppData,
+  logTreatment,
+  openDay,
+  openSetting,
+  openTab,
+  openYearReport,
+  pickBackupFile,
+  pressButtons,
+  renderApp,
+  selectRadio,
+  toggleCheckbox,
+} from './support';
+
+async function startFreshInstall(templatePattern, options) {
+  const services = await renderApp(options);
+  await selectRadio(templatePattern);
+  await fillFields({ 'Workplace name': 'Salon Hinoki' });
+  await pressButtons('Start tracking');
+  return services;
+}
+
+/** Sets up a workplace with one ¥10,000 course of 60 minutes, and ends on its pay form. */
+async function setUpWorkplace() {
+  const services = await startFreshInstall(/^Custom/);
+  await openSetting('Salon Hinoki');
+  await selectRadio('Courses');
+  await pressButtons(/^Standard 60, /);
+  await fillFields({ Price: '10000' });
+  await pressButtons('Save');
+  await selectRadio('Pay');
+  return services;
+}
+
+async function savePayForm() {
+  await pressButtons('Save changes');
+  await openTab('Calendar');
+}
+
+test('the first workplace opens the calendar and has its template’s courses', async () => {
+  await startFreshInstall(/^Relaxation/);
+  expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+
+  await pressButtons('Add treatment');
+
+  expect(listLabels(/ min · /)).toEqual([
+    'Body 30, 30 min · ¥2,400',
+    'Body 60, 60 min · ¥3,980',
+    'Body 90, 90 min · ¥5,980',
+    'Body 120, 120 min · ¥7,960',
+    'Foot 30, 30 min · ¥2,800',
+  ]);
+});
+
+test('a walk-in at 50% of a ¥10,000 course pays ¥5,000', async () => {
+  await setUpWorkplace();
+  await fillFields({ 'Walk-in': '50' });
+  await savePayForm();
+
+  await logTreatment('Walk-in');
+
+  expect(listTreatmentLabels()).toEqual(['12:00, Standard 60, Walk-in, 5,000 yen']);
+});
+
+test('a nomination with its fee and an option pays ¥8,500', async () => {
+  await setUpWorkplace();
+  await selectRadio('Options');
+  await pressButtons('Add option');
+  await fillFields({ Name: 'Hot stone', Price: '1000', 'Your share': '50' });
+  await pressButtons('Save');
+  await selectRadio('Pay');
+  await fillFields({ Nominated: '60', Fee: '2000', 'Your share': '100' });
+  await savePayForm();
+
+  await pressButtons('Add treatment');
+  await selectRadio('Nominated');
+  await toggleCheckbox('Hot stone');
+  await pressButtons('Save');
+
+  expect(listTreatmentLabels()).toEqual(['12:00, Standard 60, Nominated, Hot stone, 8,500 yen']);
+});
+
+test('the third nomination moves all three to 65%', async () => {
+  const services = await setUpWorkplace();
+  await pressButtons('Add a step');
+  await fillFields({ Nominated: '60', 'Step 1 from': '3', 'Step 1 adds': '5' });
+  await savePayForm();
+  await logTreatment('Nominated');
+  await logTreatment('Nominated');
+  expectLabels('Commission, 12,000 yen');
+
+  await logTreatment('Nominated');
+
+  expectLabels('Commission, 19,500 yen');
+  expect(listTreatmentValues(await loadStoredAppData(services), 'appliedRatePct')).toEqual([
+    65, 65, 65,
+  ]);
+});
+
+test('¥3,000 an hour pays ¥4,500 for 60 minutes and a 30-minute extension', async () => {
+  await setUpWorkplace();
+  await selectRadio(/^Hourly/);
+  await fillFields({ 'Hourly rate': '3000' });
+  await savePayForm();
+
+  await pressButtons('Add treatment');
+  await fillFields({ Extension: '30' });
+  await pressButtons('Save');
+
+  expect(listTreatmentLabels()).toEqual(['12:00, Standard 60, Walk-in, +30 min, 4,500 yen']);
+});
+
+test('the month report deducts withholding and expenses from commission', async () => {
+  const appData = buildAppData({
+    workplace: { withholdingOn: true, withholdingPct: 10.21 },
+    courses: [{ priceYen: 100000 }],
+    treatments: [{ date: '2026-10-05' }, { date: '2026-10-20' }],
+    expenses: [{ amountYen: 2000 }],
+  });
+  await renderApp({ appData });
+
+  await openTab('Reports');
+
+  expectLabels('Commission, 100,000 yen', 'Take-home, 87,790 yen');
+});
+
+test('changing a walk-in to a regular updates the commission, the day and the month', async () => {
+  await renderApp({ appData: buildAppData({ treatments: [{ date: '2026-10-05' }, {}] }) });
+  await openDay();
+
+  await pressButtons(/^12:00, /);
+  await selectRadio('Regular');
+  await pressButtons('Save');
+
+  expectLabels('12:00, Standard 60, Regular, 7,000 yen', 'Take-home, 7,000 yen');
+  await pressButtons('Back');
+  expectLabels('Friday 23 October, take-home 7,000 yen', 'October take-home, 12,000 yen');
+});
+
+test('the year view charts three months and totals them', async () => {
+  const treatments = [
+    { date: '2026-03-10' },
+    { date: '2026-06-10', customerType: 'nominated' },
+    { date: '2026-10-10', customerType: 'regular' },
+  ];
+  await renderApp({ appData: buildAppData({ treatments }) });
+
+  await openYearReport();
+
+  const [chartLabel] = listLabels(/^Take-home by month/);
+  expect(chartLabel.match(/\w+, [1-9][\d,]* yen/g)).toEqual([
+    'Mar, 5,000 yen',
+    'Jun, 6,000 yen',
+    'Oct, 7,000 yen',
+  ]);
+  expectLabels('Gross sales, 30,000 yen', 'Take-home, 18,000 yen');
+});
+
+test('a backup brings back the records of a deleted workplace', async () => {
+  const records = { treatments: [{}], expenses: [{}] };
+  const appData = appendWorkplace(buildAppData(records), records);
+  const services = await renderApp({ appData });
+  await openSetting('Back up');
+  await pressButtons('Create backup file', 'I saved the file');
+  await deleteWorkplace('Salon Hinoki');
+  expect((await loadStoredAppData(services)).treatments).toHaveLength(1);
+
+  await pickBackupFile(services, services.files.sharedFiles[0].text);
+  await pressButtons('Restore');
+
+  expect(await loadStoredAppData(services)).toEqual(appData);
+  await openTab('Calendar');
+  expectLabels('Workplace, Salon Hinoki', 'October take-home, 4,000 yen');
+});
+
+test('a file that is not JSON is refused and changes nothing', async () => {
+  const appData = buildAppData({ treatments: [{}] });
+  const services = await renderApp({ appData });
+
+  await pickBackupFile(services, 'Shopping list: oil, towels');
+
+  expectHeading('This file is not a valid backup');
+  expect(await loadStoredAppData(services)).toEqual(appData);
+});
+
+test('a CSV export of an empty month shows a message and writes no file', async () => {
+  const { files } = await renderApp({ appData: buildAppData({ treatments: [{}] }) });
+  await openSetting('Export CSV');
+
+  await pressButtons('Previous month', 'Export');
+
+  expectText('No records in this period.');
+  expect(files.sharedFiles).toEqual([]);
+});
+
+test('adding, editing and reporting make no network request', async () => {
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new TypeError('Network request failed'));
+  const errorReporter = createErrorReporter({
+    endpointUrl: 'https://errors.invalid',
+    appVersion: '1.0.0',
+  });
+  await startFreshInstall(/^Relaxation/, { errorReporter });
+
+  await logTreatment('Walk-in');
+  await pressButtons(/^12:00, /);
+  await selectRadio('Nominated');
+  await pressButtons('Save', 'Back');
+  await openTab('Reports');
+
+  expectLabels('Take-home, 1,500 yen');
+  expect(fetchSpy).not.toHaveBeenCalled();
+  fetchSpy.mockRestore();
+});
