@@ -1,0 +1,203 @@
+import { buildAppData } from '../builders';
+import {
+  expectHeading,
+  expectLabels,
+  expectNoText,
+  expectText,
+  fillFields,
+  loadStoredAppData,
+  openSetting,
+  openTab,
+  pickBackupFile,
+  pressButtons,
+  renderApp,
+  restartApp,
+  resumeAppAt,
+} from './support';
+
+const PHONE_DATA = buildAppData({ treatments: [{}, {}], expenses: [{}] });
+const BACKUP_DATA = buildAppData({
+  workplace: { name: 'Lavender' },
+  treatments: [{ date: '2026-10-05' }],
+});
+const BACKUP_TEXT = JSON.stringify(BACKUP_DATA);
+
+function serializeWith(fields) {
+  return JSON.stringify({ ...BACKUP_DATA, ...fields });
+}
+
+function serializeWithTreatment(fields) {
+  return serializeWith({ treatments: [{ ...BACKUP_DATA.treatments[0], ...fields }] });
+}
+
+describe('from Settings', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({ appData: PHONE_DATA });
+  });
+
+  test('confirms with the counts and last dates of both sides', async () => {
+    await pickBackupFile(services, BACKUP_TEXT);
+
+    expectText('2 treatments · 1 expense · 1 workplace Last record 23 Oct 2026');
+    expectText('1 treatment · 0 expenses · 1 workplace Last record 5 Oct 2026');
+  });
+
+  test('changes nothing when the confirmation is cancelled', async () => {
+    await pickBackupFile(services, BACKUP_TEXT);
+
+    await pressButtons('Cancel');
+
+    expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+  });
+
+  test('shows nothing when the picker is cancelled', async () => {
+    await openSetting('Restore');
+
+    expectHeading('Settings');
+    expectNoText(/Could not|restored/);
+  });
+
+  test('shows a busy state while the file is read', async () => {
+    const pendingFile = { sizeBytes: 100, readText: () => new Promise(() => {}) };
+    jest.spyOn(services.files, 'pickFile').mockResolvedValue(pendingFile);
+
+    await openSetting('Restore');
+
+    expectText('Checking the backup…');
+  });
+
+  test('accepts a BOM, CRLF and indentation', async () => {
+    const text = `\uFEFF${JSON.stringify(BACKUP_DATA, null, 4).replaceAll('\n', '\r\n')}`;
+
+    await pickBackupFile(services, text);
+    await pressButtons('Restore');
+
+    expect(await loadStoredAppData(services)).toEqual(BACKUP_DATA);
+  });
+
+  test('keeps a stored commission instead of recalculating it', async () => {
+    await pickBackupFile(services, serializeWithTreatment({ commissionYen: 4321 }));
+    await pressButtons('Restore');
+
+    await openTab('Calendar');
+    expectLabels('October take-home, 4,321 yen');
+  });
+
+  test('keeps the current data when the write fails', async () => {
+    await pickBackupFile(services, BACKUP_TEXT);
+    services.storage.setWriteFailure(true);
+
+    await pressButtons('Restore');
+
+    expectText('Could not save, try again');
+    expectText('Salon Hinoki');
+  });
+
+  test('refuses a file over 50 MB before reading it', async () => {
+    services.files.setPickedFile({ text: BACKUP_TEXT, sizeBytes: 50 * 1024 * 1024 + 1 });
+
+    await openSetting('Restore');
+
+    expectText('It is larger than 50 MB. Nothing was changed.');
+    expect(services.files.readCount).toBe(0);
+  });
+
+  test('refuses a file that cannot be read as text', async () => {
+    const binaryFile = {
+      sizeBytes: 100,
+      readText: () => Promise.reject(new Error('Invalid UTF-8')),
+    };
+    jest.spyOn(services.files, 'pickFile').mockResolvedValue(binaryFile);
+
+    await openSetting('Restore');
+
+    expectText('It could not be read as text. Nothing was changed.');
+  });
+
+  test.each([
+    ['an empty file', '', /It is empty/],
+    ['a truncated file', BACKUP_TEXT.slice(0, 200), /incomplete or damaged/],
+    ['{}', '{}', /no Tedori backup version/],
+    ['[]', '[]', /no Tedori backup version/],
+    ['null', 'null', /no Tedori backup version/],
+    ['a CSV', 'date,workplace\r\n2026-10-23,Lavender', /another kind of file/],
+    ['an image', '\x89PNG\r\n\x1a\n', /another kind of file/],
+    ['a newer version', serializeWith({ meta: { schemaVersion: 2 } }), /newer version of Tedori/],
+    ['no workplace', serializeWith({ workplaces: [] }), /It has no workplace/],
+    [
+      'a duplicate id',
+      serializeWith({ courses: [...BACKUP_DATA.courses, ...BACKUP_DATA.courses] }),
+      /Course 2 has the same ID/,
+    ],
+    ['a dangling reference', serializeWithTreatment({ courseId: 'missing' }), /no matching course/],
+    ['30 February', serializeWithTreatment({ date: '2026-02-30' }), /date that does not exist/],
+    ['a negative price', serializeWithTreatment({ coursePriceSnap: -1 }), /invalid price/],
+    ['a fractional price', serializeWithTreatment({ coursePriceSnap: 0.5 }), /invalid price/],
+  ])('refuses %s with its cause', async (_description, text, expectedCause) => {
+    await pickBackupFile(services, text);
+
+    expectHeading('This file is not a valid backup');
+    expectText(expectedCause);
+    expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+  });
+});
+
+describe('undoing a restore', () => {
+  const UNDO_TITLE = 'Undo last restore';
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({ appData: PHONE_DATA });
+    await pickBackupFile(services, BACKUP_TEXT);
+    await pressButtons('Restore');
+  });
+
+  test('confirms with both sides', async () => {
+    await openSetting(UNDO_TITLE);
+
+    expectText(/^1 treatment · 0 expenses/);
+    expectText(/^2 treatments · 1 expense/);
+  });
+
+  test('brings back the replaced data after a restart on the seventh day', async () => {
+    services.clock.setNow(new Date(2026, 9, 30, 21, 39));
+    await restartApp(services);
+
+    await openSetting(UNDO_TITLE);
+    await pressButtons('Restore');
+
+    expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+  });
+
+  test('is no longer offered after 7 days', async () => {
+    expectText(UNDO_TITLE);
+
+    await resumeAppAt(services, new Date(2026, 9, 30, 21, 41));
+
+    expectNoText(UNDO_TITLE);
+  });
+});
+
+describe('from first run', () => {
+  test('opens the calendar of the backup, even after a name was typed', async () => {
+    const { files } = await renderApp();
+    await fillFields({ 'Workplace name': 'Salon Hinoki' });
+    files.setPickedFile({ text: BACKUP_TEXT });
+
+    await pressButtons('Restore from a backup', 'Restore');
+
+    expectLabels('Workplace, Lavender', 'October take-home, 5,000 yen');
+  });
+
+  test('stays on first run after an invalid file', async () => {
+    const { files, storage } = await renderApp();
+    files.setPickedFile({ text: '{}' });
+
+    await pressButtons('Restore from a backup', 'OK');
+
+    expectLabels('Start tracking');
+    expect(storage.values.size).toBe(0);
+  });
+});

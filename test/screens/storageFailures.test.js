@@ -1,0 +1,213 @@
+import { APP_DATA_KEY, getPageKey } from '../../src/services/storage/storageKeys';
+import { createRange } from '../../src/utils/arrays';
+import { buildAppData } from '../builders';
+import {
+  advanceTime,
+  emitAppState,
+  expectHeading,
+  expectLabels,
+  expectNoLabel,
+  expectNoText,
+  expectText,
+  fillFields,
+  loadStoredAppData,
+  logTreatment,
+  pressButtons,
+  renderApp,
+  restartApp,
+} from './support';
+
+const RECOVERY_TITLE = 'We couldn’t open your records';
+const APP_DATA = buildAppData({ treatments: [{}] });
+
+async function startOver() {
+  await pressButtons('Start over');
+  await fillFields({ 'Type “erase” to confirm': 'erase' });
+  await pressButtons('Erase');
+}
+
+describe('after a failed write', () => {
+  const BANNER_MESSAGE = 'Could not save, try again';
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({ appData: buildAppData() });
+    services.storage.setWriteFailure(true);
+    await logTreatment();
+  });
+
+  test('the treatment is kept, and the banner stays across screens and time', async () => {
+    await pressButtons('Back');
+    await advanceTime(60_000);
+
+    expectLabels('October take-home, 5,000 yen');
+    expectText(BANNER_MESSAGE);
+  });
+
+  test('the banner stays when Retry fails too', async () => {
+    await pressButtons('Retry');
+
+    expectText(BANNER_MESSAGE);
+  });
+
+  test.each([
+    ['Retry', () => pressButtons('Retry'), 1],
+    ['the next change', () => logTreatment(), 2],
+    ['leaving the app', () => emitAppState('background'), 1],
+  ])(
+    '%s stores the treatment and removes the banner',
+    async (_description, triggerSave, expectedCount) => {
+      services.storage.setWriteFailure(false);
+
+      await triggerSave();
+
+      expectNoText(BANNER_MESSAGE);
+      expect((await loadStoredAppData(services)).treatments).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe('damaged storage', () => {
+  const PAGED_APP_DATA = buildAppData({
+    expenses: createRange(1, 201).map((amountYen) => ({ amountYen })),
+  });
+  const PAGE_KEY = getPageKey(APP_DATA_KEY, {
+    collectionName: 'expenses',
+    pageIndex: 0,
+    slot: 'a',
+  });
+
+  async function restartWithDamage(damageStorage) {
+    const services = await renderApp({ appData: PAGED_APP_DATA });
+    damageStorage(services.storage);
+    const damagedValues = new Map(services.storage.values);
+    await restartApp(services);
+    return { ...services, damagedValues };
+  }
+
+  function corruptRoot(storage) {
+    storage.values.set(APP_DATA_KEY, '{"meta":');
+  }
+
+  function raiseSchemaVersion(storage) {
+    storage.values.set(APP_DATA_KEY, '{"meta":{"schemaVersion":2}}');
+  }
+
+  test.each([
+    ['a failed read', (storage) => storage.setReadFailure(true)],
+    ['a corrupt root', corruptRoot],
+    ['a missing root', (storage) => storage.values.delete(APP_DATA_KEY)],
+    ['a corrupt page', (storage) => storage.values.set(PAGE_KEY, '[{')],
+    ['a missing page', (storage) => storage.values.delete(PAGE_KEY)],
+    ['a newer schemaVersion', raiseSchemaVersion],
+  ])(
+    '%s opens the recovery screen and changes no stored byte',
+    async (_description, damageStorage) => {
+      const { storage, damagedValues } = await restartWithDamage(damageStorage);
+      expectHeading(RECOVERY_TITLE);
+
+      await pressButtons('Try again');
+      await emitAppState('background');
+
+      expect(storage.values).toEqual(damagedValues);
+    },
+  );
+
+  test('a newer schemaVersion asks for an update', async () => {
+    await restartWithDamage(raiseSchemaVersion);
+
+    expectText(/Update the app/);
+  });
+
+  test('"Try again" says when the records are still unreadable', async () => {
+    await restartWithDamage(corruptRoot);
+
+    await pressButtons('Try again');
+
+    expectText('Your records still cannot be opened.');
+  });
+
+  test('"Try again" opens the calendar once reads succeed', async () => {
+    const services = await restartWithDamage((storage) => storage.setReadFailure(true));
+    services.storage.setReadFailure(false);
+
+    await pressButtons('Try again');
+
+    expectLabels('October take-home, minus 20,301 yen');
+  });
+
+  test('a backup file replaces the damaged data', async () => {
+    const services = await restartWithDamage(corruptRoot);
+    services.files.setPickedFile({ text: JSON.stringify(APP_DATA) });
+
+    await pressButtons('Restore from a backup', 'Restore');
+
+    expectLabels('October take-home, 5,000 yen');
+    expect(await loadStoredAppData(services)).toEqual(APP_DATA);
+  });
+
+  test('the damaged data is exported with its pages', async () => {
+    const { files, damagedValues } = await restartWithDamage(corruptRoot);
+
+    await pressButtons('Save a copy of the damaged data');
+
+    expect(JSON.parse(files.sharedFiles[0].text)).toEqual({
+      [APP_DATA_KEY]: '{"meta":',
+      [PAGE_KEY]: damagedValues.get(PAGE_KEY),
+    });
+  });
+
+  test('starting over erases nothing without the typed confirmation', async () => {
+    const { storage, damagedValues } = await restartWithDamage(corruptRoot);
+
+    await pressButtons('Start over', 'Erase');
+
+    expectText('That does not match.');
+    expect(storage.values).toEqual(damagedValues);
+  });
+
+  test('starting over erases the storage and opens first run', async () => {
+    const { storage } = await restartWithDamage(corruptRoot);
+
+    await startOver();
+
+    expectLabels('Start tracking');
+    expect(storage.values.size).toBe(0);
+  });
+});
+
+describe('when the storage is lost beside a daily copy', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({ appData: APP_DATA });
+    await emitAppState('background');
+    services.storage.values.clear();
+    await restartApp(services);
+  });
+
+  test('the recovery screen opens instead of first run', () => {
+    expectHeading(RECOVERY_TITLE);
+  });
+
+  test('the copy restores the records', async () => {
+    await pressButtons('Use the copy from 23 Oct 2026', 'Restore');
+
+    expectLabels('October take-home, 5,000 yen');
+  });
+
+  test('starting over removes the copy too', async () => {
+    await startOver();
+
+    await restartApp(services);
+
+    expectLabels('Start tracking');
+  });
+});
+
+test('a phone without the daily copy service offers no copy', async () => {
+  await renderApp({ storedValues: { [APP_DATA_KEY]: '{' }, dailyCopy: null });
+
+  expectHeading(RECOVERY_TITLE);
+  expectNoLabel(/^Use the copy/);
+});
