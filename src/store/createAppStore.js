@@ -29,6 +29,7 @@ export function createAppStore(services) {
       preferences: DEFAULT_PREFERENCES,
       hasAppDataSaveError: false,
       hasPreferencesSaveError: false,
+      isRestoring: false,
       // The ISO time of the restore that can be undone.
       replacedAt: null,
       // The Date of Android's daily copy.

@@ -33,7 +33,8 @@ export function createPersistence({ set, get, services, repository, preferencesR
     },
 
     async retrySave() {
-      if (get().hasAppDataSaveError) await saveAppData();
+      // During a restore, a retry would queue the old document behind the restored one.
+      if (get().hasAppDataSaveError && !get().isRestoring) await saveAppData();
       if (get().hasPreferencesSaveError) await savePreferences();
     },
   };

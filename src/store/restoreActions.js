@@ -8,8 +8,19 @@ export function createRestoreActions({ set, get, services, repository }) {
     async restoreAppData(appData) {
       const replacedAppData = get().appData;
       const replacedAt = replacedAppData ? services.clock.getNow().toISOString() : null;
-      await repository.replaceAppData(appData, { replacedAppData, replacedAt });
-      set({ status: 'loaded', appData, replacedAt, undoAppData: null, hasAppDataSaveError: false });
+      set({ isRestoring: true });
+      try {
+        await repository.replaceAppData(appData, { replacedAppData, replacedAt });
+        set({
+          status: 'loaded',
+          appData,
+          replacedAt,
+          undoAppData: null,
+          hasAppDataSaveError: false,
+        });
+      } finally {
+        set({ isRestoring: false });
+      }
     },
 
     /** Ends the offer to undo a restore once the replaced data has expired. */
