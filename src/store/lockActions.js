@@ -3,6 +3,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 /** The app lock. Each authenticating action resolves to 'success', 'failed' or 'unavailable'. */
 export function createLockActions({ set, get, services, updatePreferences }) {
   let isAuthenticating = false;
+  let hasTimedOutDuringPrompt = false;
   let backgroundStartMs = 0;
 
   function restartTimeout() {
@@ -15,16 +16,24 @@ export function createLockActions({ set, get, services, updatePreferences }) {
     return elapsedMs >= LOCK_TIMEOUT_MS || elapsedMs < 0;
   }
 
-  // Android's passcode prompt moves the app to the background. That time does not count.
+  // Android's passcode prompt moves the app to the background. That time counts only when the prompt
+  // fails, because whoever cancels an abandoned prompt may not be the owner.
   async function authenticate(promptMessage) {
     if (isAuthenticating) return 'failed';
     isAuthenticating = true;
-    try {
-      return await services.authentication.authenticate(promptMessage);
-    } finally {
-      isAuthenticating = false;
+    hasTimedOutDuringPrompt = false;
+    const result = await services.authentication.authenticate(promptMessage).catch((error) => {
+      services.errorReporter.reportError(error);
+      return 'failed';
+    });
+    isAuthenticating = false;
+
+    if (result !== 'failed') {
       restartTimeout();
+    } else if (hasTimedOutDuringPrompt) {
+      set({ isLocked: true });
     }
+    return result;
   }
 
   return {
@@ -34,10 +43,14 @@ export function createLockActions({ set, get, services, updatePreferences }) {
     },
 
     enterForeground() {
-      const { isInBackground, isLocked, preferences } = get();
-      const shouldLock =
-        preferences.isAppLockEnabled && isInBackground && !isAuthenticating && hasTimedOut();
-      set({ isInBackground: false, isLocked: isLocked || shouldLock });
+      const { isInBackground, preferences } = get();
+      set({ isInBackground: false });
+      if (!preferences.isAppLockEnabled || !isInBackground || !hasTimedOut()) return;
+      if (isAuthenticating) {
+        hasTimedOutDuringPrompt = true;
+      } else {
+        set({ isLocked: true });
+      }
     },
 
     /** A phone with no passcode cannot authenticate anyone, so 'unavailable' also unlocks. */

@@ -122,6 +122,19 @@ describe('when the prompt moves the app to the background', () => {
     expect(store.getState().isLocked).toBe(false);
   });
 
+  test.each([
+    ['does not lock if the prompt is cancelled within a minute', 30_000, false],
+    ['locks if an abandoned prompt is cancelled an hour later', HOUR_MS, true],
+  ])('%s', async (_, durationMs, expectedIsLocked) => {
+    const store = await startUnlockedStore();
+    store.services.authentication.setResult('failed');
+    const resultPromise = store.actions.setAppLockEnabled(false);
+    simulateBackground(store, durationMs);
+    await resultPromise;
+
+    expect(store.getState().isLocked).toBe(expectedIsLocked);
+  });
+
   test('does not lock if the app returns after the result', async () => {
     const { getState, actions, services } = await startLockedStore();
     const resultPromise = actions.unlockApp();
