@@ -59,21 +59,13 @@ function assertSupportedVersion(value) {
   }
 }
 
-function findSchemaIssue(appData) {
-  // Compiled here rather than at import, so that start-up does not pay for it.
-  const compiledSchema = z.compile(appDataSchema);
-  // Unlike safeParse, validate does not build a copy of every record.
-  return z.validate(compiledSchema, appData)
-    ? null
-    : compiledSchema.safeParse(appData).error.issues[0];
-}
-
-/** Returns the document in text, with no default filled in, or throws InvalidBackupError. */
+/** Returns the document in text without unknown fields or defaults, or throws InvalidBackupError. */
 export function parseBackup(text) {
   const value = parseJson(text);
   assertSupportedVersion(value);
-  const appData = migrateAppData(value);
-  const issue = findSchemaIssue(appData) ?? findIntegrityIssue(appData);
+  // Compiled here rather than at import, so that start-up does not pay for it.
+  const { data: appData, error } = z.compile(appDataSchema).safeParse(migrateAppData(value));
+  const issue = error ? error.issues[0] : findIntegrityIssue(appData);
   if (issue) {
     throw new InvalidBackupError(`${issue.code} at ${issue.path.join('.')}`, describeIssue(issue));
   }
