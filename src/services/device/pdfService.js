@@ -2,10 +2,8 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { PAGE_MARGIN_POINTS } from '../pdf/stylesheet';
+import { A4_SIZE_POINTS, PAGE_MARGIN_POINTS } from '../pdf/stylesheet';
 import { prepareExportFile } from './cacheFiles';
-
-const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 // Only iOS reads this option. Android takes its margins from the @page rule in the HTML.
 const MARGINS_POINTS = {

@@ -1,16 +1,16 @@
 import { lightColors as colors } from '../../theme/colors';
 
-const A4_WIDTH_POINTS = 595;
-const PAGE_MARGIN_POINTS = 40;
+export const A4_SIZE_POINTS = { width: 595, height: 842 };
+export const PAGE_MARGIN_POINTS = 40;
 const SHEET_PADDING_POINTS = 22;
 
 export const CONTENT_WIDTH_POINTS =
-  A4_WIDTH_POINTS - 2 * (PAGE_MARGIN_POINTS + SHEET_PADDING_POINTS);
+  A4_SIZE_POINTS.width - 2 * (PAGE_MARGIN_POINTS + SHEET_PADDING_POINTS);
 
 // Only system fonts are named: the print web view cannot load the app's bundled ones.
 export const STYLESHEET = `
 @page { size: A4; margin: ${PAGE_MARGIN_POINTS}pt; }
-@media screen { body { max-width: ${A4_WIDTH_POINTS}pt; margin: 0 auto; padding: 12pt; } }
+@media screen { body { max-width: ${A4_SIZE_POINTS.width}pt; margin: 0 auto; padding: 12pt; } }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   color: ${colors.text};
