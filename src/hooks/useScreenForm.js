@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
+import { SAVE_ERROR_MESSAGE } from '../constants/messages';
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
 
@@ -25,8 +27,8 @@ const DISCARD_DIALOG = {
  */
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   const navigation = useNavigation();
-  const { haptics } = useServices();
-  const { showDialog } = useOverlays();
+  const { errorReporter, haptics } = useServices();
+  const { showDialog, showToast } = useOverlays();
   const isFinishedRef = useRef(false);
   const [defaultValues] = useState(getDefaultValues);
   const form = useForm({
@@ -50,8 +52,15 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   async function saveOnce(values) {
     if (isFinishedRef.current) return;
     isFinishedRef.current = true;
-    await onSave(values);
-    haptics.playSaveFeedback();
+    Keyboard.dismiss();
+    try {
+      await onSave(values);
+      haptics.playSaveFeedback();
+    } catch (error) {
+      isFinishedRef.current = false;
+      errorReporter.reportError(error);
+      showToast({ message: SAVE_ERROR_MESSAGE, isError: true });
+    }
   }
 
   return { form, submitForm: () => form.handleSubmit(saveOnce)(), exitForm };

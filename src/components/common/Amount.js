@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { COMPACT_MAX_SCALE, measureAmountEm, TEXT_VARIANTS } from '../../theme/typography';
 import AppText from './AppText';
@@ -19,6 +20,7 @@ export default function Amount({
   color,
   isCompact,
 }) {
+  const { tw } = useTheme();
   const text = useYenFormatter()[format](amountYen);
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(Infinity);
@@ -40,7 +42,10 @@ export default function Amount({
       // A new width needs a new layout event, even when the constrained width stays the same.
       key={naturalWidth}
       onLayout={updateAvailableWidth}
-      style={{ width: naturalWidth, maxWidth: '100%', flexShrink: 1 }}
+      style={[
+        tw`max-w-full shrink justify-center`,
+        { width: naturalWidth, minHeight: style.lineHeight * scale },
+      ]}
     >
       <AppText
         variant={variant}
@@ -48,7 +53,8 @@ export default function Amount({
         allowFontScaling={false}
         adjustsFontSizeToFit
         numberOfLines={1}
-        style={{ fontSize, lineHeight: style.lineHeight * scale }}
+        // With a fixed lineHeight, adjustsFontSizeToFit can collapse the text to its minimum size.
+        style={{ fontSize, lineHeight: undefined }}
       >
         {text}
       </AppText>

@@ -11,7 +11,7 @@ export default function Chip({ label, icon, isSelected, ...props }) {
     <Touchable
       aria-label={label}
       style={tw.style(
-        'max-w-full flex-row items-center gap-1 rounded-sheet border px-3.5 py-2',
+        'max-w-72 flex-row items-center gap-1 rounded-sheet border px-3.5 py-2',
         isSelected ? 'border-accent bg-tintLight' : 'border-border bg-surface',
       )}
       {...props}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 
 /** Draws a rule between its children. */
-export default function DividedList({ ruleColor = 'border', children }) {
+export default function DividedList({ children }) {
   const { tw } = useTheme();
   return (
     <View>
       {Children.toArray(children).map((child, index) => (
-        <View key={child.key} style={index > 0 && tw`border-t border-${ruleColor}`}>
+        <View key={child.key} style={index > 0 && tw`border-t border-border`}>
           {child}
         </View>
       ))}

@@ -50,7 +50,7 @@ export default function AddAgainSection({ workplace, date }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         style={tw`-mx-4`}
-        contentContainerStyle={tw`gap-2 px-4`}
+        contentContainerStyle={tw`items-start gap-2 px-4`}
       >
         {combinations.map((combination) => (
           <Chip

@@ -6,28 +6,36 @@ import { useTheme } from '../../hooks/useTheme';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
 
-const SHORT_LABELS = {
-  salesYen: 'Sales',
-  commissionYen: 'Commission',
-  withholdingYen: 'Withheld',
-  expensesYen: 'Expenses',
-};
+// In pairs, so that figures too wide for one row wrap into two rows of two.
+const FIGURE_PAIRS = [
+  { salesYen: 'Sales', commissionYen: 'Commission' },
+  { withholdingYen: 'Withheld', expensesYen: 'Expenses' },
+];
 
 export default function DayHero({ totals }) {
   const { tw } = useTheme();
+
+  function renderFigure([name, label]) {
+    const { amountYen } = createTotalLine(totals, name);
+    return (
+      <HeroFigure
+        key={name}
+        variant="strong"
+        label={label}
+        amountYen={amountYen}
+        style={tw`grow`}
+      />
+    );
+  }
+
   return (
     <Hero>
       <HeroFigure label={TOTAL_LABELS.takeHomeYen} amountYen={totals.takeHomeYen} />
-      <View
-        style={tw`flex-row flex-wrap justify-between gap-x-2 gap-y-1 border-t border-headerRule pt-2.5`}
-      >
-        {Object.entries(SHORT_LABELS).map(([name, label]) => (
-          <HeroFigure
-            key={name}
-            variant="strong"
-            label={label}
-            amountYen={createTotalLine(totals, name).amountYen}
-          />
+      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-1 border-t border-headerRule pt-2.5`}>
+        {FIGURE_PAIRS.map((labels, index) => (
+          <View key={index} style={tw`grow flex-row gap-2`}>
+            {Object.entries(labels).map(renderFigure)}
+          </View>
         ))}
       </View>
     </Hero>

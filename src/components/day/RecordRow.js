@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { joinAccessibilityLabel } from '../../utils/formatText';
@@ -8,14 +7,13 @@ import Amount from '../common/Amount';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
-/** A treatment or an expense. `children` go under the title; `label` is read before the amount. */
+/**
+ * A treatment or an expense. The amount wraps below a title that leaves it no room, and `children`
+ * follow both. `label` is read before the amount.
+ */
 export default function RecordRow({ label, leading, title, amountYen, onPress, children }) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
-  const hasLargeText = useHasLargeText();
-  const amount = (
-    <Amount amountYen={amountYen} variant="title" color={amountYen < 0 ? 'warning' : 'text'} />
-  );
   return (
     <Touchable
       aria-label={joinAccessibilityLabel(label, formatSpokenYen(amountYen))}
@@ -23,12 +21,19 @@ export default function RecordRow({ label, leading, title, amountYen, onPress, c
       style={tw`flex-row items-center gap-3 py-3`}
     >
       {leading}
-      <View style={tw`min-w-2/5 flex-1`}>
-        <AppText variant="strong">{title}</AppText>
+      <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-row flex-wrap items-center justify-end gap-x-3`}>
+          <AppText variant="strong" style={tw`shrink grow`}>
+            {title}
+          </AppText>
+          <Amount
+            amountYen={amountYen}
+            variant="title"
+            color={amountYen < 0 ? 'warning' : 'text'}
+          />
+        </View>
         {children}
-        {hasLargeText && amount}
       </View>
-      {!hasLargeText && amount}
     </Touchable>
   );
 }

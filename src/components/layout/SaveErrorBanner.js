@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import InlineAction from '../common/InlineAction';
@@ -12,6 +13,7 @@ export default function SaveErrorBanner() {
   const hasSaveError = useAppStore(
     (state) => state.hasAppDataSaveError || state.hasPreferencesSaveError,
   );
+  useAnnouncement(hasSaveError && SAVE_ERROR_MESSAGE);
   if (!hasSaveError) return null;
   return (
     <View style={tw`px-4 py-2`}>

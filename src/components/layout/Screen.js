@@ -52,22 +52,19 @@ export default function Screen({
           </KeyboardAwareScrollView>
         )}
       </View>
-      <SaveErrorBanner />
       <KeyboardStickyView
         offset={{ opened: bottomInset }}
-        style={[
-          footer && !isFooterPlain && tw`border-t border-border bg-surface`,
-          { paddingBottom: bottomInset },
-        ]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
       >
-        {footer && (
-          <View
-            style={tw`gap-2 px-4 py-2.5`}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        )}
+        <SaveErrorBanner />
+        <View
+          style={[
+            footer && !isFooterPlain && tw`border-t border-border bg-surface`,
+            { paddingBottom: bottomInset },
+          ]}
+        >
+          {footer && <View style={tw`gap-2 px-4 py-2.5`}>{footer}</View>}
+        </View>
       </KeyboardStickyView>
     </View>
   );

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -39,11 +40,11 @@ export default function Dialog({
   const [errorMessage, setErrorMessage] = useState();
   const cancelDialog = () => onClose(false);
   useAndroidBack(cancelDialog);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, []);
 
   function confirmDialog() {
     if (
@@ -73,6 +74,7 @@ export default function Dialog({
           role="alertdialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={cancelDialog}
           style={tw`max-h-full w-full max-w-100 rounded-sheet bg-surface`}
         >
           <ScrollView

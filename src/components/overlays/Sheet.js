@@ -51,12 +51,18 @@ export default function Sheet({ title, isOpen, onClose, onExited, children }) {
     }
   }, [isOpen]);
 
+  // The library ignores close() until it has measured the sheet, and opens it anyway.
+  function repeatIgnoredClose(snapIndex) {
+    if (snapIndex >= 0 && !isOpen) sheetRef.current.close();
+  }
+
   return (
     <View
       role="dialog"
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
       style={[tw`absolute inset-0 overflow-hidden`, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       <BottomSheet
@@ -69,6 +75,7 @@ export default function Sheet({ title, isOpen, onClose, onExited, children }) {
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={repeatIgnoredClose}
         onClose={onExited}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
@@ -19,15 +20,19 @@ export default function Toast({ message, amountYen, detail, canUndo, isError, on
   const { tw } = useTheme();
   const { formatYen } = useYenFormatter();
   const { undoLastEdit } = useActions();
-  const isUndoAvailable = useAppStore((state) => state.undoAppData !== null);
+  const undoAppData = useAppStore((state) => state.undoAppData);
+  // After a later edit, Undo would revert that edit instead of the one in this toast.
+  const [initialUndoAppData] = useState(undoAppData);
+  const isUndoAvailable = undoAppData === initialUndoAppData;
   const text = joinCaption(message, amountYen !== undefined && formatYen(amountYen));
   const timeoutMs = canUndo || isError || detail ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
 
+  useAnnouncement(joinAccessibilityLabel(text, detail));
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinAccessibilityLabel(text, detail));
     const timeoutId = setTimeout(onHide, timeoutMs);
     return () => clearTimeout(timeoutId);
-  }, [text, detail, timeoutMs, onHide]);
+  }, [timeoutMs, onHide]);
 
   function undoAndHide() {
     undoLastEdit();

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { getPeriodUnit, shiftPeriod } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
@@ -13,17 +13,20 @@ export default function PeriodStepper({ period, onChange, onPressTitle }) {
   const { tw } = useTheme();
   const unit = getPeriodUnit(period);
   const title = (
-    <AppText variant="title" isCompact aria-live="polite">
+    <AppText variant="title" isCompact>
       {formatPeriod(period)}
     </AppText>
   );
+
+  function stepPeriod(offset) {
+    const nextPeriod = shiftPeriod(period, offset);
+    onChange(nextPeriod);
+    AccessibilityInfo.announceForAccessibility(formatPeriod(nextPeriod));
+  }
+
   return (
     <View style={tw`flex-row items-center justify-between`}>
-      <IconButton
-        icon="chevron-back"
-        label={`Previous ${unit}`}
-        onPress={() => onChange(shiftPeriod(period, -1))}
-      />
+      <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => stepPeriod(-1)} />
       {onPressTitle ? (
         <Touchable
           aria-label={`${formatPeriod(period)}, choose a ${unit}`}
@@ -36,11 +39,7 @@ export default function PeriodStepper({ period, onChange, onPressTitle }) {
       ) : (
         title
       )}
-      <IconButton
-        icon="chevron-forward"
-        label={`Next ${unit}`}
-        onPress={() => onChange(shiftPeriod(period, 1))}
-      />
+      <IconButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => stepPeriod(1)} />
     </View>
   );
 }

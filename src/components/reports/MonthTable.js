@@ -19,8 +19,8 @@ const COLUMNS = [
 function TableRow({ heading, renderCell, ...props }) {
   const { tw } = useTheme();
   return (
-    <View style={tw`min-h-11 flex-row items-center gap-1`} {...props}>
-      <View style={tw`w-11`}>{heading}</View>
+    <View style={tw`min-h-11 flex-row items-center gap-2`} {...props}>
+      <View style={tw`w-10`}>{heading}</View>
       {COLUMNS.map((column) => (
         <View key={column.name} style={tw`flex-1 items-end`}>
           {renderCell(column)}

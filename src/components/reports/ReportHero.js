@@ -17,7 +17,7 @@ function formatPreviousSpan({ previousPeriod, previousLastDate }) {
   const isYear = getPeriodUnit(previousPeriod) === 'year';
   if (!previousLastDate) return isYear ? previousPeriod : formatShortMonth(previousPeriod);
   const lastDay = getDayOfMonth(previousLastDate);
-  const lastDateText = `${lastDay} ${formatShortMonth(previousLastDate)}`;
+  const lastDateText = `${lastDay}\u00A0${formatShortMonth(previousLastDate)}`;
   if (isYear) return `${previousPeriod}\nto ${lastDateText}`;
   return lastDay === 1 ? lastDateText : `1–${lastDateText}`;
 }
@@ -44,7 +44,7 @@ export default function ReportHero({ period, takeHomeYen, comparison }) {
     <Hero isOverlapped>
       <View style={tw`flex-row gap-2`}>
         <HeroFigure label={`${periodName} take-home`} amountYen={takeHomeYen} style={tw`flex-1`} />
-        <View style={tw`max-w-2/5 items-end justify-end pb-1`}>
+        <View style={tw`max-w-1/2 items-end justify-end pb-1`}>
           {comparison && !areAmountsHidden && <ChangeLabel comparison={comparison} />}
         </View>
       </View>

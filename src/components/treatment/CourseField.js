@@ -11,6 +11,7 @@ import ChoiceField from '../forms/ChoiceField';
 import { formatCourseCaption } from '../menu/menuCaptions';
 
 const COLLAPSED_COURSE_COUNT = 6;
+const MAX_HALF_WIDTH_NAME_LENGTH = 16;
 
 export default function CourseField({ workplaceId, courses }) {
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ export default function CourseField({ workplaceId, courses }) {
       setValue('courseId', courses[0].id, { shouldValidate: true });
   }, [courseId, courses, setValue]);
 
+  const hasLongName = courses.some((course) => course.name.length > MAX_HALF_WIDTH_NAME_LENGTH);
   const choices = visibleItems.map((course) => ({
     value: course.id,
     title: course.name,
@@ -34,7 +36,7 @@ export default function CourseField({ workplaceId, courses }) {
   }));
 
   return (
-    <ChoiceField name="courseId" label="Course" choices={choices}>
+    <ChoiceField name="courseId" label="Course" choices={choices} columnCount={hasLongName ? 1 : 2}>
       {isTruncated && (
         <Button variant="text" label={`Show all ${courses.length} courses`} onPress={showAll} />
       )}

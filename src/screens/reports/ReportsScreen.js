@@ -63,7 +63,7 @@ export default function ReportsScreen({ navigation }) {
               icon="document-text-outline"
               tone="warning"
               title="Tax summary"
-              caption="The figures for your tax return (確定申告)"
+              caption="確定申告: the figures for your return"
               onPress={() => navigation.navigate('TaxSummary', { year: scope.period })}
             />
           </ListCard>
