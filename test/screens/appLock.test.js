@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PREFERENCES_KEY } from '../../src/services/storage/storageKeys';
 import { buildAppData } from '../builders';
 import {
+  advanceTime,
   emitAppState,
   expectHeading,
   expectLabels,
@@ -170,6 +171,22 @@ describe('with the lock on and authentication failing', () => {
     await resumeAppAt(services, ONE_MINUTE_LATER);
 
     expectHeading('Settings');
+  });
+
+  test('cancelling a prompt that was open for a minute in the background locks the app', async () => {
+    let resolvePrompt;
+    const pendingPrompt = new Promise((resolve) => {
+      resolvePrompt = resolve;
+    });
+    jest.spyOn(services.authentication, 'authenticate').mockReturnValueOnce(pendingPrompt);
+    await openTab('Settings');
+    await toggleSwitch(/^App lock/);
+    await resumeAppAt(services, ONE_MINUTE_LATER);
+
+    resolvePrompt('failed');
+    await advanceTime();
+
+    expectHeading(LOCK_TITLE);
   });
 
   test('a phone whose passcode was removed opens with a message', async () => {

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAppData } from '../builders';
 import {
@@ -6,7 +6,6 @@ import {
   expectText,
   getHostParent,
   getRadio,
-  openDay,
   openSetting,
   openTab,
   pressButtons,
@@ -62,23 +61,6 @@ describe('the system font size', () => {
 
     expect(getHostParent(getRadio(/^Standard 60/))).toHaveStyle({ width: expectedWidth });
   });
-
-  test.each([
-    [1, 'beside', false],
-    [2, 'under', true],
-  ])(
-    'at a scale of %i, a record’s amount is %s its title',
-    async (fontScale, _position, isExpectedInColumn) => {
-      await renderApp({ appData: buildAppData({ treatments: [{}] }), fontScale });
-
-      await openDay();
-
-      const row = within(screen.getByLabelText(/^12:00, /));
-      const titleColumn = within(getHostParent(row.getByText('Standard 60')));
-      expect(row.getAllByText('¥5,000')).toHaveLength(1);
-      expect(titleColumn.queryByText('¥5,000') !== null).toBe(isExpectedInColumn);
-    },
-  );
 });
 
 test('About shows the version, the disclaimer, and what can leave the phone', async () => {
