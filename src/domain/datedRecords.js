@@ -1,6 +1,6 @@
 // Reads and edits of the dated collections: treatments, expenses, attendances and payouts. An index
 // by month makes their cost depend on the size of the period, not on the size of the history.
-import { groupBy, sortBy } from '../utils/arrays';
+import { concatBy, groupBy, sortBy } from '../utils/arrays';
 import { getMonth, getPeriodUnit, listMonths } from './dates';
 
 const NO_RECORDS = [];
@@ -30,11 +30,14 @@ function getMonthIndex(records) {
 /** Returns the records in `period`, in no particular order. `workplaceId: null` selects all. */
 export function selectRecords(appData, collectionName, { period, workplaceId }) {
   const monthIndex = getMonthIndex(getCollection(appData, collectionName));
-  const months = getPeriodUnit(period) === 'year' ? listMonths(period) : [getMonth(period)];
-  return months
-    .flatMap((month) => monthIndex.get(month) ?? NO_RECORDS)
-    .filter((record) => !workplaceId || record.workplaceId === workplaceId)
-    .filter((record) => getRecordPeriod(record).startsWith(period));
+  const unit = getPeriodUnit(period);
+  const months = unit === 'year' ? listMonths(period) : [getMonth(period)];
+  const records = concatBy(months, (month) => monthIndex.get(month) ?? NO_RECORDS);
+  const periodRecords =
+    unit === 'day' ? records.filter((record) => getRecordPeriod(record) === period) : records;
+  return workplaceId
+    ? periodRecords.filter((record) => record.workplaceId === workplaceId)
+    : periodRecords;
 }
 
 /** Returns the months in which a collection has records, oldest first. */

@@ -2,8 +2,7 @@
 import { groupBy, sumBy } from '../utils/arrays';
 import { calculateOptionPay } from './commission';
 import { selectRecords } from './datedRecords';
-import { getMonth } from './dates';
-import { calculateMonthCommissions } from './monthCommissions';
+import { calculateMonthCommissions, listMonthScopes } from './monthCommissions';
 import { hasRegularFee } from './sales';
 
 /** Every kind of earning, in the order in which ledgers list them. */
@@ -54,19 +53,9 @@ export function listCommissionParts({ treatment, payTerms, commission }, commiss
   ].filter(Boolean);
 }
 
-/** Returns `{ month, workplaceId }` for each pair that has a treatment in `scope`. */
-function listMonthScopes(appData, scope) {
-  const getKey = ({ date, workplaceId }) => `${getMonth(date)} ${workplaceId}`;
-  const groups = groupBy(selectRecords(appData, 'treatments', scope), getKey);
-  return [...groups.values()].map(([{ date, workplaceId }]) => ({
-    month: getMonth(date),
-    workplaceId,
-  }));
-}
-
 /** Returns `{ kind, count, amountYen }` for each kind in `scope`. They add up to its commissionYen. */
 export function listEarnings(appData, scope) {
-  const parts = listMonthScopes(appData, scope)
+  const parts = listMonthScopes(selectRecords(appData, 'treatments', scope))
     .flatMap((monthScope) => calculateMonthCommissions(appData, monthScope))
     .filter(({ treatment }) => treatment.date.startsWith(scope.period))
     .flatMap((entry) => listCommissionParts(entry, entry.treatment.commissionYen));

@@ -1,7 +1,18 @@
+import { groupBy } from '../utils/arrays';
 import { calculateCommission } from './commission';
 import { selectRecords } from './datedRecords';
+import { getMonth } from './dates';
 import { getRecordPayTerms } from './payTerms';
 import { countNominationsByBasis } from './tiers';
+
+/** Returns each distinct `{ month, workplaceId }` of `treatments`. */
+export function listMonthScopes(treatments) {
+  const groups = groupBy(treatments, ({ date, workplaceId }) => `${getMonth(date)} ${workplaceId}`);
+  return [...groups.values()].map(([{ date, workplaceId }]) => ({
+    month: getMonth(date),
+    workplaceId,
+  }));
+}
 
 /**
  * Returns `{ treatment, payTerms, commission }` for each treatment of one month at one workplace,

@@ -1,4 +1,5 @@
 import { findById, sortBy } from '../utils/arrays';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { selectRecords, sortByCreation } from './datedRecords';
 import { getBusinessDate, getDayOfMonth, getMonth } from './dates';
 import { applyRuleDefaults, SALON_RULE_DEFAULTS } from './salonRuleDefaults';
@@ -31,9 +32,13 @@ export function arePayTermsEqual(first, second) {
   return JSON.stringify(normalizePayFields(first)) === JSON.stringify(normalizePayFields(second));
 }
 
+const indexPayTerms = memoizeByIdentity(
+  (payTerms) => new Map(payTerms.map((record) => [record.id, applyRuleDefaults(record)])),
+);
+
 /** Returns the terms that a treatment or an attendance was logged under. */
 export function getRecordPayTerms(appData, record) {
-  return applyRuleDefaults(findById(appData.payTerms, record.payTermsId));
+  return indexPayTerms(appData.payTerms).get(record.payTermsId);
 }
 
 /** Returns the workplace's present pay fields and tiers, as a PayTerms record without an id. */

@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+
 /** The value that each workplace rule has when it is off or absent. */
 export const SALON_RULE_DEFAULTS = {
   regularFeeYen: null,
@@ -16,13 +18,8 @@ export const SALON_RULE_DEFAULTS = {
   payCycle: 'monthly',
 };
 
-// Every treatment's figures read its pay terms, so each immutable record is merged only once.
-const mergedRecordCache = new WeakMap();
-
 /** Returns a Workplace or PayTerms record with each absent salon rule set to its default. */
-export function applyRuleDefaults(record) {
-  if (!mergedRecordCache.has(record)) {
-    mergedRecordCache.set(record, { ...SALON_RULE_DEFAULTS, ...record });
-  }
-  return mergedRecordCache.get(record);
-}
+export const applyRuleDefaults = memoizeByIdentity((record) => ({
+  ...SALON_RULE_DEFAULTS,
+  ...record,
+}));

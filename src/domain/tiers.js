@@ -1,4 +1,5 @@
 import { sortBy } from '../utils/arrays';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 
 export function isNomination(treatment) {
   return treatment.customerType !== 'free';
@@ -12,15 +13,15 @@ export function countNominationsByBasis(treatments) {
   };
 }
 
-function sortByMinimum(tiers) {
-  return sortBy(tiers, (tier) => tier.minMonthlyNominations);
-}
+const sortByMinimum = memoizeByIdentity((tiers) =>
+  sortBy(tiers, (tier) => tier.minMonthlyNominations),
+);
 
 /** Returns the bonus of the reached tier with the highest minimum. Hourly pay has no bonus. */
 export function getTierBonusPct({ payMethod, tiers }, nominationCount) {
   if (payMethod === 'hourly') return 0;
-  const reachedTiers = tiers.filter((tier) => tier.minMonthlyNominations <= nominationCount);
-  return sortByMinimum(reachedTiers).at(-1)?.bonusPct ?? 0;
+  const isReached = (tier) => tier.minMonthlyNominations <= nominationCount;
+  return sortByMinimum(tiers).findLast(isReached)?.bonusPct ?? 0;
 }
 
 /** Returns the unreached tier with the lowest minimum, or undefined. */

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../utils/arrays';
+import { concatBy, groupBy, sumBy } from '../utils/arrays';
 import { getTreatmentMinutes } from './commission';
 import { calculateDayPay } from './dayRules';
 import { listDays } from './days';
@@ -15,8 +15,8 @@ export function sumSales(appData, treatments) {
 
 /** Returns the totals of `days`, which are entries of listDays. */
 export function sumDays(appData, days) {
-  const treatments = days.flatMap((day) => day.treatments);
-  const expenses = days.flatMap((day) => day.expenses);
+  const treatments = concatBy(days, (day) => day.treatments);
+  const expenses = concatBy(days, (day) => day.expenses);
   const workedDays = days.filter((day) => day.payTerms);
   const dayPays = workedDays.map(calculateDayPay);
 

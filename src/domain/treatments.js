@@ -1,7 +1,6 @@
 import { findById } from '../utils/arrays';
 import { changeRecords } from './datedRecords';
-import { getMonth } from './dates';
-import { listCommissionChanges } from './monthCommissions';
+import { listCommissionChanges, listMonthScopes } from './monthCommissions';
 import { storePayTerms } from './payTerms';
 import { calculateDraft, findStoredTreatment } from './treatmentDraft';
 
@@ -12,8 +11,8 @@ import { calculateDraft, findStoredTreatment } from './treatmentDraft';
 function changeTreatment(appData, { before, after }) {
   let nextAppData = changeRecords(appData, 'treatments', [{ before, after }]);
   let recalculatedCount = 0;
-  for (const { date, workplaceId } of [before, after].filter(Boolean)) {
-    const changes = listCommissionChanges(nextAppData, { month: getMonth(date), workplaceId });
+  for (const monthScope of listMonthScopes([before, after].filter(Boolean))) {
+    const changes = listCommissionChanges(nextAppData, monthScope);
     nextAppData = changeRecords(nextAppData, 'treatments', changes);
     recalculatedCount += changes.length;
   }

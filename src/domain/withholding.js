@@ -1,5 +1,5 @@
 // `workedDays` are entries of listDays that have pay terms.
-import { groupBy, sumBy } from '../utils/arrays';
+import { concatBy, groupBy, sumBy } from '../utils/arrays';
 import { getMonth } from './dates';
 import { calculateDayPay } from './dayRules';
 import { BASIS_POINTS_PER_UNIT, toBasisPoints } from './money';
@@ -30,7 +30,7 @@ function getPaymentKey({ date, workplaceId, payTerms }) {
 export function calculateWithholding(appData, workedDays) {
   const payments = [...groupBy(workedDays, getPaymentKey).values()];
   return sumBy(payments, (paymentDays) => {
-    const amounts = paymentDays.flatMap((day) => listTaxableAmounts(appData, day));
+    const amounts = concatBy(paymentDays, (day) => listTaxableAmounts(appData, day));
     const scaledYen = sumBy(
       amounts,
       ({ amountYen, ratePct }) => amountYen * toBasisPoints(ratePct),
@@ -41,7 +41,7 @@ export function calculateWithholding(appData, workedDays) {
 
 /** Returns the withholding rate that all of `workedDays` share, or null if there is no one rate. */
 export function findCommonWithholdingPct(appData, workedDays) {
-  const amounts = workedDays.flatMap((day) => listTaxableAmounts(appData, day));
+  const amounts = concatBy(workedDays, (day) => listTaxableAmounts(appData, day));
   const rates = [...new Set(amounts.map(({ ratePct }) => ratePct))];
   return rates.length === 1 ? rates[0] : null;
 }
