@@ -2,6 +2,7 @@ import { createContext, useState } from 'react';
 
 import { createAppStore } from '../store/createAppStore';
 import { createOverlayStore } from '../store/createOverlayStore';
+import { AppDataProvider } from './AppDataContext';
 
 export const AppContext = createContext(null);
 
@@ -12,5 +13,9 @@ export function AppProvider({ services, children }) {
     appStore: createAppStore(services),
     overlayStore: createOverlayStore(),
   }));
-  return <AppContext value={value}>{children}</AppContext>;
+  return (
+    <AppContext value={value}>
+      <AppDataProvider appStore={value.appStore}>{children}</AppDataProvider>
+    </AppContext>
+  );
 }

@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { AppContext } from '../context/AppContext';
+import { AppDataContext } from '../context/AppDataContext';
 import { getBusinessDate } from '../domain/dates';
 import { findById } from '../utils/arrays';
 
@@ -14,15 +15,14 @@ export function useActions() {
 }
 
 export function useAppData() {
-  return useAppStore((state) => state.appData);
+  return useContext(AppDataContext);
 }
 
 export function useWorkplace(workplaceId) {
-  return useAppStore((state) => findById(state.appData.workplaces, workplaceId));
+  return findById(useAppData().workplaces, workplaceId);
 }
 
 /** Returns the business date at `workplace`, or the calendar date without one. */
 export function useToday(workplace = {}) {
-  const now = useAppStore((state) => state.now);
-  return getBusinessDate(now, workplace);
+  return useAppStore((state) => getBusinessDate(state.now, workplace));
 }

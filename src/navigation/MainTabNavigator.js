@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DeferredAppDataProvider } from '../context/AppDataContext';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TabBar from './TabBar';
@@ -13,7 +14,11 @@ function getReportsScreen() {
 
 export default function MainTabNavigator() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <DeferredAppDataProvider>{children}</DeferredAppDataProvider>}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Reports" getComponent={getReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
