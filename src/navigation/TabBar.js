@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
@@ -6,6 +6,9 @@ import Touchable from '../components/common/Touchable';
 import { useTheme } from '../hooks/useTheme';
 
 const TAB_ICONS = { Calendar: 'calendar', Reports: 'stats-chart', Settings: 'settings' };
+
+// VoiceOver has no trait for the tab role, so it would not announce a control.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }) {
   const { tw } = useTheme();
@@ -20,7 +23,7 @@ export default function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

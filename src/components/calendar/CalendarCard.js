@@ -27,6 +27,7 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
   function renderDate(date, weekendColor) {
     return (
       <DayCell
+        key={date}
         date={date}
         weekendColor={weekendColor}
         isToday={date === today}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
@@ -23,6 +24,7 @@ export default function MenuList({ collectionName, workplaceId }) {
   const { reorderMenuItems } = useActions();
   const { editorRoute, emptyMessage, formatCaption } = MENU_KINDS[collectionName];
   const items = listActiveMenuItems(useAppData(), collectionName, workplaceId);
+  const [isDragging, setIsDragging] = useState(false);
 
   function moveItem(fromIndex, toIndex) {
     if (fromIndex === toIndex) return;
@@ -30,6 +32,11 @@ export default function MenuList({ collectionName, workplaceId }) {
     orderedIds.splice(toIndex, 0, ...orderedIds.splice(fromIndex, 1));
     reorderMenuItems({ collectionName, orderedIds });
     AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${items.length}`);
+  }
+
+  function endDrag({ from, to }) {
+    setIsDragging(false);
+    moveItem(from, to);
   }
 
   function renderItem({ item, drag, isActive }) {
@@ -63,7 +70,10 @@ export default function MenuList({ collectionName, workplaceId }) {
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
-      onDragEnd={({ from, to }) => moveItem(from, to)}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={endDrag}
+      // Turns off the scroll gesture, which would otherwise win a drag that starts fast.
+      enabled={!isDragging}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       ListFooterComponent={footer}
       containerStyle={tw`flex-1`}

@@ -1,4 +1,4 @@
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -29,6 +29,14 @@ function listTierFields(index) {
 export default function TiersCard() {
   const { tw } = useTheme();
   const { fields: tiers, append, remove } = useFieldArray({ name: 'tiers' });
+  const { clearErrors } = useFormContext();
+
+  // The removed tier may be the one that another duplicated.
+  function removeTier(index) {
+    clearErrors('tiers');
+    remove(index);
+  }
+
   return (
     <Card
       title="Steps"
@@ -45,7 +53,7 @@ export default function TiersCard() {
             label={`Remove step ${index + 1}`}
             color="muted"
             style={tw`mt-7`}
-            onPress={() => remove(index)}
+            onPress={() => removeTier(index)}
           />
         </View>
       ))}

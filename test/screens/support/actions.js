@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../../src/navigation/TabBar';
 import { advanceTime } from './renderApp';
 
 async function pressControl(role, name) {
@@ -27,7 +28,7 @@ export function toggleCheckbox(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 /** Replaces the text of each labelled input, then leaves it. */
