@@ -41,7 +41,9 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{domain,store,services,utils,plugins,dev}/**/*.test.js'],
+      testMatch: [
+        '<rootDir>/test/{components,domain,store,services,utils,plugins,dev}/**/*.test.js',
+      ],
       testPathIgnorePatterns: ['<rootDir>/test/services/device/'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
     },

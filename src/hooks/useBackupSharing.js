@@ -1,18 +1,22 @@
 import { serializeBackup } from '../domain/backup';
+import { markBackedUp } from '../domain/backupReminder';
 import { useAppData, useToday } from './useAppStore';
 import { useFileSharing } from './useFileSharing';
+import { useServices } from './useServices';
 
 /** Returns `shareBackup()`, which opens the share sheet with a dated backup file. */
 export function useBackupSharing() {
   const appData = useAppData();
   const today = useToday();
+  const { clock } = useServices();
   const { shareTextFile } = useFileSharing();
 
   return function shareBackup() {
     return shareTextFile({
       fileName: `tedori-backup-${today}.json`,
       fileType: 'json',
-      createText: () => serializeBackup(appData),
+      // The file records its own time, so that restoring it does not ask for another backup.
+      createText: () => serializeBackup(markBackedUp(appData, clock.getNow())),
     });
   };
 }

@@ -1,7 +1,8 @@
 import RestoreComparison from '../components/backup/RestoreComparison';
 import { SAVE_ERROR_MESSAGE } from '../constants/messages';
 import { assertBackupSize, InvalidBackupError, parseBackup } from '../domain/backup';
-import { useActions, useAppData } from './useAppStore';
+import { selectIsUneditedFile } from '../store/restoreActions';
+import { useActions, useAppData, useAppStore } from './useAppStore';
 import { useBusyTask } from './useBusyTask';
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
@@ -16,11 +17,13 @@ const WRITE_TASK = { label: 'Restoring your records…', errorMessage: SAVE_ERRO
 export function useRestore({ onRestored } = {}) {
   const { files, dailyCopy } = useServices();
   const currentAppData = useAppData();
+  const replacedAt = useAppStore((state) => state.replacedAt);
+  const isUneditedFile = useAppStore(selectIsUneditedFile);
   const { restoreAppData, loadReplacedAppData } = useActions();
   const { showDialog, showToast } = useOverlays();
   const runBusyTask = useBusyTask();
 
-  async function readOrExplain(readAppData) {
+  async function readValidAppData(readAppData) {
     try {
       return await readAppData();
     } catch (error) {
@@ -35,23 +38,31 @@ export function useRestore({ onRestored } = {}) {
     }
   }
 
-  async function restore({ title, readAppData }) {
-    const appData = await runBusyTask(READ_TASK, () => readOrExplain(readAppData));
+  function describeConsequence(isFromFile) {
+    if (!currentAppData) return 'This replaces anything that is stored on this phone.';
+    const message =
+      'This replaces everything on this phone. For 7 days you can undo it in Settings.';
+    if (!isFromFile || !replacedAt) return message;
+    return isUneditedFile
+      ? `${message} Undo brings back what you had before the earlier restore.`
+      : `${message} What the earlier restore replaced will be gone for good.`;
+  }
+
+  async function restoreFromSource({ title, readAppData, isFromFile }) {
+    const appData = await runBusyTask(READ_TASK, () => readValidAppData(readAppData));
     if (!appData) return;
 
     const isConfirmed = await showDialog({
       icon: 'refresh-outline',
       title,
-      message: currentAppData
-        ? 'This replaces everything on this phone. For 7 days you can undo it in Settings.'
-        : 'This replaces anything that is stored on this phone.',
+      message: describeConsequence(isFromFile),
       content: <RestoreComparison currentAppData={currentAppData} nextAppData={appData} />,
       confirmLabel: 'Restore',
     });
     if (!isConfirmed) return;
 
     await runBusyTask(WRITE_TASK, async () => {
-      await restoreAppData(appData);
+      await restoreAppData(appData, { isFromFile });
       showToast({ message: 'Your records are restored' });
       onRestored?.();
     });
@@ -79,10 +90,15 @@ export function useRestore({ onRestored } = {}) {
   }
 
   return {
-    restoreFromFile: () => restore({ title: 'Restore this backup?', readAppData: readPickedFile }),
+    restoreFromFile: () =>
+      restoreFromSource({
+        title: 'Restore this backup?',
+        readAppData: readPickedFile,
+        isFromFile: true,
+      }),
     restoreFromDailyCopy: () =>
-      restore({ title: 'Restore the daily copy?', readAppData: readDailyCopy }),
+      restoreFromSource({ title: 'Restore the daily copy?', readAppData: readDailyCopy }),
     undoRestore: () =>
-      restore({ title: 'Undo the last restore?', readAppData: readReplacedAppData }),
+      restoreFromSource({ title: 'Undo the last restore?', readAppData: readReplacedAppData }),
   };
 }

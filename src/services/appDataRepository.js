@@ -10,7 +10,7 @@ const WRITABLE_STATUSES = ['empty', 'loaded'];
  * Persists appData in storage, an asynchronous { get, set, remove }. Operations run one at a time,
  * in the order of the calls. docs/data-formats.md describes the keys.
  */
-export function createAppDataRepository(storage) {
+export function createAppDataRepository(storage, { onLoadError } = {}) {
   const queue = createTaskQueue();
   const mainDocument = createPagedDocument(storage, APP_DATA_KEY);
   const replacedCopies = createReplacedCopies(storage);
@@ -20,8 +20,9 @@ export function createAppDataRepository(storage) {
   // write commits both the restored data and the copy of what it replaced.
   let state = null;
 
-  async function load() {
-    const { status, content = {} } = await loadDocument(mainDocument);
+  async function loadAppData() {
+    const { status, content = {}, error } = await loadDocument(mainDocument);
+    if (error) onLoadError?.(error);
     const { replacedSlot, ...appData } = content;
     state = { status, replacedSlot };
     return { status, appData: status === 'loaded' ? appData : null };
@@ -29,7 +30,7 @@ export function createAppDataRepository(storage) {
 
   async function assertWritable() {
     const hasLoaded = state !== null;
-    const { status } = state ?? (await load());
+    const { status } = state ?? (await loadAppData());
     if (!WRITABLE_STATUSES.includes(status)) {
       if (!hasLoaded) {
         // The caller never saw this status and will not load again, so the next save does.
@@ -39,7 +40,7 @@ export function createAppDataRepository(storage) {
     }
   }
 
-  async function save(appData) {
+  async function saveAppData(appData) {
     await assertWritable();
     await mainDocument.write({ ...appData, replacedSlot: state.replacedSlot });
   }
@@ -48,7 +49,7 @@ export function createAppDataRepository(storage) {
     return state ? state.replacedSlot : (await mainDocument.readRoot()).root?.replacedSlot;
   }
 
-  async function replace(appData, { replacedAppData = null, replacedAt } = {}) {
+  async function replaceAppData(appData, { replacedAppData = null, replacedAt } = {}) {
     let replacedSlot;
     if (replacedAppData !== null) {
       replacedSlot = getUnusedSlot(await getReplacedSlot());
@@ -76,19 +77,19 @@ export function createAppDataRepository(storage) {
     return isRetained(replacedAt, now) ? replacedAt : null;
   }
 
-  async function loadReplaced() {
+  async function loadReplacedAppData() {
     const slot = await findReplacedSlot();
     return slot ? replacedCopies.loadCopy(slot) : null;
   }
 
-  async function dump() {
+  async function dumpStoredValues() {
     return Object.fromEntries([
       ...(await mainDocument.dumpEntries()),
       ...(await replacedCopies.dumpEntries()),
     ]);
   }
 
-  async function reset() {
+  async function resetAppData() {
     await mainDocument.remove();
     state = { status: 'empty' };
     await replacedCopies.removeCopies(() => true);
@@ -99,19 +100,19 @@ export function createAppDataRepository(storage) {
      * Resolves to { status, appData } and never rejects or writes. status is 'empty', 'loaded',
      * 'unreadable' or 'unsupportedSchemaVersion'; appData is null unless it is 'loaded'.
      */
-    loadAppData: () => queue.enqueue(load),
+    loadAppData: () => queue.enqueue(loadAppData),
 
     /**
      * Resolves once appData, or the argument of a later call, is committed. After an 'unreadable'
      * or 'unsupportedSchemaVersion' load it rejects without writing.
      */
-    saveAppData: (appData) => queue.enqueueLatest(() => save(appData)),
+    saveAppData: (appData) => queue.enqueueLatest(() => saveAppData(appData)),
 
     /**
      * The confirmed restore, or its undo; allowed after any load. options.replacedAppData, unless
      * null, becomes the data that an undo restores, with the ISO time options.replacedAt.
      */
-    replaceAppData: (appData, options) => queue.enqueue(() => replace(appData, options)),
+    replaceAppData: (appData, options) => queue.enqueue(() => replaceAppData(appData, options)),
 
     /**
      * Resolves to the ISO time of the restore that can be undone at the Date now, or null, and
@@ -120,12 +121,12 @@ export function createAppDataRepository(storage) {
     getReplacedAt: (now) => queue.enqueue(() => getReplacedAt(now)),
 
     /** Resolves to the data that the last restore replaced, or null if none can be read. */
-    loadReplacedAppData: () => queue.enqueue(loadReplaced),
+    loadReplacedAppData: () => queue.enqueue(loadReplacedAppData),
 
     /** Resolves to { [key]: text } for each root and page that can be read. Never rejects. */
-    dumpStoredValues: () => queue.enqueue(dump),
+    dumpStoredValues: () => queue.enqueue(dumpStoredValues),
 
     /** The confirmed start over: removes the document and any replaced data, and allows saves. */
-    resetAppData: () => queue.enqueue(reset),
+    resetAppData: () => queue.enqueue(resetAppData),
   };
 }

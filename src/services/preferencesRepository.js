@@ -18,16 +18,16 @@ export function createPreferencesRepository(storage) {
   const queue = createTaskQueue();
 
   /** Rejects on a failed read or a corrupt value, since the defaults would turn the lock off. */
-  function loadPreferences() {
+  function readPreferences() {
     return queue.enqueue(async () => {
       const text = await storage.get(PREFERENCES_KEY);
       return preferencesSchema.parse(JSON.parse(text ?? '{}'));
     });
   }
 
-  function savePreferences(preferences) {
+  function writePreferences(preferences) {
     return queue.enqueueLatest(() => storage.set(PREFERENCES_KEY, JSON.stringify(preferences)));
   }
 
-  return { loadPreferences, savePreferences };
+  return { readPreferences, writePreferences };
 }

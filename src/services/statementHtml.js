@@ -1,7 +1,7 @@
 import { buildStatement } from '../domain/statement';
 import { buildStatementDays } from '../domain/statementDays';
 import { formatMonthWithYear } from '../utils/formatDate';
-import { formatPayoutDifference } from '../utils/formatPayout';
+import { describePayoutCheck } from '../utils/formatPayout';
 import { formatYen } from '../utils/formatYen';
 import { renderCaption, renderHeadline, renderLedgerSection } from './pdf/receiptParts';
 import { renderDayTable } from './pdf/renderDayTable';
@@ -10,13 +10,11 @@ import { renderDocument } from './pdf/renderDocument';
 const NOTICE = 'Made with Tedori from the therapist’s own records. It is not issued by the salon.';
 
 function createSummarySheet({ workplaceName, totals, payoutCheck, sections }) {
+  const description = payoutCheck && describePayoutCheck(payoutCheck, formatYen);
   const headlineHtml = renderHeadline({
     label: `Due from ${workplaceName}`,
     amountYen: totals.expectedPayoutYen,
-    badge: payoutCheck && {
-      text: formatPayoutDifference(payoutCheck.differenceYen, formatYen),
-      isWarning: payoutCheck.differenceYen !== 0,
-    },
+    badge: description && { text: description.text, isWarning: description.status !== 'match' },
   });
   const bodyHtml = headlineHtml + sections.map(renderLedgerSection).join('');
   return { title: 'Pay statement', bodyHtml };

@@ -13,7 +13,9 @@ import { createRestoreActions } from './restoreActions';
 
 /** Creates the working copy of the app's state. Its `actions` object never changes. */
 export function createAppStore(services) {
-  const repository = createAppDataRepository(services.storage);
+  const repository = createAppDataRepository(services.storage, {
+    onLoadError: services.errorReporter.reportError,
+  });
   const preferencesRepository = createPreferencesRepository(services.storage);
 
   return createStore((set, get) => {
@@ -30,6 +32,7 @@ export function createAppStore(services) {
       hasAppDataSaveError: false,
       hasPreferencesSaveError: false,
       isRestoring: false,
+      restoredFileAppData: null,
       // The ISO time of the restore that can be undone.
       replacedAt: null,
       // The Date of Android's daily copy.

@@ -18,22 +18,29 @@ export function createOverlayStore() {
     // The y coordinate where the focused screen's content ends. A toast sits just above it.
     contentBottom: null,
     busyLabel: null,
+    touchBlock: null,
 
     actions: {
       /** Takes the props of Dialog. Resolves to true when the user confirms. */
       showDialog(options) {
         get().dialog?.resolve(false);
+        get().actions.blockTouches();
         return new Promise((resolve) => set({ dialog: addId({ ...options, resolve }) }));
       },
 
       closeDialog(isConfirmed) {
         get().dialog?.resolve(isConfirmed);
+        get().actions.blockTouches();
         set({ dialog: null });
       },
 
       /** Takes `{ title, renderContent(closeSheet) }`. */
       openSheet: (options) => set({ sheet: addId(options), isSheetOpen: true }),
-      closeSheet: () => set({ isSheetOpen: false }),
+
+      closeSheet() {
+        get().actions.blockTouches();
+        set({ isSheetOpen: false });
+      },
 
       removeSheet(sheetId) {
         if (get().sheet?.id === sheetId) set({ sheet: null, isSheetOpen: false });
@@ -45,6 +52,10 @@ export function createOverlayStore() {
       setContentBottom: (contentBottom) => set({ contentBottom }),
 
       setBusyLabel: (busyLabel) => set({ busyLabel }),
+
+      /** Call it when a tap puts another control under the finger. TouchBlocker ends the block. */
+      blockTouches: () => set({ touchBlock: addId({}) }),
+      unblockTouches: () => set({ touchBlock: null }),
     },
   }));
 }

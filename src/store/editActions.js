@@ -61,7 +61,7 @@ export function createEditActions({ get, services, commitAppData }) {
     reorderMenuItems: createAction(reorderMenuItems),
 
     previewPaySettings: (request) => callDomain(previewPaySettings, request),
-    savePaySettings: createAction(savePaySettings),
+    savePaySettings: createAction(savePaySettings, UNDOABLE),
     previewRecalculation: (request) => callDomain(previewRecalculation, request),
     recalculateFromDate: createAction(recalculateFromDate, UNDOABLE),
 

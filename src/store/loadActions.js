@@ -8,7 +8,7 @@ const FAIL_CLOSED_PREFERENCES = {
 };
 
 export function createLoadActions({ set, get, services, repository, preferencesRepository }) {
-  async function resolveOrReport(promise, fallbackValue) {
+  async function resolveWithFallback(promise, fallbackValue) {
     try {
       return await promise;
     } catch (error) {
@@ -21,8 +21,8 @@ export function createLoadActions({ set, get, services, repository, preferencesR
     const [{ status, appData }, preferences, dailyCopyWrittenAt = null, replacedAt] =
       await Promise.all([
         repository.loadAppData(),
-        resolveOrReport(preferencesRepository.loadPreferences(), FAIL_CLOSED_PREFERENCES),
-        resolveOrReport(services.dailyCopy?.getWrittenAt(), null),
+        resolveWithFallback(preferencesRepository.readPreferences(), FAIL_CLOSED_PREFERENCES),
+        resolveWithFallback(services.dailyCopy?.getWrittenAt(), null),
         repository.getReplacedAt(services.clock.getNow()),
       ]);
     const isLaunch = get().status === 'loading';
@@ -36,7 +36,7 @@ export function createLoadActions({ set, get, services, repository, preferencesR
 
     async startApp() {
       await loadStoredState();
-      await resolveOrReport(services.files.clearCache());
+      await resolveWithFallback(services.files.clearCache());
     },
   };
 }

@@ -14,9 +14,9 @@ export function createPersistence({ set, get, services, repository, preferencesR
     return trackSave(repository.saveAppData(get().appData), 'hasAppDataSaveError');
   }
 
-  function savePreferences() {
+  function writePreferences() {
     return trackSave(
-      preferencesRepository.savePreferences(get().preferences),
+      preferencesRepository.writePreferences(get().preferences),
       'hasPreferencesSaveError',
     );
   }
@@ -29,13 +29,13 @@ export function createPersistence({ set, get, services, repository, preferencesR
 
     updatePreferences(fields) {
       set({ preferences: { ...get().preferences, ...fields } });
-      savePreferences();
+      writePreferences();
     },
 
     async retrySave() {
       // During a restore, a retry would queue the old document behind the restored one.
       if (get().hasAppDataSaveError && !get().isRestoring) await saveAppData();
-      if (get().hasPreferencesSaveError) await savePreferences();
+      if (get().hasPreferencesSaveError) await writePreferences();
     },
   };
 }

@@ -1,12 +1,26 @@
-import { serializeBackup } from '../domain/backup';
+import { COLLECTION_NAMES } from '../domain/appData';
+import { parseBackup, serializeBackup } from '../domain/backup';
 import { getLocalDate } from '../domain/dates';
+
+/** Returns true while every record is still the one that the last restored file held. */
+export function selectIsUneditedFile({ appData, restoredFileAppData }) {
+  return (
+    restoredFileAppData !== null &&
+    COLLECTION_NAMES.every((name) => appData[name] === restoredFileAppData[name])
+  );
+}
 
 /** Unlike edits, these change state only after storage has committed, and reject if it has not. */
 export function createRestoreActions({ set, get, services, repository }) {
   return {
-    /** Replaces all data. What it replaces is kept, so that the restore can be undone. */
-    async restoreAppData(appData) {
-      const replacedAppData = get().appData;
+    /**
+     * Replaces all data, and keeps what it replaces so that the restore can be undone. Someone who
+     * tries several files in a row keeps what they had before the first.
+     */
+    async restoreAppData(appData, { isFromFile = false } = {}) {
+      const shouldKeepEarlierCopy = isFromFile && selectIsUneditedFile(get());
+      const earlierCopy = shouldKeepEarlierCopy ? await repository.loadReplacedAppData() : null;
+      const replacedAppData = earlierCopy ?? get().appData;
       const replacedAt = replacedAppData ? services.clock.getNow().toISOString() : null;
       set({ isRestoring: true });
       try {
@@ -15,6 +29,7 @@ export function createRestoreActions({ set, get, services, repository }) {
           status: 'loaded',
           appData,
           replacedAt,
+          restoredFileAppData: isFromFile ? appData : null,
           undoAppData: null,
           hasAppDataSaveError: false,
         });
@@ -45,7 +60,10 @@ export function createRestoreActions({ set, get, services, repository }) {
         dailyCopyWrittenAt && getLocalDate(dailyCopyWrittenAt) === getLocalDate(now);
       if (!services.dailyCopy || !appData || isCurrent) return;
       try {
-        await services.dailyCopy.write(serializeBackup(appData));
+        const text = serializeBackup(appData);
+        // Throws for a damaged document, which must not replace the last good copy.
+        parseBackup(text);
+        await services.dailyCopy.write(text);
         set({ dailyCopyWrittenAt: now });
       } catch (error) {
         services.errorReporter.reportError(error);

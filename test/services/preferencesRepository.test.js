@@ -4,12 +4,12 @@ import {
 } from '../../src/services/preferencesRepository';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 
-function loadPreferences(storage) {
-  return createPreferencesRepository(storage).loadPreferences();
+function readPreferences(storage) {
+  return createPreferencesRepository(storage).readPreferences();
 }
 
 test('resolves to the defaults when nothing is stored', async () => {
-  expect(await loadPreferences(createMemoryStorage())).toEqual({
+  expect(await readPreferences(createMemoryStorage())).toEqual({
     theme: 'system',
     areAmountsHidden: false,
     isAppLockEnabled: false,
@@ -20,22 +20,22 @@ test('loads the saved preferences', async () => {
   const storage = createMemoryStorage();
   const preferences = { theme: 'dark', areAmountsHidden: true, isAppLockEnabled: true };
 
-  await createPreferencesRepository(storage).savePreferences(preferences);
+  await createPreferencesRepository(storage).writePreferences(preferences);
 
-  expect(await loadPreferences(storage)).toEqual(preferences);
+  expect(await readPreferences(storage)).toEqual(preferences);
 });
 
 test('uses the default for an absent field', async () => {
   const storage = createMemoryStorage([['tedori/preferences', '{"theme":"dark"}']]);
 
-  expect(await loadPreferences(storage)).toEqual({ ...DEFAULT_PREFERENCES, theme: 'dark' });
+  expect(await readPreferences(storage)).toEqual({ ...DEFAULT_PREFERENCES, theme: 'dark' });
 });
 
 test.each(['', '{"theme"', 'null', '{"isAppLockEnabled":"yes"}'])(
   'rejects the corrupt value %j',
   async (text) => {
     await expect(
-      loadPreferences(createMemoryStorage([['tedori/preferences', text]])),
+      readPreferences(createMemoryStorage([['tedori/preferences', text]])),
     ).rejects.toThrow();
   },
 );
@@ -44,7 +44,7 @@ test('rejects when the read fails', async () => {
   const storage = createMemoryStorage();
   storage.setReadFailure(true);
 
-  await expect(loadPreferences(storage)).rejects.toThrow('read failure');
+  await expect(readPreferences(storage)).rejects.toThrow('read failure');
 });
 
 test('rejects when the write fails', async () => {
@@ -52,6 +52,6 @@ test('rejects when the write fails', async () => {
   storage.setWriteFailure(true);
 
   await expect(
-    createPreferencesRepository(storage).savePreferences(DEFAULT_PREFERENCES),
+    createPreferencesRepository(storage).writePreferences(DEFAULT_PREFERENCES),
   ).rejects.toThrow('write failure');
 });

@@ -66,3 +66,9 @@ describe('when reads fail at launch', () => {
     expect(store.getState().isLocked).toBe(false);
   });
 });
+
+test('reports the error that made the stored document unreadable', async () => {
+  const { services } = await startStore({ storedValues: { 'tedori/appData': '{' } });
+
+  expect(services.errorReporter.reportedErrors.map((error) => error.name)).toEqual(['SyntaxError']);
+});

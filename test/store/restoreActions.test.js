@@ -182,3 +182,12 @@ describe('writeDailyCopy', () => {
     expect(reportError).not.toHaveBeenCalled();
   });
 });
+
+test('a damaged document is not written as the daily copy', async () => {
+  const appData = { ...buildAppData({ treatments: [{}] }), payTerms: [] };
+  const { actions, services } = await startStore({ appData });
+
+  await actions.writeDailyCopy();
+
+  expect(await services.dailyCopy.read()).toBeNull();
+});

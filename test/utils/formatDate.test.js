@@ -4,7 +4,7 @@ import {
   formatLongDate,
   formatMonthName,
   formatMonthWithYear,
-  formatShortDate,
+  formatAbbreviatedDate,
   formatShortMonth,
   formatSpokenDate,
 } from '../../src/utils/formatDate';
@@ -13,7 +13,7 @@ import {
 test.each([
   ['Friday, 1 January', formatLongDate],
   ['Friday 1 January', formatSpokenDate],
-  ['Fri, 1 Jan', formatShortDate],
+  ['Fri, 1 Jan', formatAbbreviatedDate],
   ['1 Jan 2027', formatDateWithYear],
   ['Fri 1', formatDayOfMonth],
 ])('formats the local date 2027-01-01 as %s', (expectedText, formatDate) => {

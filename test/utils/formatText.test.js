@@ -1,5 +1,5 @@
 import {
-  formatCount,
+  formatQuantity,
   formatInteger,
   joinAccessibilityLabel,
   joinCaption,
@@ -18,8 +18,8 @@ test.each([
   [0, '0 courses'],
   [1, '1 course'],
   [1200, '1,200 courses'],
-])('formatCount(%i) is %s', (count, expectedText) => {
-  expect(formatCount(count, 'course')).toBe(expectedText);
+])('formatQuantity(%i) is %s', (count, expectedText) => {
+  expect(formatQuantity(count, 'course')).toBe(expectedText);
 });
 
 test('joinCaption skips absent parts', () => {

@@ -1,3 +1,4 @@
+import DailyCopyButton from '../../components/backup/DailyCopyButton';
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
 import { useActions, useAppStore, useToday } from '../../hooks/useAppStore';
@@ -5,7 +6,6 @@ import { useBusyTask } from '../../hooks/useBusyTask';
 import { useFileSharing } from '../../hooks/useFileSharing';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useRestore } from '../../hooks/useRestore';
-import { formatDateWithYear } from '../../utils/formatDate';
 
 const STATUS_MESSAGES = {
   unreadable: 'Nothing has been erased. Try again, or restore from a backup file.',
@@ -25,7 +25,6 @@ const START_OVER_DIALOG = {
 
 export default function RecoveryScreen() {
   const status = useAppStore((state) => state.status);
-  const dailyCopyWrittenAt = useAppStore((state) => state.dailyCopyWrittenAt);
   const today = useToday();
   const { loadStoredState, dumpStoredValues, resetAppData } = useActions();
   const { showDialog, showToast } = useOverlays();
@@ -66,13 +65,7 @@ export default function RecoveryScreen() {
       message={STATUS_MESSAGES[status]}
     >
       <Button label="Try again" onPress={retryLoad} />
-      {dailyCopyWrittenAt && (
-        <Button
-          variant="outline"
-          label={`Use the copy from ${formatDateWithYear(dailyCopyWrittenAt)}`}
-          onPress={restoreFromDailyCopy}
-        />
-      )}
+      <DailyCopyButton onPress={restoreFromDailyCopy} />
       <Button variant="outline" label="Restore from a backup" onPress={restoreFromFile} />
       {status !== 'empty' && (
         <Button variant="text" label="Save a copy of the damaged data" onPress={shareDamagedData} />

@@ -1,13 +1,24 @@
+import { useEffect } from 'react';
+
+import DailyCopyButton from '../../components/backup/DailyCopyButton';
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
 import { useAppData } from '../../hooks/useAppStore';
 import { useBackupSharing } from '../../hooks/useBackupSharing';
+import { useOverlays } from '../../hooks/useOverlays';
 import { useRestore } from '../../hooks/useRestore';
 
 export default function ErrorScreen({ onRetry }) {
   const hasAppData = useAppData() !== null;
   const shareBackup = useBackupSharing();
-  const { restoreFromFile } = useRestore({ onRestored: onRetry });
+  const { restoreFromFile, restoreFromDailyCopy } = useRestore({ onRestored: onRetry });
+  const { setContentBottom } = useOverlays();
+
+  // The failed screen's toast position would cover the buttons here.
+  useEffect(() => {
+    setContentBottom(null);
+  }, [setContentBottom]);
+
   return (
     <StatusLayout
       icon="bandage-outline"
@@ -17,6 +28,7 @@ export default function ErrorScreen({ onRetry }) {
     >
       <Button label="Try again" onPress={onRetry} />
       {hasAppData && <Button variant="outline" label="Save a backup" onPress={shareBackup} />}
+      <DailyCopyButton onPress={restoreFromDailyCopy} />
       <Button variant="text" label="Restore from a backup" onPress={restoreFromFile} />
     </StatusLayout>
   );

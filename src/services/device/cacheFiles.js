@@ -5,14 +5,11 @@ const EXPORT_DIRECTORY_NAME = 'Exports';
 // expo-print and expo-document-picker choose the last two names in their native code.
 const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
-// A fileName can hold a workplace name. These characters are invalid in a path or a file URI.
-const RESERVED_CHARACTERS = /[/\\:*?"<>|[\]^%#]/g;
-
 /** Returns the cache location for a file to share, creating its parent directory. */
 export function prepareExportFile(fileName) {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
-  return new File(directory, fileName.replace(RESERVED_CHARACTERS, '_'));
+  return new File(directory, fileName);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { hasAppDataShape } from '../../domain/appData';
 import { getSchemaVersionStatus, migrateAppData } from '../../domain/migrations';
 
-/** Resolves to { status }, with the migrated content when status is 'loaded'. Never rejects. */
+/** Resolves to { status }, with the migrated content or any error thrown. Never rejects. */
 export async function loadDocument(pagedDocument) {
   // If this load finds damage, a later write must not reuse pages that were intact before.
   pagedDocument.invalidateLayout();
@@ -20,7 +20,7 @@ export async function loadDocument(pagedDocument) {
 
     const content = migrateAppData(await pagedDocument.readContent(root));
     return hasAppDataShape(content) ? { status: 'loaded', content } : { status: 'unreadable' };
-  } catch {
-    return { status: 'unreadable' };
+  } catch (error) {
+    return { status: 'unreadable', error };
   }
 }

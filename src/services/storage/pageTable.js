@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { DATED_COLLECTION_NAMES } from '../../domain/appData';
 import { getUnusedSlot } from './storageKeys';
 
-export const PAGE_RECORD_COUNT = 200;
+const PAGE_RECORD_COUNT = 200;
 
 const rootSchema = z.object({
   meta: z.object({}),

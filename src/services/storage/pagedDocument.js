@@ -24,10 +24,10 @@ const EMPTY_ROOT_TEXT = '{"isEmpty":true}';
 export function createPagedDocument(storage, rootKey) {
   // { pageTable, shouldWriteEmptyRoot } for what is stored, or null while that is unknown.
   let layout = null;
-  // { rootText, layout } of a root write that reported failure, and may still have landed.
+  // { rootText, layout } of a root write that reported failure, and may still have been committed.
   let unconfirmedCommit = null;
   // An earlier process may have stopped before its clean-up.
-  let shouldScanForLeftovers = true;
+  let shouldScanForOrphanedPages = true;
 
   /** Resolves to { hasRootKey, root }; root is undefined without a document. Reads no page. */
   async function readRoot() {
@@ -66,21 +66,21 @@ export function createPagedDocument(storage, rootKey) {
   /** Makes the next write trust nothing that was read or written before. */
   function invalidateLayout() {
     setLayout(null);
-    shouldScanForLeftovers = true;
+    shouldScanForOrphanedPages = true;
   }
 
-  /** Finds the slots in use, also in a damaged document, so that a failed write spares them. */
+  /** Finds the slots in use, also in a damaged document, so that a failed write preserves them. */
   async function discoverLayout() {
     const rootProbe = await probeKey(storage, rootKey);
     try {
       return { pageTable: parsePageTable(JSON.parse(rootProbe.text)), shouldWriteEmptyRoot: false };
     } catch {
       const { probes, isComplete } = await scanPages(storage, rootKey);
-      const isVacant = rootProbe.text === null && !rootProbe.hasFailed && probes.length === 0;
+      const isEmpty = rootProbe.text === null && !rootProbe.hasFailed && probes.length === 0;
       // After an incomplete scan any slot may be live, and the old root would load a mixture.
       return {
         pageTable: createPageTable(probes.map(({ page }) => page)),
-        shouldWriteEmptyRoot: isVacant || !isComplete,
+        shouldWriteEmptyRoot: isEmpty || !isComplete,
       };
     }
   }
@@ -90,8 +90,8 @@ export function createPagedDocument(storage, rootKey) {
       return discoverLayout();
     }
     if (unconfirmedCommit) {
-      const hasLanded = (await storage.get(rootKey)) === unconfirmedCommit.rootText;
-      setLayout(hasLanded ? unconfirmedCommit.layout : layout);
+      const isCommitted = (await storage.get(rootKey)) === unconfirmedCommit.rootText;
+      setLayout(isCommitted ? unconfirmedCommit.layout : layout);
     }
     return layout;
   }
@@ -116,8 +116,8 @@ export function createPagedDocument(storage, rootKey) {
     const changedPages = subtractPages(pageTable, storedPageTable);
     const rootText = serializeValue(buildRoot(content, pageTable));
 
-    const hasEarlierLeftovers = shouldScanForLeftovers;
-    shouldScanForLeftovers = true;
+    const mayHaveOrphanedPages = shouldScanForOrphanedPages;
+    shouldScanForOrphanedPages = true;
     if (shouldWriteEmptyRoot && changedPages.length > 0) {
       await storage.set(rootKey, EMPTY_ROOT_TEXT);
     }
@@ -128,11 +128,11 @@ export function createPagedDocument(storage, rootKey) {
 
     try {
       await removeKeys(
-        hasEarlierLeftovers
+        mayHaveOrphanedPages
           ? await findUnlistedKeys(storage, rootKey, pageTable)
           : subtractPages(storedPageTable, pageTable).map((page) => getPageKey(rootKey, page)),
       );
-      shouldScanForLeftovers = false;
+      shouldScanForOrphanedPages = false;
     } catch {
       // The write is committed. The next one scans for what this one left.
     }
@@ -141,7 +141,7 @@ export function createPagedDocument(storage, rootKey) {
   /** Commits the absence of the document, then removes its keys. */
   async function remove() {
     const pageTable = createPageTable();
-    shouldScanForLeftovers = true;
+    shouldScanForOrphanedPages = true;
     await commitRoot(EMPTY_ROOT_TEXT, pageTable);
     invalidateLayout();
     try {

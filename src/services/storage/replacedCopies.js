@@ -10,12 +10,12 @@ const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
  */
 export function createReplacedCopies(storage) {
   // Opened for each operation, because an open document retains the records of its pages.
-  const openDocument = (slot) => createPagedDocument(storage, getReplacedAppDataKey(slot));
+  const openCopy = (slot) => createPagedDocument(storage, getReplacedAppDataKey(slot));
 
   /** Resolves to { isStored, replacedAt }. A partial or corrupt copy has a null replacedAt. */
   async function inspectCopy(slot) {
     try {
-      const { hasRootKey, root } = await openDocument(slot).readRoot();
+      const { hasRootKey, root } = await openCopy(slot).readRoot();
       return { isStored: hasRootKey, replacedAt: root?.replacedAt ?? null };
     } catch (error) {
       // A failed read may succeed later, so only text that does not parse counts as corrupt.
@@ -24,11 +24,11 @@ export function createReplacedCopies(storage) {
   }
 
   function writeCopy(slot, appData, replacedAt) {
-    return openDocument(slot).write({ ...appData, replacedAt });
+    return openCopy(slot).write({ ...appData, replacedAt });
   }
 
   async function loadCopy(slot) {
-    const { status, content } = await loadDocument(openDocument(slot));
+    const { status, content } = await loadDocument(openCopy(slot));
     if (status !== 'loaded') {
       return null;
     }
@@ -42,7 +42,7 @@ export function createReplacedCopies(storage) {
       const { isStored, replacedAt } = await inspectCopy(slot);
       if (isStored && shouldRemove({ slot, replacedAt })) {
         try {
-          await openDocument(slot).remove();
+          await openCopy(slot).remove();
         } catch {
           // Expired copies are removed at every start, so this is tried again.
         }
@@ -51,7 +51,7 @@ export function createReplacedCopies(storage) {
   }
 
   async function dumpEntries() {
-    const entriesBySlot = await Promise.all(SLOTS.map((slot) => openDocument(slot).dumpEntries()));
+    const entriesBySlot = await Promise.all(SLOTS.map((slot) => openCopy(slot).dumpEntries()));
     return entriesBySlot.flat();
   }
 

@@ -100,7 +100,7 @@ test('removes the copy that an undo has restored', async () => {
   ]);
 });
 
-test('keeps the replaced data when a save follows an undo that reported failure but landed', async () => {
+test('keeps the replaced data when a save follows an undo that reported failure but committed', async () => {
   const { storage, repository, setInterceptor } = await createRestoredHarness();
   setInterceptor(failAfterRootWrite);
   await expect(undoRestore(repository)).rejects.toThrow();

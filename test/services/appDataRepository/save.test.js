@@ -102,7 +102,7 @@ describe('failed saves', () => {
     },
   );
 
-  test('spares the pages of a root write that reported failure but landed', async () => {
+  test('preserves the pages of a root write that reported failure but committed', async () => {
     const { storage, repository, setInterceptor } = await createSavedHarness(oldAppData);
     setInterceptor(failAfterRootWrite);
     await expect(repository.saveAppData(newAppData)).rejects.toThrow();
@@ -134,7 +134,7 @@ describe('clean-up', () => {
     expect((await loadAfterRestart(storage)).appData).toEqual(newAppData);
   });
 
-  test('removes leftover slots on the next save', async () => {
+  test('removes orphaned slots on the next save', async () => {
     const { storage, repository, setInterceptor } = await createSavedHarness(buildAppData(5000));
     setInterceptor(failRemovals);
     await repository.saveAppData(buildAppData(1));

@@ -115,6 +115,7 @@ function planPaySettings({ fields, shouldApplyToMonth }, { workplace, now }) {
   return {
     actionName: 'savePaySettings',
     input: { workplaceId: workplace.id, fields, shouldApplyToMonth },
+    isUndoable: true,
     canChange: ({ period, workplaceId }) =>
       shouldApplyToMonth && workplaceId === workplace.id && period >= currentMonth,
   };

@@ -1,4 +1,4 @@
-import { formatPeriod } from '../../src/utils/formatPeriod';
+import { formatPeriod } from '../../src/components/pickers/formatPeriod';
 
 test.each([
   ['2026', '2026'],

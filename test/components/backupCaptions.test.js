@@ -1,5 +1,5 @@
+import { formatAppDataSummary, formatLastBackup } from '../../src/components/backup/backupCaptions';
 import { markBackedUp } from '../../src/domain/backupReminder';
-import { formatAppDataSummary, formatLastBackup } from '../../src/utils/formatBackup';
 import { buildAppData } from '../builders';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';
 
