@@ -34,13 +34,13 @@ export function getFirstDate(month) {
 }
 
 /** Moves `period` by `offset` of its own unit: ('2026-01', -1) → '2025-12'. */
-export function shiftPeriod(period, offset) {
+export function offsetPeriod(period, offset) {
   const unit = getPeriodUnit(period);
   return dayjs(period).add(offset, unit).format(PERIOD_FORMATS[unit]);
 }
 
 /** Moves a date by months or years, stopping at the last day of a shorter month. */
-export function shiftDate(date, offset, unit) {
+export function offsetDate(date, offset, unit) {
   return dayjs(date).add(offset, unit).format(PERIOD_FORMATS.day);
 }
 
@@ -69,10 +69,10 @@ export function getLocalDate(timestamp) {
 /** Returns "today" at `workplace`: the previous date until its dayCutoffHour. */
 export function getBusinessDate(now, { dayCutoffHour = 0 }) {
   const date = getLocalDate(now);
-  return now.getHours() < dayCutoffHour ? shiftPeriod(date, -1) : date;
+  return now.getHours() < dayCutoffHour ? offsetPeriod(date, -1) : date;
 }
 
 /** Returns the latest date that a record may be given: one year after `now`. */
 export function getMaxRecordDate(now) {
-  return shiftDate(getLocalDate(now), 1, 'year');
+  return offsetDate(getLocalDate(now), 1, 'year');
 }

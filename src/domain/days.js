@@ -53,7 +53,7 @@ export function listDays(appData, scope) {
 }
 
 /** Returns treatments in shift order, where times before a workplace's dayCutoffHour come last. */
-export function sortByStartTime(treatments, workplace) {
+function sortByStartTime(treatments, workplace) {
   return sortBy(sortByCreation(treatments), (treatment) =>
     toShiftMinutes(treatment.startTime, workplace),
   );

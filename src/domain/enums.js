@@ -5,4 +5,4 @@ export const EXPENSE_CATEGORIES = ['transport', 'supplies', 'clothing', 'other']
 export const DISCOUNT_POLICIES = ['beforeRate', 'salon', 'split', 'therapist'];
 export const TIER_BASES = ['allNominations', 'regularOnly'];
 export const PAY_CYCLES = ['monthly', 'daily'];
-export const PAYMENT_METHODS = ['cash', 'card'];
+export const CUSTOMER_PAYMENT_METHODS = ['cash', 'card'];

@@ -8,6 +8,7 @@ import { sumDays } from './totals';
 import { findCommonWithholdingPct } from './withholding';
 
 const BASIC_EARNING_KINDS = ['course', 'option', 'nominationFee'];
+const DAY_RULE_NAMES = ['guaranteeYen', 'allowanceYen', 'salonFeeYen'];
 const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', 'expensesYen'];
 
 export function createTotalLine(totals, name, role = 'item') {
@@ -17,6 +18,11 @@ export function createTotalLine(totals, name, role = 'item') {
 
 export function hasAmount(line) {
   return line.amountYen !== 0;
+}
+
+/** Returns a line for each per-day rule that has an amount in `totals`. */
+export function listDayRuleLines(totals) {
+  return DAY_RULE_NAMES.map((name) => createTotalLine(totals, name)).filter(hasAmount);
 }
 
 /** Returns the totals of `scope` with the lines that explain them. A rule that is off has no line. */
@@ -35,23 +41,19 @@ export function buildLedger(appData, scope) {
     amountYen,
     role: 'item',
   }));
-  const supplementLines = [
-    createTotalLine(totals, 'guaranteeYen'),
-    createTotalLine(totals, 'allowanceYen'),
-  ].filter(hasAmount);
+  const dayRuleLines = listDayRuleLines(totals);
   const withholdingLine = {
     ...createTotalLine(totals, 'withholdingYen'),
     detail: withholdingPct ? `${withholdingPct}%` : undefined,
   };
-  const salonFeeLines = [createTotalLine(totals, 'salonFeeYen')].filter(hasAmount);
 
   return {
     totals,
     earningLines,
-    supplementLines,
-    deductionLines: [withholdingLine, ...salonFeeLines],
+    supplementLines: dayRuleLines.filter((line) => line.amountYen > 0),
+    deductionLines: [withholdingLine, ...dayRuleLines.filter((line) => line.amountYen < 0)],
     hasTreatmentRules: earnings.some(({ kind }) => !BASIC_EARNING_KINDS.includes(kind)),
-    hasDayRules: supplementLines.length > 0 || salonFeeLines.length > 0,
+    hasDayRules: dayRuleLines.length > 0,
   };
 }
 

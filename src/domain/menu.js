@@ -1,5 +1,5 @@
 // A workplace's menu. `collectionName` is 'courses' or 'options'; both behave the same way.
-import { sortBy, updateById } from '../utils/arrays';
+import { findById, sortBy, updateById } from '../utils/arrays';
 import { applyCourseSnapshot, applyOptionSnapshot } from './snapshots';
 import { getNextSortOrder } from './sortOrder';
 
@@ -30,6 +30,19 @@ export function getSelectableMenu(appData, workplaceId, storedTreatment) {
     options: listMenuItems(appData, 'options', workplaceId)
       .filter(isSelectable)
       .map((option) => applyOptionSnapshot(option, storedTreatment)),
+  };
+}
+
+/** Maps a course and options to those of the same name in `targetMenu`, or to nothing. */
+export function matchMenuChoices(sourceMenu, targetMenu, { courseId, optionIds }) {
+  const findMatchingId = (collectionName, id) => {
+    const name = findById(sourceMenu[collectionName], id)?.name;
+    return targetMenu[collectionName].find((item) => item.name === name)?.id ?? null;
+  };
+  const matchingOptionIds = optionIds.map((id) => findMatchingId('options', id)).filter(Boolean);
+  return {
+    courseId: findMatchingId('courses', courseId),
+    optionIds: [...new Set(matchingOptionIds)],
   };
 }
 

@@ -1,4 +1,5 @@
 import { calculateCommission } from './commission';
+import { calculateDayPay } from './dayRules';
 import { listActiveMenuItems } from './menu';
 import { createCourseSnapshot } from './snapshots';
 
@@ -20,4 +21,14 @@ export function calculateExample(course, payTerms, treatmentFields) {
     ...treatmentFields,
   };
   return calculateCommission(treatment, payTerms, 0);
+}
+
+/** Returns calculateDayPay for a day of `treatmentCount` walk-ins for `course`. */
+export function calculateExampleDay(course, payTerms, treatmentCount) {
+  const treatments = Array(treatmentCount).fill(calculateExample(course, payTerms));
+  return calculateDayPay({ treatments, payTerms });
+}
+
+export function calculateExampleAllowance(payTerms, dayCount) {
+  return payTerms.dailyAllowanceYen * dayCount;
 }

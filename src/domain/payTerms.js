@@ -51,8 +51,9 @@ export function getCurrentPayTerms(appData, workplaceId) {
 /** All `treatments` are in the month of `date`. A tie goes to the earlier date. */
 function findNearestTreatment(treatments, date) {
   const earliestFirst = sortBy(sortByCreation(treatments), (treatment) => treatment.date);
-  const getDistance = (treatment) => Math.abs(getDayOfMonth(treatment.date) - getDayOfMonth(date));
-  return sortBy(earliestFirst, getDistance)[0];
+  const countDaysApart = (treatment) =>
+    Math.abs(getDayOfMonth(treatment.date) - getDayOfMonth(date));
+  return sortBy(earliestFirst, countDaysApart)[0];
 }
 
 /**

@@ -31,7 +31,12 @@ export function listPayoutLines(appData, scope) {
 export function listCashLines(appData, scope) {
   const { cashSalesYen, cashSettlementYen } = calculateCashSettlement(appData, scope);
   const cashLine = { label: 'Cash from customers', amountYen: cashSalesYen, role: 'item' };
-  const payLine = { label: 'Your pay', amountYen: cashSalesYen - cashSettlementYen, role: 'item' };
+  const payYen = cashSalesYen - cashSettlementYen;
+  const payLine = {
+    label: payYen < 0 ? 'Fees beyond your pay' : 'Your pay',
+    amountYen: payYen,
+    role: 'item',
+  };
   const isOwedBySalon = cashSettlementYen < 0;
   const [largerLine, smallerLine] = isOwedBySalon ? [payLine, cashLine] : [cashLine, payLine];
   return [

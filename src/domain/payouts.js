@@ -16,6 +16,11 @@ export function listDayPayouts(appData, scope) {
   return payouts.filter(({ period }) => getPeriodUnit(period) === 'day');
 }
 
+/** Returns what was received day by day within `scope`. */
+export function sumDayPayouts(appData, scope) {
+  return sumBy(listDayPayouts(appData, scope), (payout) => payout.receivedYen);
+}
+
 /** Adds or replaces a period's payout. `expectedYen` defaults to what is due now. */
 export function savePayout(
   appData,
@@ -61,6 +66,8 @@ function checkDayPayouts(appData, scope) {
     basis: 'days',
     ...comparePayout({ expectedYen, receivedYen }),
     changedSincePayoutYen: dueNowYen - expectedYen,
+    mismatchedDayCount: payouts.filter((payout) => payout.receivedYen !== payout.expectedYen)
+      .length,
     checkedDayCount: checkedDates.length,
     dayCount: new Set([...workedDates, ...checkedDates]).size,
   };

@@ -1,4 +1,4 @@
-import { shiftDate, shiftPeriod, getPeriodUnit } from './dates';
+import { offsetDate, offsetPeriod, getPeriodUnit } from './dates';
 import { listDays } from './days';
 import { sumDays } from './totals';
 
@@ -16,8 +16,8 @@ function calculateTakeHomeUntil(appData, scope, lastDate) {
 export function compareWithPreviousPeriod(appData, scope, today) {
   if (scope.period > today) return null;
   const isInProgress = today.startsWith(scope.period);
-  const previousPeriod = shiftPeriod(scope.period, -1);
-  const previousLastDate = isInProgress ? shiftDate(today, -1, getPeriodUnit(scope.period)) : null;
+  const previousPeriod = offsetPeriod(scope.period, -1);
+  const previousLastDate = isInProgress ? offsetDate(today, -1, getPeriodUnit(scope.period)) : null;
 
   const previousScope = { ...scope, period: previousPeriod };
   const previousYen = calculateTakeHomeUntil(appData, previousScope, previousLastDate);

@@ -1,5 +1,5 @@
 // Moves logged records to a workplace's current rates or prices. Only the user's explicit choice
-// leads here; nothing else changes a record's terms or snapshots.
+// leads here.
 import { findById } from '../utils/arrays';
 import { changeRecords, selectRecords } from './datedRecords';
 import { getMonth } from './dates';

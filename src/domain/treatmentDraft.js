@@ -49,7 +49,8 @@ export function getDraftPayTerms(appData, draft, now) {
 export function calculateDraft(appData, draft, now) {
   const fields = { ...DRAFT_DEFAULTS, ...draft };
   const snapshots = createSnapshots(appData, fields, findStoredTreatment(appData, draft));
-  const treatment = { ...fields, ...snapshots };
+  const discountYen = Math.min(fields.discountYen, snapshots.coursePriceSnap);
+  const treatment = { ...fields, ...snapshots, discountYen };
   const payTerms = getDraftPayTerms(appData, draft, now);
 
   const monthScope = { period: getMonth(draft.date), workplaceId: draft.workplaceId };

@@ -1,10 +1,8 @@
 import { listCommissionParts } from './earnings';
-import { createTotalLine, hasAmount } from './ledger';
+import { listDayRuleLines } from './ledger';
 import { calculateTotals } from './totals';
 import { calculateDraft } from './treatmentDraft';
 import { saveTreatment } from './treatments';
-
-const DAY_RULE_TOTAL_NAMES = ['guaranteeYen', 'allowanceYen', 'salonFeeYen'];
 
 /**
  * Returns the result of calculateDraft with the commission's `parts`, and `dayRuleLines`: the ledger
@@ -20,8 +18,6 @@ export function previewTreatment(appData, draft, now) {
   return {
     ...calculatedDraft,
     parts: listCommissionParts(calculatedDraft, calculatedDraft.commission.commissionYen),
-    dayRuleLines: DAY_RULE_TOTAL_NAMES.map((name) => createTotalLine(dayTotals, name)).filter(
-      hasAmount,
-    ),
+    dayRuleLines: listDayRuleLines(dayTotals),
   };
 }

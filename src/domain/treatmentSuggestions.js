@@ -53,9 +53,9 @@ function findPreviousShiftStartTime(appData, { workplaceId, date }) {
  * day's first treatment, returns the start of the last worked day's first.
  */
 export function suggestStartTime(appData, workplace, date) {
-  const dayKey = { workplaceId: workplace.id, date };
-  const lastTreatment = getDay(appData, dayKey).treatments.at(-1);
-  if (!lastTreatment) return findPreviousShiftStartTime(appData, dayKey) ?? INITIAL_START_TIME;
+  const dayScope = { workplaceId: workplace.id, date };
+  const lastTreatment = getDay(appData, dayScope).treatments.at(-1);
+  if (!lastTreatment) return findPreviousShiftStartTime(appData, dayScope) ?? INITIAL_START_TIME;
 
   const endMinutes =
     toShiftMinutes(lastTreatment.startTime, workplace) + getTreatmentMinutes(lastTreatment);

@@ -89,8 +89,12 @@ export function unarchiveWorkplace(appData, workplaceId) {
 /** Deletes a workplace with every record that belongs to it. */
 export function deleteWorkplace(appData, workplaceId) {
   assertWorkplaceRemovable(appData, workplaceId);
-  const isKept = (record) => (record.workplaceId ?? record.id) !== workplaceId;
+  const isKept = (record) => record.workplaceId !== workplaceId;
   const collections = COLLECTION_NAMES.map((name) => [name, (appData[name] ?? []).filter(isKept)]);
-  const nextAppData = { ...appData, ...Object.fromEntries(collections) };
+  const nextAppData = {
+    ...appData,
+    ...Object.fromEntries(collections),
+    workplaces: appData.workplaces.filter(({ id }) => id !== workplaceId),
+  };
   return activateWorkplace(nextAppData, appData.meta.activeWorkplaceId);
 }

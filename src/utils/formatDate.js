@@ -16,7 +16,7 @@ export function formatSpokenDate(date) {
 }
 
 /** 'Fri, 23 Oct' */
-export function formatShortDate(date) {
+export function formatAbbreviatedDate(date) {
   return formatPeriodAs(date, 'ddd, D MMM');
 }
 

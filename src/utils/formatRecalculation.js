@@ -1,7 +1,7 @@
-import { formatCount } from './formatText';
+import { formatQuantity } from './formatText';
 
 /** Returns the toast's second line for an edit that changed other treatments, or undefined. */
 export function formatRecalculation(recalculatedCount) {
   if (recalculatedCount === 0) return undefined;
-  return `Nomination step changed: ${formatCount(recalculatedCount, 'other treatment')} recalculated.`;
+  return `Nomination step changed: ${formatQuantity(recalculatedCount, 'other treatment')} recalculated.`;
 }

@@ -4,7 +4,7 @@ export function formatInteger(value) {
 }
 
 /** (1, 'course') → '1 course'; (1200, 'course') → '1,200 courses'. */
-export function formatCount(count, noun) {
+export function formatQuantity(count, noun) {
   return `${formatInteger(count)} ${count === 1 ? noun : `${noun}s`}`;
 }
 

@@ -8,8 +8,8 @@ import {
   getWeekdayIndex,
   listDates,
   listMonths,
-  shiftDate,
-  shiftPeriod,
+  offsetDate,
+  offsetPeriod,
 } from '../../src/domain/dates';
 
 describe('getLocalDate', () => {
@@ -53,12 +53,12 @@ test.each([
   ['2026-01', 1, '2026-02'],
   ['2026-01', -1, '2025-12'],
   ['2026', 1, '2027'],
-])('shiftPeriod moves %s by %i to %s', (period, offset, expectedPeriod) => {
-  expect(shiftPeriod(period, offset)).toBe(expectedPeriod);
+])('offsetPeriod moves %s by %i to %s', (period, offset, expectedPeriod) => {
+  expect(offsetPeriod(period, offset)).toBe(expectedPeriod);
 });
 
-test('shiftDate stops at the last day of a shorter month', () => {
-  expect(shiftDate('2026-01-31', 1, 'month')).toBe('2026-02-28');
+test('offsetDate stops at the last day of a shorter month', () => {
+  expect(offsetDate('2026-01-31', 1, 'month')).toBe('2026-02-28');
 });
 
 test.each([
@@ -67,7 +67,7 @@ test.each([
 ])('the months of %s have %i consecutive dates', (year, dayCount) => {
   const dates = listMonths(year).flatMap(listDates);
   const expectedDates = Array.from({ length: dayCount }, (_, index) =>
-    shiftPeriod(`${year}-01-01`, index),
+    offsetPeriod(`${year}-01-01`, index),
   );
   expect(dates).toEqual(expectedDates);
 });

@@ -13,11 +13,12 @@ export default function PayoutButtons({ scope }) {
   const navigation = useNavigation();
   const appData = useAppData();
   const { savePayout } = useActions();
-  const { showToast } = useOverlays();
+  const { blockTouches, showToast } = useOverlays();
   const openPayoutForm = () => navigation.navigate('PayoutForm', scope);
 
   function saveExpectedPayout() {
     savePayout({ ...scope, receivedYen: calculateTotals(appData, scope).expectedPayoutYen });
+    blockTouches();
     showToast({ message: 'Payout checked', canUndo: true });
   }
 

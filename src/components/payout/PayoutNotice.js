@@ -1,15 +1,15 @@
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { formatPayoutDifference } from '../../utils/formatPayout';
+import { describePayoutCheck } from '../../utils/formatPayout';
 import Notice from '../common/Notice';
 
-export default function PayoutNotice({ differenceYen }) {
+const STATUS_PROPS = {
+  match: { icon: 'checkmark-circle', tone: 'accent' },
+  partialMatch: { icon: 'information-circle', tone: 'info' },
+  mismatch: { icon: 'alert-circle', tone: 'warning' },
+};
+
+export default function PayoutNotice({ payoutCheck }) {
   const { formatYen } = useYenFormatter();
-  const isMatch = differenceYen === 0;
-  return (
-    <Notice
-      icon={isMatch ? 'checkmark-circle' : 'alert-circle'}
-      tone={isMatch ? 'accent' : 'warning'}
-      message={formatPayoutDifference(differenceYen, formatYen)}
-    />
-  );
+  const { status, text } = describePayoutCheck(payoutCheck, formatYen);
+  return <Notice {...STATUS_PROPS[status]} message={text} />;
 }

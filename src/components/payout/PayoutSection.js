@@ -16,7 +16,7 @@ export default function PayoutSection({ scope }) {
     <Section title="Payout check">
       <Card style={tw`gap-2 pt-1`}>
         <Ledger lines={listPayoutLines(appData, scope)} />
-        {payoutCheck && <PayoutNotice differenceYen={payoutCheck.differenceYen} />}
+        {payoutCheck && <PayoutNotice payoutCheck={payoutCheck} />}
         <PayoutButtons scope={scope} />
       </Card>
     </Section>

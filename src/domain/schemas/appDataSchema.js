@@ -7,7 +7,7 @@ import {
   EXPENSE_CATEGORIES,
   PAY_CYCLES,
   PAY_METHODS,
-  PAYMENT_METHODS,
+  CUSTOMER_PAYMENT_METHODS,
   TEMPLATE_IDS,
   TIER_BASES,
 } from '../enums';
@@ -109,7 +109,7 @@ const RECORD_SCHEMAS = {
     extensionMinutes: extensionMinutesSchema,
     discountYen: yenSchema.optional(),
     adjustmentYen: signedYenSchema.optional(),
-    paymentMethod: z.enum(PAYMENT_METHODS).optional(),
+    paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS).optional(),
     payTermsId: idSchema,
     appliedRatePct: percentSchema,
     // A sum of typed amounts, so it may exceed MAX_YEN.

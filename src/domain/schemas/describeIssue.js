@@ -53,6 +53,8 @@ function describeFieldIssue(code, fieldName) {
       return `has no matching ${fieldLabel} at its workplace`;
     case 'snapshot_mismatch':
       return 'has options that do not match their saved prices';
+    case 'excessive_discount':
+      return 'has a discount above its course price';
     default:
       return code === 'invalid_format' && fieldLabel === 'date'
         ? 'has a date that does not exist'

@@ -25,7 +25,7 @@ const YEN_FORMAT = {
 };
 
 const PERCENT_FORMAT = {
-  unitPattern: /\s*%$/,
+  unitPattern: /^\+|\s*%$/g,
   blankMessage: 'Enter a rate.',
   syntaxMessage: 'Use digits only, like 52.5.',
   commaMessage: 'Use a point for decimals, like 52.5.',

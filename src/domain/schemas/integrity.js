@@ -82,6 +82,13 @@ const OPTION_SNAPSHOT_RULE = {
   isViolatedBy: (treatment) => treatment.optionSnap.length !== treatment.optionIds.length,
 };
 
+const DISCOUNT_RULE = {
+  code: 'excessive_discount',
+  collectionName: 'treatments',
+  fieldName: 'discountYen',
+  isViolatedBy: (treatment) => treatment.discountYen > treatment.coursePriceSnap,
+};
+
 /**
  * Returns the first conflict between the records of appData, which has passed appDataSchema, as
  * { code, path } like a zod issue. Returns null when there is none.
@@ -100,6 +107,7 @@ export function findIntegrityIssue(appData) {
     ...createWorkplaceRules(appData),
     ...createReferenceRules(appData),
     OPTION_SNAPSHOT_RULE,
+    DISCOUNT_RULE,
   ];
   for (const { code, collectionName, fieldName, isViolatedBy } of rules) {
     const recordIndex = (appData[collectionName] ?? []).findIndex(isViolatedBy);

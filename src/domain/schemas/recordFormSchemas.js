@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { FUTURE_DATE_MESSAGE } from '../../constants/messages';
 import { getMaxRecordDate } from '../dates';
-import { CUSTOMER_TYPES, EXPENSE_CATEGORIES, PAYMENT_METHODS } from '../enums';
-import { calculateDraft } from '../treatmentDraft';
+import { CUSTOMER_TYPES, EXPENSE_CATEGORIES, CUSTOMER_PAYMENT_METHODS } from '../enums';
+import { calculateDraft, findStoredTreatment } from '../treatmentDraft';
 import { dateSchema, idSchema, optionIdsSchema, timeSchema } from './fieldSchemas';
 import {
   extensionMinutesInput,
@@ -31,7 +31,13 @@ export function createExpenseFormSchema({ now, storedDate }) {
   });
 }
 
-export const payoutFormSchema = z.object({ expectedYen: z.int(), receivedYen: yenInput });
+/** With `isPaidToSalon`, the typed amount went the other way and is stored as negative. */
+export function createPayoutFormSchema({ isPaidToSalon }) {
+  return z.object({
+    expectedYen: z.int(),
+    receivedYen: yenInput.transform((amountYen) => (isPaidToSalon ? 0 - amountYen : amountYen)),
+  });
+}
 
 const treatmentFieldsSchema = z.object({
   id: idSchema.optional(),
@@ -42,7 +48,7 @@ const treatmentFieldsSchema = z.object({
   customerType: z.enum(CUSTOMER_TYPES),
   optionIds: optionIdsSchema,
   extensionMinutes: extensionMinutesInput,
-  paymentMethod: z.enum(PAYMENT_METHODS),
+  paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS),
   note: noteInput,
   discountYen: yenOrZeroInput,
   adjustmentKind: z.enum(['bonus', 'penalty']),
@@ -76,7 +82,11 @@ export function createTreatmentFormSchema({ appData, now, storedDate }) {
       if (draft.discountYen > treatment.coursePriceSnap) {
         addIssue('discountYen', 'A discount cannot be more than the course price.');
       }
-      if (draft.adjustmentYen < 0 && commission.unclampedCommissionYen < 0) {
+      // A lost tier can leave a stored penalty too large, which must not block other edits.
+      const stored = findStoredTreatment(appData, draft);
+      const isAlreadyClamped =
+        stored?.commissionYen === 0 && stored.adjustmentYen === draft.adjustmentYen;
+      if (draft.adjustmentYen < 0 && commission.unclampedCommissionYen < 0 && !isAlreadyClamped) {
         addIssue('adjustmentAmountYen', 'A penalty cannot be more than the commission.');
       }
       return draft;

@@ -2,20 +2,31 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import LedgerCard from '../../components/common/LedgerCard';
+import Notice from '../../components/common/Notice';
 import ChoiceField from '../../components/forms/ChoiceField';
 import TextField from '../../components/forms/TextField';
 import FormScreen from '../../components/layout/FormScreen';
 import PayoutNotice from '../../components/payout/PayoutNotice';
+import { formatPeriod } from '../../components/pickers/formatPeriod';
+import { getPeriodUnit } from '../../domain/dates';
 import { createTotalLine } from '../../domain/ledger';
-import { checkPayout, comparePayout, findPayout } from '../../domain/payouts';
-import { payoutFormSchema } from '../../domain/schemas/recordFormSchemas';
+import { checkPayout, comparePayout, findPayout, sumDayPayouts } from '../../domain/payouts';
+import { createPayoutFormSchema } from '../../domain/schemas/recordFormSchemas';
 import { calculateTotals } from '../../domain/totals';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { formatPeriod } from '../../utils/formatPeriod';
 import { joinCaption, toInputText } from '../../utils/formatText';
+
+const RECEIVED_FIELD_TEXT = {
+  label: 'Amount received',
+  hint: 'What the salon paid you, or what you kept from the customers’ cash.',
+};
+const PAID_FIELD_TEXT = {
+  label: 'Amount you paid the salon',
+  hint: 'The salon’s fees were more than your pay.',
+};
 
 /** Takes `{ workplaceId, period }`, where the period is a day or a month. */
 export default function PayoutFormScreen({ navigation, route: { params: scope } }) {
@@ -28,21 +39,22 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
   const dueNowYen = totals.expectedPayoutYen;
   const [storedCheck] = useState(() => findPayout(appData, scope) && checkPayout(appData, scope));
   const dueWhenPaidYen = storedCheck?.expectedYen ?? dueNowYen;
+  const isPaidToSalon = (storedCheck?.receivedYen ?? dueNowYen) < 0;
+  const schema = createPayoutFormSchema({ isPaidToSalon });
+  const paidByDayYen = getPeriodUnit(scope.period) === 'month' ? sumDayPayouts(appData, scope) : 0;
 
   const screenForm = useScreenForm({
-    getSchema: () => payoutFormSchema,
+    getSchema: () => schema,
     getDefaultValues: () => ({
       expectedYen: dueWhenPaidYen,
-      receivedYen: toInputText(storedCheck?.receivedYen),
+      receivedYen: toInputText(storedCheck && Math.abs(storedCheck.receivedYen)),
     }),
     onSave(amounts) {
       savePayout({ ...scope, ...amounts });
       navigation.goBack();
     },
   });
-  const { data: amounts } = payoutFormSchema.safeParse(
-    useWatch({ control: screenForm.form.control }),
-  );
+  const { data: amounts } = schema.safeParse(useWatch({ control: screenForm.form.control }));
 
   function removePayout() {
     deletePayout(scope);
@@ -71,12 +83,18 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
       )}
       <TextField
         name="receivedYen"
-        label="Amount received"
         unit="yen"
-        hint="What the salon paid you, or what you kept from the customers’ cash."
+        {...(isPaidToSalon ? PAID_FIELD_TEXT : RECEIVED_FIELD_TEXT)}
         autoFocus={!storedCheck}
       />
-      {amounts && <PayoutNotice differenceYen={comparePayout(amounts).differenceYen} />}
+      {paidByDayYen > 0 && (
+        <Notice
+          icon="information-circle"
+          tone="info"
+          message={`Enter the whole month, including the ${formatYen(paidByDayYen)} already paid by day.`}
+        />
+      )}
+      {amounts && <PayoutNotice payoutCheck={comparePayout(amounts)} />}
     </FormScreen>
   );
 }

@@ -68,9 +68,12 @@ describe('positiveYenInput', () => {
 });
 
 describe('percentInput', () => {
-  test.each(['52.5', '５２．５', '52.5%', '５２．５％', '52.50'])('parses %j as 52.5', (text) => {
-    expect(percentInput.parse(text)).toBe(52.5);
-  });
+  test.each(['52.5', '５２．５', '52.5%', '５２．５％', '52.50', '+52.5'])(
+    'parses %j as 52.5',
+    (text) => {
+      expect(percentInput.parse(text)).toBe(52.5);
+    },
+  );
 
   test('accepts every two-decimal rate from 0 to 100', () => {
     const texts = Array.from({ length: 10001 }, (_, basisPoints) => (basisPoints / 100).toFixed(2));

@@ -7,7 +7,7 @@ import {
   EXPENSE_CATEGORIES,
   PAY_CYCLES,
   PAY_METHODS,
-  PAYMENT_METHODS,
+  CUSTOMER_PAYMENT_METHODS,
   TIER_BASES,
 } from '../../../src/domain/enums';
 import { MAX_YEN } from '../../../src/domain/limits';
@@ -88,7 +88,7 @@ const TREATMENT_FIELDS = {
 const TREATMENT_RULE_FIELDS = {
   discountYen: fc.nat(MAX_DISCOUNT_YEN),
   adjustmentYen: fc.integer({ min: -5000, max: 5000 }),
-  paymentMethod: fc.constantFrom(...PAYMENT_METHODS),
+  paymentMethod: fc.constantFrom(...CUSTOMER_PAYMENT_METHODS),
 };
 
 const COURSE_RULE_FIELDS = {
