@@ -1,6 +1,6 @@
 // A day plan is what the therapist did on one date, before it has ids or amounts of pay:
 // `{ date, profile, isWorked, treatments, expenses }`. Menu items are referred to by name.
-import { getBusinessDate, shiftPeriod } from '../../src/domain/dates';
+import { getBusinessDate, offsetPeriod } from '../../src/domain/dates';
 import { CUSTOMER_TYPES } from '../../src/domain/enums';
 import { TEMPLATES } from '../../src/domain/templates';
 import { toClockTime, toShiftMinutes } from '../../src/domain/times';
@@ -37,7 +37,7 @@ export function getSampleToday(now) {
 
 /** Returns the `dayCount` dates before `date`, oldest first. */
 export function listPrecedingDates(date, dayCount) {
-  return createRange(-dayCount, dayCount).map((offset) => shiftPeriod(date, offset));
+  return createRange(-dayCount, dayCount).map((offset) => offsetPeriod(date, offset));
 }
 
 function planTreatment(random, profile) {

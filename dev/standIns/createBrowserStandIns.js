@@ -5,13 +5,6 @@ import { pickTimeInBrowser } from './pickTimeInBrowser';
 
 /** Returns replacements for the device services that a browser lacks. */
 export function createBrowserStandIns() {
-  const screenCapture = {
-    isProtected: false,
-    async setProtection(isEnabled) {
-      screenCapture.isProtected = isEnabled;
-    },
-  };
-
   return {
     storage: browserStorage,
     files: browserFiles,
@@ -20,7 +13,7 @@ export function createBrowserStandIns() {
     authentication: {
       authenticate: async (promptMessage) => (window.confirm(promptMessage) ? 'success' : 'failed'),
     },
-    screenCapture,
+    screenCapture: { setProtection: async () => {} },
     haptics: { playSaveFeedback: async () => {} },
     appearance: { setTheme: () => {} },
     pickTime: pickTimeInBrowser,

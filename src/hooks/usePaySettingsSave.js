@@ -12,7 +12,7 @@ export function usePaySettingsSave(workplaceId) {
       icon: 'calculator-outline',
       title: "Apply to this month's treatments?",
       message:
-        'If not, records already logged keep their old rates and steps. Earlier months stay as they are.',
+        'Yes gives them all of your current rates. If not, records already logged keep their old rates and steps. Earlier months stay as they are.',
       content: <TakeHomeComparison comparison={comparison} afterLabel="With new rates" />,
       confirmLabel: 'Yes, apply',
       cancelLabel: 'No',
@@ -24,6 +24,6 @@ export function usePaySettingsSave(workplaceId) {
     const comparison = previewPaySettings({ workplaceId, fields });
     const shouldApplyToMonth = comparison !== null && (await askToApply(comparison));
     savePaySettings({ workplaceId, fields, shouldApplyToMonth });
-    showToast({ message: 'Changes saved' });
+    showToast({ message: 'Changes saved', canUndo: shouldApplyToMonth });
   };
 }

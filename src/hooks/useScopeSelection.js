@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
 import WorkplacePicker from '../components/pickers/WorkplacePicker';
-import { getMonth, getPeriodUnit, getYear } from '../domain/dates';
+import { getPeriodUnit, getYear } from '../domain/dates';
 import { getActiveWorkplace, listWorkplaces } from '../domain/workplaces';
 import { findById } from '../utils/arrays';
 import { useToday } from './useAppStore';
 import { usePickerSheet } from './usePickerSheet';
+import { useSelectedMonth } from './useSelectedMonth';
 
 /** The choice of a month or a year, and of one workplace or all. It starts on the active workplace. */
 export function useScopeSelection(appData) {
   const openPicker = usePickerSheet();
   const [unit, setUnit] = useState('month');
-  const [selectedMonth, setSelectedMonth] = useState(null);
   // null selects all. An id that is unset or deleted follows the active workplace.
   const [selectedWorkplaceId, setSelectedWorkplaceId] = useState();
 
@@ -19,7 +19,7 @@ export function useScopeSelection(appData) {
   const workplace = findById(workplaces, selectedWorkplaceId) ?? getActiveWorkplace(appData);
   const isAll = selectedWorkplaceId === null;
   const today = useToday(workplace);
-  const month = selectedMonth ?? getMonth(today);
+  const [month, selectMonth] = useSelectedMonth(today);
   const scope = {
     period: unit === 'year' ? getYear(month) : month,
     workplaceId: isAll ? null : workplace.id,
@@ -28,7 +28,7 @@ export function useScopeSelection(appData) {
   function selectPeriod(period) {
     const nextUnit = getPeriodUnit(period);
     setUnit(nextUnit);
-    setSelectedMonth(nextUnit === 'year' ? month.replace(getYear(month), period) : period);
+    selectMonth(nextUnit === 'year' ? month.replace(getYear(month), period) : period);
   }
 
   function openWorkplacePicker() {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -28,7 +28,7 @@ const DISCARD_DIALOG = {
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   const navigation = useNavigation();
   const { errorReporter, haptics } = useServices();
-  const { showDialog, showToast } = useOverlays();
+  const { hideToast, showDialog, showToast } = useOverlays();
   const isFinishedRef = useRef(false);
   const [defaultValues] = useState(getDefaultValues);
   const form = useForm({
@@ -37,6 +37,11 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
     reValidateMode: 'onBlur',
     resolver: (values, ...rest) => zodResolver(getSchema(values))(values, ...rest),
   });
+
+  // An earlier toast's Undo could remove the record that this form edits.
+  useEffect(() => {
+    hideToast();
+  }, [hideToast]);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     if (isFinishedRef.current || (await showDialog(DISCARD_DIALOG))) {

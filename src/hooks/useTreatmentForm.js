@@ -1,13 +1,14 @@
 import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { getSelectableMenu } from '../domain/menu';
+import { getSelectableMenu, matchMenuChoices } from '../domain/menu';
 import { createTreatmentFormSchema } from '../domain/schemas/recordFormSchemas';
 import { DRAFT_DEFAULTS, getDraftPayTerms } from '../domain/treatmentDraft';
 import { suggestCourseAndCustomer, suggestStartTime } from '../domain/treatmentSuggestions';
 import { findById } from '../utils/arrays';
 import { toInputText } from '../utils/formatText';
 import { useAppData } from './useAppStore';
+import { useOverlays } from './useOverlays';
 import { useScreenForm } from './useScreenForm';
 import { useServices } from './useServices';
 
@@ -37,6 +38,7 @@ function suggestTreatment(appData, { workplaceId, date }) {
 export function useTreatmentForm({ storedTreatment, initialDay, onSave }) {
   const appData = useAppData();
   const { clock } = useServices();
+  const { showToast } = useOverlays();
   const screenForm = useScreenForm({
     getSchema: () =>
       createTreatmentFormSchema({
@@ -47,7 +49,7 @@ export function useTreatmentForm({ storedTreatment, initialDay, onSave }) {
     getDefaultValues: () => toFormValues(storedTreatment ?? suggestTreatment(appData, initialDay)),
     onSave,
   });
-  const { control, getFieldState, resetField, setValue } = screenForm.form;
+  const { control, getFieldState, getValues, resetField, setValue } = screenForm.form;
   const [workplaceId, date] = useWatch({ control, name: ['workplaceId', 'date'] });
   const workplace = findById(appData.workplaces, workplaceId);
 
@@ -62,13 +64,21 @@ export function useTreatmentForm({ storedTreatment, initialDay, onSave }) {
     [appData, workplaceId, storedTreatment],
   );
 
-  /** Courses and options belong to one workplace, so moving the treatment replaces them. */
-  function resetMenuChoices(nextWorkplaceId) {
-    const { courseId, optionIds = [] } =
-      storedTreatment?.workplaceId === nextWorkplaceId
-        ? storedTreatment
-        : suggestCourseAndCustomer(appData, nextWorkplaceId);
-    setValue('courseId', courseId, { shouldDirty: true });
+  /** Courses and options belong to one workplace, so a move keeps only those that it also has. */
+  function moveMenuChoices(nextWorkplaceId) {
+    const choices = getValues();
+    const nextMenu = getSelectableMenu(appData, nextWorkplaceId, storedTreatment);
+    const isMovingBack = storedTreatment?.workplaceId === nextWorkplaceId;
+    const { courseId, optionIds } = isMovingBack
+      ? storedTreatment
+      : matchMenuChoices(menu, nextMenu, choices);
+    if (!isMovingBack && (!courseId || optionIds.length < choices.optionIds.length)) {
+      showToast({
+        message: 'This workplace has another menu. Check the course and options.',
+        isError: true,
+      });
+    }
+    setValue('courseId', courseId, { shouldDirty: true, shouldValidate: true });
     setValue('optionIds', optionIds, { shouldDirty: true });
   }
 
@@ -77,5 +87,5 @@ export function useTreatmentForm({ storedTreatment, initialDay, onSave }) {
     { id: storedTreatment?.id, workplaceId, date },
     clock.getNow(),
   );
-  return { ...screenForm, workplace, menu, payTerms, resetMenuChoices };
+  return { ...screenForm, workplace, menu, payTerms, moveMenuChoices };
 }

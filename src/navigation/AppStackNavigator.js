@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAppStore } from '../hooks/useAppStore';
+import { useOverlays } from '../hooks/useOverlays';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
 import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
@@ -54,8 +55,12 @@ function selectScreens({ status, dailyCopyWrittenAt }) {
 /** No screen is a native modal, because on iOS one would cover the overlays and the lock screen. */
 export default function AppStackNavigator() {
   const screens = useAppStore(selectScreens);
+  const { blockTouches } = useOverlays();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: blockTouches }}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -1,5 +1,5 @@
-import basicBackup from '../fixtures/backup-basic.json';
 import { buildAppData } from '../builders';
+import basicBackup from '../fixtures/backup-basic.json';
 import {
   downloadFile,
   expectFigure,
@@ -12,6 +12,11 @@ import {
 import { openApp, reloadApp } from './support/openApp';
 import { openFromTab } from './support/routes';
 import { expect, test } from './support/test';
+
+const EXPECTED_BACKUP = {
+  ...basicBackup,
+  meta: { ...basicBackup.meta, lastBackupAt: expect.stringMatching(/^2026-10-23T/) },
+};
 
 async function downloadBackup(page) {
   await openFromTab(page, 'Settings', /^Back up,/);
@@ -35,7 +40,7 @@ test('restoring a downloaded backup brings back a deleted workplace’s records'
   await expect(page.getByText('Your records are restored')).toBeVisible();
   await reloadApp(page);
 
-  expect(JSON.parse((await downloadBackup(page)).text)).toEqual(basicBackup);
+  expect(JSON.parse((await downloadBackup(page)).text)).toEqual(EXPECTED_BACKUP);
 });
 
 test('a text file that is not JSON is refused and changes nothing', async ({ page }) => {
@@ -46,7 +51,7 @@ test('a text file that is not JSON is refused and changes nothing', async ({ pag
 
   await expect(page.getByText('This file is not a valid backup')).toBeVisible();
   await reloadApp(page);
-  expect(JSON.parse((await downloadBackup(page)).text)).toEqual(basicBackup);
+  expect(JSON.parse((await downloadBackup(page)).text)).toEqual(EXPECTED_BACKUP);
 });
 
 test('CSV export of an empty month says that it has no records', async ({ page }) => {

@@ -10,7 +10,7 @@ export async function createSeededStorage({ appData, preferences, storedValues =
   const storage = createMemoryStorage();
   if (appData) await createAppDataRepository(storage).saveAppData(appData);
   if (preferences) {
-    await createPreferencesRepository(storage).savePreferences({
+    await createPreferencesRepository(storage).writePreferences({
       ...DEFAULT_PREFERENCES,
       ...preferences,
     });

@@ -179,7 +179,10 @@ test('a backup brings back the records of a deleted workplace', async () => {
   await pickBackupFile(services, services.files.sharedFiles[0].text);
   await pressButtons('Restore');
 
-  expect(await loadStoredAppData(services)).toEqual(appData);
+  expect(await loadStoredAppData(services)).toEqual({
+    ...appData,
+    meta: { ...appData.meta, lastBackupAt: services.clock.getNow().toISOString() },
+  });
   await openTab('Calendar');
   expectLabels('Workplace, Salon Hinoki', 'October take-home, 4,000 yen');
 });

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAppData } from '../builders';
 import {
-  expectHeading,
-  expectText,
   getHostParent,
   getRadio,
-  openSetting,
   openTab,
   pressButtons,
   renderApp,
@@ -61,15 +58,4 @@ describe('the system font size', () => {
 
     expect(getHostParent(getRadio(/^Standard 60/))).toHaveStyle({ width: expectedWidth });
   });
-});
-
-test('About shows the version, the disclaimer, and what can leave the phone', async () => {
-  await renderApp({ appData: buildAppData() });
-
-  await openSetting('About Tedori');
-
-  expectText(/^Version \d+\.\d+\.\d+$/);
-  expectText(/Your salon’s own rules decide what you are actually paid/);
-  expectHeading('Stays on this phone');
-  expectHeading('Can leave this phone');
 });

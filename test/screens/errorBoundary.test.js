@@ -38,7 +38,10 @@ test('"Try again" returns to the calendar', async () => {
 test('the records can be saved as a backup', async () => {
   await pressButtons('Save a backup');
 
-  expect(JSON.parse(services.files.sharedFiles[0].text)).toEqual(FAULTY_APP_DATA);
+  expect(JSON.parse(services.files.sharedFiles[0].text)).toEqual({
+    ...FAULTY_APP_DATA,
+    meta: { ...FAULTY_APP_DATA.meta, lastBackupAt: services.clock.getNow().toISOString() },
+  });
 });
 
 test('a restore replaces the faulty records and returns to the calendar', async () => {

@@ -29,7 +29,10 @@ describe('backup', () => {
 
     const [{ fileName, text }] = services.files.sharedFiles;
     expect(fileName).toBe('tedori-backup-2026-10-23.json');
-    expect(JSON.parse(text)).toEqual(appData);
+    expect(JSON.parse(text)).toEqual({
+      ...appData,
+      meta: { ...appData.meta, lastBackupAt: services.clock.getNow().toISOString() },
+    });
   });
 
   test('a closed share sheet shows no message and records no backup', async () => {

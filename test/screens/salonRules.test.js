@@ -205,3 +205,12 @@ test('saving the pay form afterwards does not overwrite a rule', async () => {
   await pressButtons(/^Salon Hinoki, /, /^More salon rules/);
   expectLabels('Minimum guarantee, ¥20,000 a day');
 });
+
+test('fixed extension pay needs an extension price', async () => {
+  await renderWorkplaceEditor();
+  await pressButtons(/^More salon rules/, /^Paid extension/);
+
+  await fillFields({ 'Your fixed pay': '3000' });
+
+  expectText('Enter what the customer pays, or clear this.');
+});

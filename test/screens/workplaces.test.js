@@ -209,10 +209,11 @@ describe('moving a record', () => {
     await openDay();
   });
 
-  test('a treatment takes the course and rate of the other workplace', async () => {
+  test('a treatment takes the rate of the other workplace', async () => {
     await pressButtons(/^15:00, /);
 
     await pickWorkplace(SECOND_NAME);
+    await selectRadio(/^Body 60/);
     await pressButtons('Save');
 
     expect(listTreatmentLabels()).toEqual(['15:00, Body 60, Walk-in, 1,600 yen']);

@@ -9,13 +9,13 @@ import {
   pressButtons,
   uploadFile,
 } from '../../../test/e2e/support/actions';
-import { createTemplateAppData, createTypicalAppData } from './sceneData';
 import {
   openMenuSection,
   openWorkplaceEditor,
   openYearReport,
   TODAY_CELL,
 } from '../../../test/e2e/support/routes';
+import { createTemplateAppData, createTypicalAppData } from './sceneData';
 
 const PLAIN_DAY = {
   workplace: { withholdingOn: true },

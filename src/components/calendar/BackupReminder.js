@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { shouldShowBackupReminder } from '../../domain/backupReminder';
 import { useActions, useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { formatLastBackup } from '../../utils/formatBackup';
+import { formatLastBackup } from '../backup/backupCaptions';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';

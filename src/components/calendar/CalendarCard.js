@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { shiftPeriod } from '../../domain/dates';
+import { offsetPeriod } from '../../domain/dates';
 import { comparePayout, listDayPayouts } from '../../domain/payouts';
 import { calculateTotalsByDate } from '../../domain/totals';
 import { useAppData } from '../../hooks/useAppStore';
@@ -41,7 +41,7 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
 
   return (
     <PeriodCard period={month} today={today} onChange={onMonthChange}>
-      <SwipePager onPageChange={(offset) => onMonthChange(shiftPeriod(month, offset))}>
+      <SwipePager onPageChange={(offset) => onMonthChange(offsetPeriod(month, offset))}>
         <MonthGrid month={month} renderDate={renderDate} />
       </SwipePager>
     </PeriodCard>

@@ -16,8 +16,8 @@ const TINTS = ['tintLight', 'tintMedium', 'tintStrong'];
 /** Tints a day by the third of the month's best take-home that it reaches. */
 function getAmountTone(takeHomeYen, maxTakeHomeYen) {
   if (takeHomeYen < 0) return { fill: 'warningFill', color: 'warning' };
-  const level = Math.ceil((takeHomeYen / maxTakeHomeYen) * TINTS.length);
-  return { fill: TINTS[level - 1] ?? TINTS[0], color: 'onTint' };
+  const level = takeHomeYen > 0 ? Math.ceil((takeHomeYen / maxTakeHomeYen) * TINTS.length) : 1;
+  return { fill: TINTS[level - 1], color: 'onTint' };
 }
 
 /** `takeHomeYen` is undefined on a day without records. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { calculateTierProgress } from '../../domain/tierProgress';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { formatCount, joinCaption } from '../../utils/formatText';
+import { formatQuantity, joinCaption } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
@@ -22,7 +22,7 @@ export default function TierProgressCard({ month, workplaceId }) {
     <Card style={tw`gap-2 py-3`}>
       <View style={tw`flex-row items-center gap-3`}>
         <AppText variant="strong" style={tw`min-w-1/2 flex-1`}>
-          {`${formatCount(remainingCount, REMAINING_NOUNS[tierBasis])} to +${tier.bonusPct}%`}
+          {`${formatQuantity(remainingCount, REMAINING_NOUNS[tierBasis])} to +${tier.bonusPct}%`}
         </AppText>
         {gainYen > 0 && (
           <Amount amountYen={gainYen} format="formatSignedYen" variant="strong" color="accent" />

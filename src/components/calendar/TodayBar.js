@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { calculateTotals } from '../../domain/totals';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { formatCount, joinCaption } from '../../utils/formatText';
+import { formatQuantity, joinCaption } from '../../utils/formatText';
 import Button from '../common/Button';
 import Figure from '../common/Figure';
 
@@ -18,7 +18,10 @@ export default function TodayBar({ workplaceId, today }) {
   return (
     <View style={tw`flex-row items-center gap-2`}>
       <Figure
-        label={joinCaption('Today', treatmentCount > 0 && formatCount(treatmentCount, 'treatment'))}
+        label={joinCaption(
+          'Today',
+          treatmentCount > 0 && formatQuantity(treatmentCount, 'treatment'),
+        )}
         amountYen={takeHomeYen}
         variant="subheading"
         isCompact

@@ -3,11 +3,11 @@ import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';
 
-export default function EmptyCard({ icon = 'leaf-outline', message }) {
+export default function EmptyCard({ message }) {
   const { tw } = useTheme();
   return (
     <Card style={tw`flex-row items-center p-3`}>
-      <IconTile icon={icon} />
+      <IconTile icon="leaf-outline" />
       <AppText style={tw`flex-1`}>{message}</AppText>
     </Card>
   );

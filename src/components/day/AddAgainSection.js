@@ -21,7 +21,7 @@ export default function AddAgainSection({ workplace, date }) {
   const { tw } = useTheme();
   const appData = useAppData();
   const { saveTreatment } = useActions();
-  const { showToast } = useOverlays();
+  const { blockTouches, showToast } = useOverlays();
   const { haptics } = useServices();
   const combinations = listFrequentCombinations(appData, { workplaceId: workplace.id, date });
   if (combinations.length === 0) return null;
@@ -35,6 +35,7 @@ export default function AddAgainSection({ workplace, date }) {
       customerType,
       optionIds: options.map((option) => option.id),
     });
+    blockTouches();
     haptics.playSaveFeedback();
     showToast({
       message: `${course.name} added`,

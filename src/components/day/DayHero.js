@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { TOTAL_LABELS } from '../../constants/labels';
-import { createTotalLine } from '../../domain/ledger';
+import { createTotalLine, listDayRuleLines } from '../../domain/ledger';
 import { useTheme } from '../../hooks/useTheme';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import Caption from '../common/Caption';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
 
@@ -14,6 +16,8 @@ const FIGURE_PAIRS = [
 
 export default function DayHero({ totals }) {
   const { tw } = useTheme();
+  const { formatSignedYen } = useYenFormatter();
+  const dayRuleLines = listDayRuleLines(totals);
 
   function renderFigure([name, label]) {
     const { amountYen } = createTotalLine(totals, name);
@@ -38,6 +42,17 @@ export default function DayHero({ totals }) {
           </View>
         ))}
       </View>
+      {dayRuleLines.length > 0 && (
+        <View style={tw`flex-row flex-wrap gap-x-4`}>
+          {dayRuleLines.map(({ label, amountYen }) => (
+            <Caption
+              key={label}
+              color="headerLabel"
+              isCompact
+            >{`${label} ${formatSignedYen(amountYen)}`}</Caption>
+          ))}
+        </View>
+      )}
     </Hero>
   );
 }

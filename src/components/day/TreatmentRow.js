@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { useTheme } from '../../hooks/useTheme';
-import { formatCount, joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
+import { formatQuantity, joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Caption from '../common/Caption';
@@ -12,7 +12,7 @@ import RecordRow from './RecordRow';
 const CUSTOMER_TYPE_TONES = { free: 'neutral', nominated: 'info', regular: 'warning' };
 
 function formatOptionSummary(options) {
-  return options.length > 1 ? formatCount(options.length, 'option') : options[0]?.name;
+  return options.length > 1 ? formatQuantity(options.length, 'option') : options[0]?.name;
 }
 
 export default function TreatmentRow({ treatment }) {

@@ -1,24 +1,29 @@
+import { useWatch } from 'react-hook-form';
+
 import { getYear } from '../../domain/dates';
-import { useToday } from '../../hooks/useAppStore';
+import { useToday, useWorkplace } from '../../hooks/useAppStore';
 import { useFormField } from '../../hooks/useFormField';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
-import { formatDateWithYear, formatShortDate } from '../../utils/formatDate';
+import { formatDateWithYear, formatAbbreviatedDate } from '../../utils/formatDate';
 import DatePicker from '../pickers/DatePicker';
 import PickerField from './PickerField';
 
-/** With `isMonthFixed`, the date stays within its month. */
+/** The form also has a `workplaceId`. With `isMonthFixed`, the date stays within its month. */
 export default function DateField({ name = 'date', label = 'Date', hint, isMonthFixed }) {
   const { value, setValue, errorMessage } = useFormField(name);
   const openPicker = usePickerSheet();
-  const isThisYear = getYear(value) === getYear(useToday());
+  const today = useToday(useWorkplace(useWatch({ name: 'workplaceId' })));
+  const isThisYear = getYear(value) === getYear(today);
   return (
     <PickerField
       label={label}
       hint={hint}
       icon="calendar-outline"
-      valueText={isThisYear ? formatShortDate(value) : formatDateWithYear(value)}
+      valueText={isThisYear ? formatAbbreviatedDate(value) : formatDateWithYear(value)}
       errorMessage={errorMessage}
-      onPress={() => openPicker(label, DatePicker, { value, isMonthFixed, onPick: setValue })}
+      onPress={() =>
+        openPicker(label, DatePicker, { value, today, isMonthFixed, onPick: setValue })
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getLocalDate, shiftPeriod } from '../../domain/dates';
+import { getLocalDate, offsetPeriod } from '../../domain/dates';
 import { useFormField } from '../../hooks/useFormField';
 import { useServices } from '../../hooks/useServices';
 import InlineAction from '../common/InlineAction';
@@ -16,7 +16,11 @@ export default function YesterdayPrompt() {
   if (openedAt.getHours() >= PROMPT_END_HOUR || date !== getLocalDate(openedAt)) return null;
   return (
     <Notice icon="moon-outline" tone="info" message="Logging last night’s shift?">
-      <InlineAction label="Yesterday" color="info" onPress={() => setDate(shiftPeriod(date, -1))} />
+      <InlineAction
+        label="Yesterday"
+        color="info"
+        onPress={() => setDate(offsetPeriod(date, -1))}
+      />
     </Notice>
   );
 }

@@ -13,6 +13,7 @@ export default function FormScreen({
   deleteAction,
   saveLabel = 'Save',
   footer = <Button label={saveLabel} onPress={screenForm.submitForm} />,
+  scrollResetKey,
   children,
 }) {
   const action = deleteAction && (
@@ -23,6 +24,7 @@ export default function FormScreen({
       <Screen
         header={<TitleHeader title={title} subtitle={subtitle} exit="close" action={action} />}
         footer={footer}
+        scrollResetKey={scrollResetKey}
       >
         {children}
       </Screen>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
@@ -13,7 +14,7 @@ export default function SaveErrorBanner() {
   const hasSaveError = useAppStore(
     (state) => state.hasAppDataSaveError || state.hasPreferencesSaveError,
   );
-  useAnnouncement(hasSaveError && SAVE_ERROR_MESSAGE);
+  useAnnouncement(useIsFocused() && hasSaveError && SAVE_ERROR_MESSAGE);
   if (!hasSaveError) return null;
   return (
     <View style={tw`px-4 py-2`}>

@@ -7,24 +7,17 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import Caption from '../common/Caption';
 import FormScreen from '../layout/FormScreen';
+import { createDeletionDialog } from '../overlays/createDeletionDialog';
 import { MENU_KINDS } from './menuKinds';
 
 function createRemovalDialog(noun, isInUse) {
-  if (isInUse) {
-    return {
-      icon: 'file-tray-outline',
-      title: `Archive this ${noun}?`,
-      message:
-        'Treatments use it, so it is archived instead of deleted. They stay as they are, and you can bring it back.',
-      confirmLabel: 'Archive',
-    };
-  }
+  if (!isInUse) return createDeletionDialog(noun, 'No treatment uses it.');
   return {
-    icon: 'trash-outline',
-    title: `Delete this ${noun}?`,
-    message: 'No treatment uses it.',
-    confirmLabel: 'Delete',
-    isDestructive: true,
+    icon: 'file-tray-outline',
+    title: `Archive this ${noun}?`,
+    message:
+      'Treatments use it, so it is archived instead of deleted. They stay as they are, and you can bring it back.',
+    confirmLabel: 'Archive',
   };
 }
 

@@ -29,7 +29,8 @@ export default function MenuList({ collectionName, workplaceId }) {
   function moveItem(fromIndex, toIndex) {
     if (fromIndex === toIndex) return;
     const orderedIds = items.map((item) => item.id);
-    orderedIds.splice(toIndex, 0, ...orderedIds.splice(fromIndex, 1));
+    const [movedId] = orderedIds.splice(fromIndex, 1);
+    orderedIds.splice(toIndex, 0, movedId);
     reorderMenuItems({ collectionName, orderedIds });
     AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${items.length}`);
   }

@@ -6,6 +6,7 @@ import BusyHost from './BusyHost';
 import DialogHost from './DialogHost';
 import SheetHost from './SheetHost';
 import ToastHost from './ToastHost';
+import TouchBlocker from './TouchBlocker';
 
 /**
  * Draws toasts, sheets and dialogs above `children`. They are plain views, not native modals, so the
@@ -25,6 +26,7 @@ export default function OverlayHosts({ children }) {
       <SheetHost />
       <DialogHost />
       <BusyHost />
+      <TouchBlocker />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
@@ -49,7 +49,11 @@ export default function Toast({ message, amountYen, detail, canUndo, isError, on
         color={isError ? 'inverseAction' : 'inverseAccent'}
         size={22}
       />
-      <View style={tw`flex-1 py-3`}>
+      <Pressable
+        accessibilityHint="Dismisses this message"
+        onPress={onHide}
+        style={tw`flex-1 py-3`}
+      >
         <AppText color="onInverse" isCompact>
           {text}
         </AppText>
@@ -58,7 +62,7 @@ export default function Toast({ message, amountYen, detail, canUndo, isError, on
             {detail}
           </Caption>
         )}
-      </View>
+      </Pressable>
       {canUndo && isUndoAvailable && (
         <InlineAction label="Undo" color="inverseAction" onPress={undoAndHide} />
       )}

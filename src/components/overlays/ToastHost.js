@@ -17,10 +17,8 @@ export default function ToastHost() {
   // A status screen reports no content edge, and its buttons fill the bottom.
   const position =
     contentBottom === null ? { top: insets.top } : { bottom: frame.height - contentBottom };
-  // A toast with nothing to tap lets touches through to the screen.
-  const pointerEvents = toast.canUndo ? 'auto' : 'none';
   return (
-    <View style={[tw`absolute inset-x-4 my-2.5`, position, { pointerEvents }]}>
+    <View style={[tw`absolute inset-x-4 my-2.5`, position]}>
       <Toast key={toast.id} {...toast} onHide={hideToast} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FUTURE_DATE_MESSAGE } from '../../constants/messages';
-import { getDayOfMonth, getLocalDate, getMaxRecordDate, getMonth } from '../../domain/dates';
+import { getDayOfMonth, getMaxRecordDate, getMonth } from '../../domain/dates';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatSpokenDate } from '../../utils/formatDate';
@@ -11,11 +11,10 @@ import MonthGrid from './MonthGrid';
 import PeriodStepper from './PeriodStepper';
 import PickerCell from './PickerCell';
 
-export default function DatePicker({ value, isMonthFixed, onPick }) {
+export default function DatePicker({ value, today, isMonthFixed, onPick }) {
   const { tw } = useTheme();
   const now = useAppStore((state) => state.now);
   const [month, setMonth] = useState(getMonth(value));
-  const today = getLocalDate(now);
   const maxDate = getMaxRecordDate(now);
 
   function renderDate(date, weekendColor) {

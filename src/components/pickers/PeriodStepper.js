@@ -1,12 +1,12 @@
 import { AccessibilityInfo, View } from 'react-native';
 
-import { getPeriodUnit, shiftPeriod } from '../../domain/dates';
+import { getPeriodUnit, offsetPeriod } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
-import { formatPeriod } from '../../utils/formatPeriod';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
+import { formatPeriod } from './formatPeriod';
 
 /** The title of a month or a year between two arrows. */
 export default function PeriodStepper({ period, onChange, onPressTitle }) {
@@ -19,7 +19,7 @@ export default function PeriodStepper({ period, onChange, onPressTitle }) {
   );
 
   function stepPeriod(offset) {
-    const nextPeriod = shiftPeriod(period, offset);
+    const nextPeriod = offsetPeriod(period, offset);
     onChange(nextPeriod);
     AccessibilityInfo.announceForAccessibility(formatPeriod(nextPeriod));
   }

@@ -1,8 +1,7 @@
 // The forms of the rules that apply to a day. salonRuleForms.js describes their shape.
-import { calculateGuarantee, calculateSalonFee } from '../../domain/dayRules';
-import { calculateExample } from '../../domain/payExample';
-import { MINUTES_PER_HOUR, toClockTime } from '../../domain/times';
 import { MAX_DAY_CUTOFF_HOUR } from '../../domain/limits';
+import { calculateExampleAllowance, calculateExampleDay } from '../../domain/payExample';
+import { MINUTES_PER_HOUR, toClockTime } from '../../domain/times';
 import { createRange } from '../../utils/arrays';
 import { createChoiceField, createNumberField } from './ruleFields';
 
@@ -20,8 +19,7 @@ const guarantee = {
   listFields: () => [createNumberField('dailyGuaranteeYen', 'yen', 'Guarantee a day')],
   formatValue: ({ terms, formatYen }) => formatDailyAmount(terms.dailyGuaranteeYen, formatYen),
   formatExample({ terms, course, formatYen }) {
-    const { commissionYen } = calculateExample(course, terms);
-    const guaranteeYen = calculateGuarantee(terms, commissionYen);
+    const { commissionYen, guaranteeYen } = calculateExampleDay(course, terms, 1);
     return `A day with ${formatYen(commissionYen)} of commission is topped up by ${formatYen(guaranteeYen)}.`;
   },
 };
@@ -33,7 +31,7 @@ const allowance = {
   listFields: () => [createNumberField('dailyAllowanceYen', 'yen', 'Allowance a day')],
   formatValue: ({ terms, formatYen }) => formatDailyAmount(terms.dailyAllowanceYen, formatYen),
   formatExample: ({ terms, formatYen }) =>
-    `${EXAMPLE_DAY_COUNT} days of work add ${formatYen(terms.dailyAllowanceYen * EXAMPLE_DAY_COUNT)}.`,
+    `${EXAMPLE_DAY_COUNT} days of work add ${formatYen(calculateExampleAllowance(terms, EXAMPLE_DAY_COUNT))}.`,
 };
 
 const salonFee = {
@@ -60,10 +58,8 @@ const salonFee = {
     return parts.join(' + ') + capText;
   },
   formatExample({ terms, course, formatYen }) {
-    const treatmentCount = EXAMPLE_TREATMENT_COUNT;
-    const commissionYen = calculateExample(course, terms).commissionYen * treatmentCount;
-    const feeYen = calculateSalonFee(terms, { commissionYen, treatmentCount });
-    return `A day with ${treatmentCount} × ${course.name} costs you ${formatYen(feeYen)}.`;
+    const { salonFeeYen } = calculateExampleDay(course, terms, EXAMPLE_TREATMENT_COUNT);
+    return `A day with ${EXAMPLE_TREATMENT_COUNT} × ${course.name} costs you ${formatYen(salonFeeYen)}.`;
   },
 };
 

@@ -1,6 +1,6 @@
 // A rule's form is `{ icon, title, description, listFields(terms), formatValue(context),
-// formatExample(context) }`, and optionally `isAvailable(terms)`. `context` is the result of
-// useSalonRuleContext.
+// formatExample(context) }`, and optionally `isAvailable(terms)` and `checkValues`, a zod
+// refinement across its fields. `context` is the result of useSalonRuleContext.
 import { DAY_RULE_FORMS } from './dayRuleForms';
 import { TREATMENT_RULE_FORMS } from './treatmentRuleForms';
 

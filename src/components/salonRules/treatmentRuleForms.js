@@ -2,6 +2,7 @@
 import { DISCOUNT_POLICY_LABELS } from '../../constants/labels';
 import { calculateExample } from '../../domain/payExample';
 import { getNominationFee, hasRegularFee } from '../../domain/sales';
+import { countNominationsByBasis } from '../../domain/tiers';
 import { isExtensionPaid } from '../../domain/treatmentDraft';
 import { createChoiceField, createNumberField } from './ruleFields';
 
@@ -47,6 +48,11 @@ const extension = {
           'Your usual rate',
         ),
     ].filter(Boolean),
+  checkValues({ extensionPriceYen, extensionFixedPayYen }, context) {
+    if (extensionPriceYen > 0 || !extensionFixedPayYen) return;
+    const message = 'Enter what the customer pays, or clear this.';
+    context.addIssue({ code: 'custom', path: ['extensionFixedPayYen'], message });
+  },
   formatValue: ({ terms, formatYen }) =>
     terms.extensionPriceYen > 0
       ? `${formatYen(terms.extensionPriceYen)} for ${terms.extensionUnitMinutes} min`
@@ -92,6 +98,10 @@ const TIER_BASIS_CHOICES = [
   { value: 'regularOnly', title: 'Regulars only', caption: 'Customers who came back for you' },
 ];
 
+const EXAMPLE_NOMINATIONS = ['nominated', 'nominated', 'nominated', 'regular', 'regular'].map(
+  (customerType) => ({ customerType }),
+);
+
 const tierBasis = {
   icon: 'trending-up-outline',
   title: 'What counts for steps',
@@ -101,7 +111,7 @@ const tierBasis = {
   formatValue: ({ terms }) =>
     TIER_BASIS_CHOICES.find(({ value }) => value === terms.tierBasis).title,
   formatExample: ({ terms }) =>
-    `3 nominated customers and 2 regulars count as ${terms.tierBasis === 'regularOnly' ? 2 : 5}.`,
+    `3 nominated customers and 2 regulars count as ${countNominationsByBasis(EXAMPLE_NOMINATIONS)[terms.tierBasis]}.`,
 };
 
 export const TREATMENT_RULE_FORMS = { regularFee, extension, discount, tierBasis };

@@ -4,7 +4,7 @@ import { isBackupOverdue } from '../../domain/backupReminder';
 import { useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
 import { useRestore } from '../../hooks/useRestore';
 import { formatDateWithYear } from '../../utils/formatDate';
-import { formatLastBackup } from '../../utils/formatBackup';
+import { formatLastBackup } from '../backup/backupCaptions';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';

@@ -19,8 +19,9 @@ export default function PrivacySection() {
 
   async function changeAppLock(isEnabled) {
     const result = await setAppLockEnabled(isEnabled);
-    if (isEnabled && result === 'unavailable')
+    if (isEnabled && result === 'unavailable') {
       showToast({ message: NO_PASSCODE_MESSAGE, isError: true });
+    }
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useTruncatedList } from '../../hooks/useTruncatedList';
@@ -23,10 +23,11 @@ export default function CourseField({ workplaceId, courses }) {
   ]);
 
   // Selects the course that the user has just added to an empty menu.
+  const [wasMenuEmpty] = useState(courses.length === 0);
+  const addedCourseId = wasMenuEmpty ? courses[0]?.id : undefined;
   useEffect(() => {
-    if (!courseId && courses.length > 0)
-      setValue('courseId', courses[0].id, { shouldValidate: true });
-  }, [courseId, courses, setValue]);
+    if (addedCourseId) setValue('courseId', addedCourseId, { shouldValidate: true });
+  }, [addedCourseId, setValue]);
 
   const hasLongName = courses.some((course) => course.name.length > MAX_HALF_WIDTH_NAME_LENGTH);
   const choices = visibleItems.map((course) => ({

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import Button from '../common/Button';
 import SegmentedField from '../forms/SegmentedField';
 import TextField from '../forms/TextField';
 
+const AMOUNT_FIELD_NAMES = ['discountYen', 'adjustmentAmountYen'];
 const ADJUSTMENT_KIND_LABELS = { bonus: 'Bonus', penalty: 'Penalty' };
 
 /** The limits of these amounts depend on other choices, so a new choice can resolve their errors. */
@@ -12,7 +13,7 @@ function useLimitRevalidation() {
   const { getFieldState, trigger } = useFormContext();
   const choices = useWatch({ name: ['courseId', 'customerType', 'optionIds', 'adjustmentKind'] });
   useEffect(() => {
-    for (const name of ['discountYen', 'adjustmentAmountYen']) {
+    for (const name of AMOUNT_FIELD_NAMES) {
       if (getFieldState(name).invalid) trigger(name);
     }
   }, [choices, getFieldState, trigger]);
@@ -20,9 +21,9 @@ function useLimitRevalidation() {
 
 /** The discount and the adjustment, which stay behind a button unless the treatment has one. */
 export default function MoreFields() {
-  const { defaultValues } = useFormState();
+  const { getValues } = useFormContext();
   const [isExpanded, setIsExpanded] = useState(
-    defaultValues.discountYen !== '' || defaultValues.adjustmentAmountYen !== '',
+    getValues(AMOUNT_FIELD_NAMES).some((text) => text !== ''),
   );
   useLimitRevalidation();
 

@@ -1,7 +1,7 @@
 import { TEMPLATE_ICONS } from '../../constants/icons';
 import { TEMPLATE_LABELS } from '../../constants/labels';
 import { TEMPLATES } from '../../domain/templates';
-import { formatCount, joinCaption } from '../../utils/formatText';
+import { formatQuantity, joinCaption } from '../../utils/formatText';
 import ChoiceField from '../forms/ChoiceField';
 import TextField from '../forms/TextField';
 import { formatRateRange } from './workplaceSummary';
@@ -13,7 +13,7 @@ const TEMPLATE_CHOICES = Object.entries(TEMPLATES).map(([value, { courses, payFi
   caption:
     value === 'custom'
       ? 'Set your own'
-      : joinCaption(formatCount(courses.length, 'course'), formatRateRange(payFields)),
+      : joinCaption(formatQuantity(courses.length, 'course'), formatRateRange(payFields)),
 }));
 
 export default function NewWorkplaceFields() {

@@ -1,6 +1,7 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -30,9 +31,11 @@ export default function TiersCard() {
   const { tw } = useTheme();
   const { fields: tiers, append, remove } = useFieldArray({ name: 'tiers' });
   const { clearErrors } = useFormContext();
+  const { blockTouches } = useOverlays();
 
-  // The removed tier may be the one that another duplicated.
   function removeTier(index) {
+    blockTouches();
+    // The removed tier may be the one that another duplicated.
     clearErrors('tiers');
     remove(index);
   }

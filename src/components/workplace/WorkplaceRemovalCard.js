@@ -1,15 +1,16 @@
 import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/workplaces';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatCount } from '../../utils/formatText';
+import { formatQuantity } from '../../utils/formatText';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
+import { createDeletionDialog } from '../overlays/createDeletionDialog';
 
 export default function WorkplaceRemovalCard({ workplace: { id, name, archived }, onDeleting }) {
   const appData = useAppData();
   const { archiveWorkplace, unarchiveWorkplace, deleteWorkplace } = useActions();
-  const { showDialog, showToast } = useOverlays();
+  const { blockTouches, showDialog, showToast } = useOverlays();
 
   if (isLastUnarchivedWorkplace(appData, id)) {
     return (
@@ -22,6 +23,7 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
   }
 
   function toggleArchived() {
+    blockTouches();
     if (archived) {
       unarchiveWorkplace(id);
     } else {
@@ -32,15 +34,9 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
 
   async function confirmDeletion() {
     const { treatmentCount, expenseCount } = countWorkplaceRecords(appData, id);
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: 'Delete this workplace?',
-      message: `Its ${formatCount(treatmentCount, 'treatment')} and ${formatCount(expenseCount, 'expense')} will be deleted with it. This cannot be undone.`,
-      confirmationText: name,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    const message = `Its ${formatQuantity(treatmentCount, 'treatment')} and ${formatQuantity(expenseCount, 'expense')} will be deleted with it. This cannot be undone.`;
+    const dialog = { ...createDeletionDialog('workplace', message), confirmationText: name };
+    if (!(await showDialog(dialog))) return;
     onDeleting();
     deleteWorkplace(id);
     showToast({ message: `${name} deleted` });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import BackupReminder from '../../components/calendar/BackupReminder';
@@ -20,6 +19,7 @@ import { checkPayout } from '../../domain/payouts';
 import { calculateTotals } from '../../domain/totals';
 import { getActiveWorkplace } from '../../domain/workplaces';
 import { useAppData, useToday } from '../../hooks/useAppStore';
+import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { useTheme } from '../../hooks/useTheme';
 import { formatMonthName } from '../../utils/formatDate';
 
@@ -29,14 +29,11 @@ export default function CalendarScreen({ navigation }) {
   const workplace = getActiveWorkplace(appData);
   const workplaceId = workplace.id;
   const today = useToday(workplace);
-  const currentMonth = getMonth(today);
-  // null follows today, so the calendar moves on when a new month starts.
-  const [selectedMonth, setSelectedMonth] = useState(null);
-  const month = selectedMonth ?? currentMonth;
+  const [month, selectMonth] = useSelectedMonth(today);
 
   const scope = { period: month, workplaceId };
   const totals = calculateTotals(appData, scope);
-  const payoutDifferenceYen = checkPayout(appData, scope)?.differenceYen ?? 0;
+  const payoutCheck = checkPayout(appData, scope);
 
   const header = (
     <HeaderBar style={tw`pr-1.5`}>
@@ -70,14 +67,8 @@ export default function CalendarScreen({ navigation }) {
       footer={<TodayBar workplaceId={workplaceId} today={today} />}
     >
       <BackupReminder />
-      <CalendarCard
-        scope={scope}
-        today={today}
-        onMonthChange={(nextMonth) =>
-          setSelectedMonth(nextMonth === currentMonth ? null : nextMonth)
-        }
-      />
-      {payoutDifferenceYen !== 0 && <PayoutNotice differenceYen={payoutDifferenceYen} />}
+      <CalendarCard scope={scope} today={today} onMonthChange={selectMonth} />
+      {payoutCheck && payoutCheck.differenceYen !== 0 && <PayoutNotice payoutCheck={payoutCheck} />}
       {totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
@@ -91,7 +82,7 @@ export default function CalendarScreen({ navigation }) {
           />
         </ListCard>
       )}
-      {month === currentMonth && <TierProgressCard month={month} workplaceId={workplaceId} />}
+      {month === getMonth(today) && <TierProgressCard month={month} workplaceId={workplaceId} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import TextField from '../../components/forms/TextField';
 import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import FormScreen from '../../components/layout/FormScreen';
+import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
 import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
 import { EXPENSE_CATEGORY_LABELS } from '../../constants/labels';
 import { createExpenseFormSchema } from '../../domain/schemas/recordFormSchemas';
@@ -49,14 +50,8 @@ export default function ExpenseFormScreen({ navigation, route }) {
 
   async function confirmDeletion() {
     const { id, category, date } = storedExpense;
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: 'Delete this expense?',
-      message: `${EXPENSE_CATEGORY_LABELS[category]} on ${formatLongDate(date)}.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    const message = `${EXPENSE_CATEGORY_LABELS[category]} on ${formatLongDate(date)}.`;
+    if (!(await showDialog(createDeletionDialog('expense', message)))) return;
     deleteExpense(id);
     showToast({ message: 'Expense deleted', canUndo: true });
     screenForm.exitForm();

@@ -8,6 +8,7 @@ import TimeField from '../../components/forms/TimeField';
 import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import FormScreen from '../../components/layout/FormScreen';
+import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
 import CommissionPreview from '../../components/treatment/CommissionPreview';
 import CourseField from '../../components/treatment/CourseField';
 import MoreFields from '../../components/treatment/MoreFields';
@@ -46,14 +47,8 @@ export default function TreatmentFormScreen({ navigation, route }) {
 
   async function confirmDeletion() {
     const { id, courseNameSnap, startTime, date } = storedTreatment;
-    const isConfirmed = await showDialog({
-      icon: 'trash-outline',
-      title: 'Delete this treatment?',
-      message: `${courseNameSnap} at ${startTime} on ${formatLongDate(date)}.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    const message = `${courseNameSnap} at ${startTime} on ${formatLongDate(date)}.`;
+    if (!(await showDialog(createDeletionDialog('treatment', message)))) return;
     const { recalculatedCount } = deleteTreatment(id);
     showToast({
       message: 'Treatment deleted',
@@ -68,6 +63,7 @@ export default function TreatmentFormScreen({ navigation, route }) {
       screenForm={treatmentForm}
       title={storedTreatment ? 'Edit treatment' : 'New treatment'}
       subtitle={workplace.name}
+      scrollResetKey={workplace.id}
       deleteAction={storedTreatment && { label: 'Delete treatment', onPress: confirmDeletion }}
       footer={<CommissionPreview onSave={treatmentForm.submitForm} />}
     >
@@ -78,7 +74,7 @@ export default function TreatmentFormScreen({ navigation, route }) {
       {!storedTreatment && <YesterdayPrompt />}
       <CourseField workplaceId={workplace.id} courses={menu.courses} />
       <SegmentedField name="customerType" label="Customer" labels={CUSTOMER_TYPE_LABELS} />
-      {menu.options.length > 0 && <OptionsField key={workplace.id} options={menu.options} />}
+      {menu.options.length > 0 && <OptionsField options={menu.options} />}
       {(isExtensionPaid(payTerms) || hasExtension) && (
         <TextField name="extensionMinutes" label="Extension" unit="minutes" placeholder="0" />
       )}
@@ -90,7 +86,7 @@ export default function TreatmentFormScreen({ navigation, route }) {
         />
       )}
       <TextField name="note" label="Note" placeholder="Optional" />
-      <WorkplaceField onChange={treatmentForm.resetMenuChoices} />
+      <WorkplaceField onChange={treatmentForm.moveMenuChoices} />
       <MoreFields />
     </FormScreen>
   );

@@ -31,7 +31,9 @@ export default function RecalculateScreen({ navigation, route }) {
   const workplace = useWorkplace(workplaceId);
   const { previewRecalculation, recalculateFromDate } = useActions();
   const { showDialog, showToast } = useOverlays();
-  const form = useForm({ defaultValues: { fromDate: getFirstDate(month), source: 'rates' } });
+  const form = useForm({
+    defaultValues: { workplaceId, fromDate: getFirstDate(month), source: 'rates' },
+  });
 
   async function confirmRecalculation({ fromDate, source }) {
     const request = {

@@ -15,7 +15,7 @@ export default function StatementScreen({ route: { params: scope } }) {
       title="Pay statement"
       subtitle={formatMonthWithYear(scope.period)}
       headline={{ label: `Due from ${workplaceName}`, amountYen: totals.expectedPayoutYen }}
-      notice={payoutCheck && <PayoutNotice differenceYen={payoutCheck.differenceYen} />}
+      notice={payoutCheck && <PayoutNotice payoutCheck={payoutCheck} />}
       sections={sections}
       pdfFile={{
         fileName: `tedori-statement-${scope.period}.pdf`,

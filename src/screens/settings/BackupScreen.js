@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { formatAppDataSummary, formatLastBackup } from '../../components/backup/backupCaptions';
 import Button from '../../components/common/Button';
 import ListCard from '../../components/common/ListCard';
 import ListRow from '../../components/common/ListRow';
@@ -10,7 +11,6 @@ import TitleHeader from '../../components/layout/TitleHeader';
 import { useActions, useAppData, useToday } from '../../hooks/useAppStore';
 import { useBackupSharing } from '../../hooks/useBackupSharing';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatAppDataSummary, formatLastBackup } from '../../utils/formatBackup';
 
 /** The share sheet does not report a cancellation, so only the user can confirm a backup. */
 export default function BackupScreen({ navigation }) {

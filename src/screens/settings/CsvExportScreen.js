@@ -16,7 +16,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useScopeSelection } from '../../hooks/useScopeSelection';
 import { useTheme } from '../../hooks/useTheme';
 import { sumBy } from '../../utils/arrays';
-import { formatCount, joinCaption } from '../../utils/formatText';
+import { formatQuantity, joinCaption } from '../../utils/formatText';
 
 export default function CsvExportScreen() {
   const { tw } = useTheme();
@@ -58,8 +58,8 @@ export default function CsvExportScreen() {
       <PeriodCard period={scope.period} today={today} onChange={selectPeriod}>
         <Caption style={tw`pb-2 text-center`}>
           {joinCaption(
-            formatCount(treatmentCount, 'treatment'),
-            formatCount(expenseCount, 'expense'),
+            formatQuantity(treatmentCount, 'treatment'),
+            formatQuantity(expenseCount, 'expense'),
           )}
         </Caption>
       </PeriodCard>

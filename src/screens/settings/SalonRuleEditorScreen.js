@@ -19,7 +19,10 @@ export default function SalonRuleEditorScreen({ navigation, route }) {
   const saveFields = usePaySettingsSave(workplaceId);
   const rule = SALON_RULE_FORMS[ruleName];
   const fields = rule.listFields(context.terms);
-  const schema = z.object(Object.fromEntries(fields.map((field) => [field.name, field.schema])));
+  const fieldsSchema = z.object(
+    Object.fromEntries(fields.map((field) => [field.name, field.schema])),
+  );
+  const schema = rule.checkValues ? fieldsSchema.superRefine(rule.checkValues) : fieldsSchema;
 
   const screenForm = useScreenForm({
     getSchema: () => schema,

@@ -1,0 +1,38 @@
+import { buildAppData } from '../builders';
+import { getControl, pressButtons } from './support/actions';
+import { openApp } from './support/openApp';
+import { openWorkplaceEditor, TODAY_CELL } from './support/routes';
+import { expect, test } from './support/test';
+
+/** Stops the page's clock between the taps, so that a slow machine cannot stretch the interval. */
+async function doubleTapButton(page, name) {
+  const button = getControl(page, 'button', name);
+  await button.tap({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+
+  await page.clock.pauseAt(new Date('2026-10-23T22:00:00+09:00'));
+  await tapCenter();
+  await page.clock.runFor(120);
+  await tapCenter();
+  await page.clock.runFor(500);
+}
+
+test('a double tap on “+ Treatment” does not save the form that it opens', async ({ page }) => {
+  await openApp(page, { appData: buildAppData() });
+  await pressButtons(page, TODAY_CELL);
+
+  await doubleTapButton(page, 'Add treatment');
+
+  await expect(getControl(page, 'heading', 'New treatment')).toBeVisible();
+});
+
+test('a double tap removes one step', async ({ page }) => {
+  const tiers = [10, 20].map((minMonthlyNominations) => ({ minMonthlyNominations, bonusPct: 5 }));
+  await openApp(page, { appData: buildAppData({ tiers }) });
+  await openWorkplaceEditor(page);
+
+  await doubleTapButton(page, 'Remove step 1');
+
+  await expect(getControl(page, 'textbox', 'Step 1 from')).toHaveValue('20');
+});
