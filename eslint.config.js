@@ -47,6 +47,14 @@ module.exports = defineConfig([
   {
     rules: {
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: RESTRICTED_ZONES }],
     },
   },
