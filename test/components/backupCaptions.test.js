@@ -19,11 +19,13 @@ describe('formatLastBackup', () => {
 describe('formatAppDataSummary', () => {
   test('has the counts and the date of the last record', () => {
     expect(formatAppDataSummary(buildAppData({ treatments: [{}, {}], expenses: [{}] }))).toBe(
-      '2 treatments · 1 expense · 1 workplace\nLast record 23 Oct 2026',
+      '2 treatments · 1 expense · 1\u00A0workplace\nLast record 23 Oct 2026',
     );
   });
 
   test('has no date when there is no record', () => {
-    expect(formatAppDataSummary(buildAppData())).toBe('0 treatments · 0 expenses · 1 workplace');
+    expect(formatAppDataSummary(buildAppData())).toBe(
+      '0 treatments · 0 expenses · 1\u00A0workplace',
+    );
   });
 });

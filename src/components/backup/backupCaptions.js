@@ -16,7 +16,8 @@ export function formatAppDataSummary(appData) {
   const counts = joinCaption(
     formatQuantity(treatmentCount, 'treatment'),
     formatQuantity(expenseCount, 'expense'),
-    formatQuantity(workplaceCount, 'workplace'),
+    // The line wraps here on a narrow phone, so the number stays with its noun.
+    formatQuantity(workplaceCount, 'workplace').replace(' ', '\u00A0'),
   );
   return lastRecordDate ? `${counts}\nLast record ${formatDateWithYear(lastRecordDate)}` : counts;
 }
