@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -8,21 +8,12 @@ import { SAVE_ERROR_MESSAGE } from '../constants/messages';
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
 
-const DISCARD_DIALOG = {
-  icon: 'create-outline',
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
-
 /**
- * The behaviour that every form screen shares: it validates on blur and on Save, saves once however
- * often Save is tapped, and asks before it discards edits.
+ * The behaviour that every form screen shares: it validates on blur and on Save, and saves once
+ * however often Save is tapped. Pass the result to FormScreen or ScreenFormProvider.
  *
  * `getSchema(values)` returns the zod schema of the fields that are visible for `values`.
- * `onSave(parsedValues)` stores them and navigates away. `exitForm()` goes back without the question,
+ * `onSave(parsedValues)` stores them and navigates away. `exitForm()` goes back without asking,
  * for a form whose record was just deleted.
  */
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
@@ -43,12 +34,6 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
     hideToast();
   }, [hideToast]);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (isFinishedRef.current || (await showDialog(DISCARD_DIALOG))) {
-      navigation.dispatch(data.action);
-    }
-  });
-
   function exitForm() {
     isFinishedRef.current = true;
     navigation.goBack();
@@ -68,5 +53,10 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
     }
   }
 
-  return { form, submitForm: () => form.handleSubmit(saveOnce)(), exitForm };
+  return {
+    form,
+    submitForm: () => form.handleSubmit(saveOnce)(),
+    exitForm,
+    canExit: () => isFinishedRef.current,
+  };
 }

@@ -47,3 +47,15 @@ test('a touch on the daily chart shows the nearest day’s take-home', async ({ 
 
   await expect(page.getByText('Fri 2 · −¥1,000')).toBeVisible();
 });
+
+test('the release that ends a swipe does not open the day under it', async ({ page }) => {
+  await openApp(page, { appData: buildAppData() });
+  const cell = getControl(page, 'button', 'Friday 16 October');
+  await cell.hover();
+
+  await page.mouse.down();
+  await page.mouse.move(100, (await cell.boundingBox()).y + 28, { steps: 20 });
+  await page.mouse.up();
+
+  await expectFigure(page, 'November take-home, 0 yen');
+});

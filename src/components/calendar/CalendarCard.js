@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { offsetPeriod } from '../../domain/dates';
 import { comparePayout, listDayPayouts } from '../../domain/payouts';
@@ -12,6 +13,7 @@ import SwipePager from './SwipePager';
 export default function CalendarCard({ scope, today, onMonthChange }) {
   const navigation = useNavigation();
   const appData = useAppData();
+  const isEndingSwipeRef = useRef(false);
   const { period: month, workplaceId } = scope;
   const totalsByDate = calculateTotalsByDate(appData, scope);
   const maxTakeHomeYen = Math.max(
@@ -24,24 +26,36 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
     ]),
   );
 
+  // A cell follows the swipe, so the release that ends it can also arrive as a press on that cell.
+  function swipeMonth(offset) {
+    isEndingSwipeRef.current = true;
+    setTimeout(() => {
+      isEndingSwipeRef.current = false;
+    });
+    onMonthChange(offsetPeriod(month, offset));
+  }
+
+  function openDay(date) {
+    if (!isEndingSwipeRef.current) navigation.navigate('DayDetail', { workplaceId, date });
+  }
+
   function renderDate(date, weekendColor) {
     return (
       <DayCell
-        key={date}
         date={date}
         weekendColor={weekendColor}
         isToday={date === today}
         takeHomeYen={totalsByDate.get(date)?.takeHomeYen}
         maxTakeHomeYen={maxTakeHomeYen}
         payoutDifferenceYen={payoutDifferences.get(date)}
-        onPress={() => navigation.navigate('DayDetail', { workplaceId, date })}
+        onPress={() => openDay(date)}
       />
     );
   }
 
   return (
     <PeriodCard period={month} today={today} onChange={onMonthChange}>
-      <SwipePager onPageChange={(offset) => onMonthChange(offsetPeriod(month, offset))}>
+      <SwipePager onPageChange={swipeMonth}>
         <MonthGrid month={month} renderDate={renderDate} />
       </SwipePager>
     </PeriodCard>

@@ -1,7 +1,6 @@
-import { FormProvider } from 'react-hook-form';
-
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
+import ScreenFormProvider from '../forms/ScreenFormProvider';
 import Screen from './Screen';
 import TitleHeader from './TitleHeader';
 
@@ -20,7 +19,7 @@ export default function FormScreen({
     <IconButton icon="trash-outline" color="onPrimary" {...deleteAction} />
   );
   return (
-    <FormProvider {...screenForm.form}>
+    <ScreenFormProvider screenForm={screenForm}>
       <Screen
         header={<TitleHeader title={title} subtitle={subtitle} exit="close" action={action} />}
         footer={footer}
@@ -28,6 +27,6 @@ export default function FormScreen({
       >
         {children}
       </Screen>
-    </FormProvider>
+    </ScreenFormProvider>
   );
 }

@@ -59,7 +59,11 @@ export default function RecalculateScreen({ navigation, route }) {
 
   return (
     <FormScreen
-      screenForm={{ form, submitForm: form.handleSubmit(confirmRecalculation) }}
+      screenForm={{
+        form,
+        submitForm: form.handleSubmit(confirmRecalculation),
+        canExit: () => true,
+      }}
       title="Recalculate"
       subtitle={joinCaption(formatMonthWithYear(month), workplace.name)}
       saveLabel="Preview"

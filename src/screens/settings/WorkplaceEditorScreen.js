@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import SegmentedControl from '../../components/common/SegmentedControl';
+import ScreenFormProvider from '../../components/forms/ScreenFormProvider';
 import TextField from '../../components/forms/TextField';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
-import { MENU_KINDS } from '../../components/menu/menuKinds';
+import AddMenuItemButton from '../../components/menu/AddMenuItemButton';
 import MenuList from '../../components/menu/MenuList';
 import PayFields from '../../components/workplace/PayFields';
 import PayFooter from '../../components/workplace/PayFooter';
@@ -20,10 +19,10 @@ import { useTheme } from '../../hooks/useTheme';
 const SECTION_LABELS = { pay: 'Pay', courses: 'Courses', options: 'Options' };
 
 /** The pay form lives here, so that its edits survive a visit to the other sections. */
-function WorkplaceEditor({ workplace, navigation }) {
+function WorkplaceEditor({ workplace }) {
   const { tw } = useTheme();
   const { updateWorkplace } = useActions();
-  const { form, submitForm, exitForm } = usePayForm(workplace);
+  const payForm = usePayForm(workplace);
   const [section, setSection] = useState('pay');
   const { id: workplaceId, hasReviewedRates } = workplace;
 
@@ -45,35 +44,34 @@ function WorkplaceEditor({ workplace, navigation }) {
     </>
   );
 
-  if (section !== 'pay') {
-    const { noun, editorRoute } = MENU_KINDS[section];
-    const openEditor = () => navigation.navigate(editorRoute, { workplaceId });
-    return (
-      <Screen
-        header={header}
-        footer={<Button icon="add" label={`Add ${noun}`} onPress={openEditor} />}
-        hasOwnScrolling
-      >
-        <MenuList key={section} collectionName={section} workplaceId={workplaceId} />
-      </Screen>
-    );
-  }
-
   return (
-    <FormProvider {...form}>
-      <Screen header={header} footer={<PayFooter workplaceId={workplaceId} onSave={submitForm} />}>
-        <PayFields workplaceId={workplaceId} />
-        <Card>
-          <TextField name="name" label="Workplace name" />
-        </Card>
-        <WorkplaceRemovalCard workplace={workplace} onDeleting={exitForm} />
-      </Screen>
-    </FormProvider>
+    <ScreenFormProvider screenForm={payForm}>
+      {section === 'pay' ? (
+        <Screen
+          header={header}
+          footer={<PayFooter workplaceId={workplaceId} onSave={payForm.submitForm} />}
+        >
+          <PayFields workplaceId={workplaceId} />
+          <Card>
+            <TextField name="name" label="Workplace name" />
+          </Card>
+          <WorkplaceRemovalCard workplace={workplace} onDeleting={payForm.exitForm} />
+        </Screen>
+      ) : (
+        <Screen
+          header={header}
+          footer={<AddMenuItemButton collectionName={section} workplaceId={workplaceId} />}
+          hasOwnScrolling
+        >
+          <MenuList key={section} collectionName={section} workplaceId={workplaceId} />
+        </Screen>
+      )}
+    </ScreenFormProvider>
   );
 }
 
-export default function WorkplaceEditorScreen({ navigation, route }) {
+export default function WorkplaceEditorScreen({ route }) {
   // The workplace is gone for one render between its deletion and this screen's removal.
   const workplace = useWorkplace(route.params.workplaceId);
-  return workplace ? <WorkplaceEditor workplace={workplace} navigation={navigation} /> : null;
+  return workplace ? <WorkplaceEditor workplace={workplace} /> : null;
 }
