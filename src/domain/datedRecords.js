@@ -1,6 +1,7 @@
 // Reads and edits of the dated collections: treatments, expenses, attendances and payouts. An index
 // by month makes their cost depend on the size of the period, not on the size of the history.
-import { concatBy, groupBy, sortBy } from '../utils/arrays';
+import { registerRevision } from '../utils/arrayRevisions';
+import { concatBy, sortBy } from '../utils/arrays';
 import { getMonth, getPeriodUnit, listMonths } from './dates';
 
 const NO_RECORDS = [];
@@ -20,9 +21,25 @@ function getRecordMonth(record) {
   return getMonth(getRecordPeriod(record));
 }
 
+/** Visits every record at start-up. Neighbours mostly share a month, which saves the lookup. */
+function buildMonthIndex(records) {
+  const monthIndex = new Map();
+  let month = null;
+  let monthRecords;
+  for (const record of records) {
+    if (month === null || !getRecordPeriod(record).startsWith(month)) {
+      month = getRecordMonth(record);
+      monthRecords = monthIndex.get(month) ?? [];
+      monthIndex.set(month, monthRecords);
+    }
+    monthRecords.push(record);
+  }
+  return monthIndex;
+}
+
 function getMonthIndex(records) {
   if (!monthIndexCache.has(records)) {
-    monthIndexCache.set(records, groupBy(records, getRecordMonth));
+    monthIndexCache.set(records, buildMonthIndex(records));
   }
   return monthIndexCache.get(records);
 }
@@ -51,10 +68,11 @@ export function sortByCreation(treatments) {
   return sortBy(treatments, (treatment) => treatment.createdAt + treatment.id);
 }
 
+/** Returns the lowest index that it changed. */
 function applyChangeToArray(records, { before, after }) {
   if (after && !before) {
     records.push(after);
-    return;
+    return records.length - 1;
   }
   const index = records.lastIndexOf(before);
   if (index === -1) {
@@ -64,6 +82,7 @@ function applyChangeToArray(records, { before, after }) {
   // the repository rewrite every later page.
   records[index] = after ?? records.at(-1);
   if (!after) records.pop();
+  return index;
 }
 
 function applyChangesToIndex(monthIndex, changes) {
@@ -87,7 +106,8 @@ export function changeRecords(appData, collectionName, changes) {
   const previousRecords = getCollection(appData, collectionName);
 
   const records = previousRecords.slice();
-  changes.forEach((change) => applyChangeToArray(records, change));
+  const changedIndexes = changes.map((change) => applyChangeToArray(records, change));
+  registerRevision(records, previousRecords, Math.min(...changedIndexes));
 
   const monthIndex = new Map(getMonthIndex(previousRecords));
   applyChangesToIndex(monthIndex, changes);

@@ -19,7 +19,7 @@ import { useServices } from './useServices';
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   const navigation = useNavigation();
   const { errorReporter, haptics } = useServices();
-  const { hideToast, showDialog, showToast } = useOverlays();
+  const { hideToast, showToast } = useOverlays();
   const isFinishedRef = useRef(false);
   const [defaultValues] = useState(getDefaultValues);
   const form = useForm({

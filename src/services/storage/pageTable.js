@@ -6,6 +6,7 @@
 import { z } from 'zod';
 
 import { DATED_COLLECTION_NAMES } from '../../domain/appData';
+import { getSharedPrefixLength } from '../../utils/arrayRevisions';
 import { getUnusedSlot } from './storageKeys';
 
 const PAGE_RECORD_COUNT = 200;
@@ -47,7 +48,7 @@ export function subtractPages(pageTable, otherPageTable) {
   );
 }
 
-// Records are immutable, so identity is equality. This visits every record on every save, and
+// Records are immutable, so identity is equality. A save can run this on every page, and
 // without a JIT a plain loop is several times faster than every().
 function hasSameRecords(pageRecords, records, startIndex) {
   const recordCount = pageRecords.length;
@@ -60,15 +61,20 @@ function hasSameRecords(pageRecords, records, startIndex) {
 }
 
 /** Returns the table for content. It shares unchanged pages; a changed one gets its unused slot. */
-export function planPageTable(content, storedPageTable) {
+export function planPageTable(content, storedPageTable, storedContent = {}) {
   const pageTable = createPageTable();
   for (const collectionName of DATED_COLLECTION_NAMES) {
     const records = content[collectionName] ?? [];
     const pageCount = Math.floor(records.length / PAGE_RECORD_COUNT);
+    const unchangedCount = getSharedPrefixLength(records, storedContent[collectionName] ?? []);
     pageTable[collectionName] = Array.from({ length: pageCount }, (_, pageIndex) => {
       const storedPage = storedPageTable[collectionName][pageIndex];
       const startIndex = pageIndex * PAGE_RECORD_COUNT;
-      if (storedPage?.records && hasSameRecords(storedPage.records, records, startIndex)) {
+      const isKnownUnchanged = startIndex + PAGE_RECORD_COUNT <= unchangedCount;
+      if (
+        storedPage?.records &&
+        (isKnownUnchanged || hasSameRecords(storedPage.records, records, startIndex))
+      ) {
         return storedPage;
       }
       return {
