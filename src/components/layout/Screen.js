@@ -54,6 +54,8 @@ export default function Screen({
       </View>
       <KeyboardStickyView
         offset={{ opened: bottomInset }}
+        // Opaque, because the keyboard lifts it over the content.
+        style={tw`bg-${background}`}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
       >
         <SaveErrorBanner />
