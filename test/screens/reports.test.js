@@ -78,14 +78,16 @@ describe('the month report', () => {
     expectNoLabel(/^(Minimum guarantee|Transport allowance|Salon fee|Extensions|Discounts)/);
   });
 
-  test('sums every workplace under All, and breaks the sum down', async () => {
+  test('sums every workplace under All', async () => {
     await pickWorkplace('All');
 
-    expectLabels(
-      'Take-home, 22,754 yen',
-      'Salon Hinoki, 3, 17,754 yen',
-      `${SECOND_NAME}, 1, 5,000 yen`,
-    );
+    expectLabels('Take-home, 22,754 yen');
+  });
+
+  test('breaks All down by workplace', async () => {
+    await pickWorkplace('All');
+
+    expectLabels('Salon Hinoki, 3, 17,754 yen', `${SECOND_NAME}, 1, 5,000 yen`);
   });
 
   test('says under All that a statement needs one workplace', async () => {

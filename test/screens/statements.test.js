@@ -95,15 +95,18 @@ describe('a month with salon rules', () => {
       expect(listLabels(/^サロン檜/)).toEqual(['サロン檜, 14,000 yen', 'サロン檜, 1,429 yen']);
     });
 
-    test('lists expenses by account, and deducts them from income', () => {
+    test('lists expenses by account', () => {
       expectLabels(
         'Transport, 旅費交通費, 100 yen',
         'Supplies, 消耗品費, 200 yen',
         'Clothing, 衣装費, 300 yen',
         'Salon fees, 支払手数料, 1,000 yen',
         'Other, 雑費, 400 yen',
-        'Income less expenses 差引金額, 12,000 yen',
       );
+    });
+
+    test('deducts expenses from income', () => {
+      expectLabels('Income less expenses 差引金額, 12,000 yen');
     });
 
     test('is shared as a PDF with the same result', async () => {
