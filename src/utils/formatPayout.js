@@ -21,6 +21,10 @@ export function formatCheckedDays({ checkedDayCount, dayCount }) {
  */
 export function describePayoutCheck(payoutCheck, formatYen) {
   const { differenceYen, mismatchedDayCount, changedSincePayoutYen } = payoutCheck;
+  if (differenceYen !== 0 && payoutCheck.expectedYen < 0 && payoutCheck.receivedYen <= 0) {
+    const excessText = formatMoreOrLess(-differenceYen, formatYen);
+    return { status: 'mismatch', text: `You paid the salon ${excessText} than your records` };
+  }
   const differenceText = formatPayoutDifference(differenceYen, formatYen);
   if (differenceYen !== 0) return { status: 'mismatch', text: differenceText };
   if (mismatchedDayCount > 0) {

@@ -67,3 +67,13 @@ test('a day whose fee exceeds its pay takes the amount paid to the salon', async
 
   expectLabels('Difference, minus 500 yen');
 });
+
+test('paying the salon too much is stated as paying more', async () => {
+  const workplace = { payCycle: 'daily', salonFeePerDayYen: 6000 };
+  const payouts = [{ period: '2026-10-23', receivedYen: -1500 }];
+  await renderApp({ appData: buildAppData({ workplace, treatments: [{}], payouts }) });
+
+  await openDay();
+
+  expectText('You paid the salon ¥500 more than your records');
+});

@@ -19,11 +19,8 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
   const maxTakeHomeYen = Math.max(
     ...[...totalsByDate.values()].map((totals) => totals.takeHomeYen),
   );
-  const payoutDifferences = new Map(
-    listDayPayouts(appData, scope).map((payout) => [
-      payout.period,
-      comparePayout(payout).differenceYen,
-    ]),
+  const payoutChecks = new Map(
+    listDayPayouts(appData, scope).map((payout) => [payout.period, comparePayout(payout)]),
   );
 
   // A cell follows the swipe, so the release that ends it can also arrive as a press on that cell.
@@ -47,7 +44,7 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
         isToday={date === today}
         takeHomeYen={totalsByDate.get(date)?.takeHomeYen}
         maxTakeHomeYen={maxTakeHomeYen}
-        payoutDifferenceYen={payoutDifferences.get(date)}
+        payoutCheck={payoutChecks.get(date)}
         onPress={() => openDay(date)}
       />
     );

@@ -4,7 +4,7 @@ import { getDayOfMonth } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { formatSpokenDate } from '../../utils/formatDate';
-import { formatPayoutDifference } from '../../utils/formatPayout';
+import { describePayoutCheck } from '../../utils/formatPayout';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
@@ -27,18 +27,18 @@ export default function DayCell({
   isToday,
   takeHomeYen,
   maxTakeHomeYen,
-  payoutDifferenceYen = 0,
+  payoutCheck,
   onPress,
 }) {
   const { tw } = useTheme();
   const { areAmountsHidden, formatSpokenYen } = useYenFormatter();
   const hasRecords = takeHomeYen !== undefined;
-  const hasPayoutDifference = payoutDifferenceYen !== 0;
+  const hasPayoutDifference = payoutCheck !== undefined && payoutCheck.differenceYen !== 0;
   const { fill, color } = getAmountTone(areAmountsHidden ? 0 : takeHomeYen, maxTakeHomeYen);
   const label = joinAccessibilityLabel(
     formatSpokenDate(date),
     hasRecords && `take-home ${formatSpokenYen(takeHomeYen)}`,
-    hasPayoutDifference && formatPayoutDifference(payoutDifferenceYen, formatSpokenYen),
+    hasPayoutDifference && describePayoutCheck(payoutCheck, formatSpokenYen).text,
   );
 
   return (
