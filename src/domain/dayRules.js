@@ -3,11 +3,11 @@
 import { sumBy } from '../utils/arrays';
 import { applyRate } from './money';
 
-export function calculateGuarantee(terms, commissionYen) {
+function calculateGuarantee(terms, commissionYen) {
   return Math.max(0, terms.dailyGuaranteeYen - commissionYen);
 }
 
-export function calculateSalonFee(terms, { commissionYen, treatmentCount }) {
+function calculateSalonFee(terms, { commissionYen, treatmentCount }) {
   if (treatmentCount === 0) return 0;
   const uncappedFeeYen =
     terms.salonFeePerDayYen +

@@ -42,7 +42,7 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
 
   async function saveAppData(appData) {
     await assertWritable();
-    await mainDocument.write({ ...appData, replacedSlot: state.replacedSlot });
+    await mainDocument.writeContent({ ...appData, replacedSlot: state.replacedSlot });
   }
 
   async function getReplacedSlot() {
@@ -55,7 +55,7 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
       replacedSlot = getUnusedSlot(await getReplacedSlot());
       await replacedCopies.writeCopy(replacedSlot, replacedAppData, replacedAt);
     }
-    await mainDocument.write({ ...appData, replacedSlot });
+    await mainDocument.writeContent({ ...appData, replacedSlot });
     state = { status: 'loaded', replacedSlot };
     await replacedCopies.removeCopies(({ slot }) => slot !== replacedSlot);
   }
@@ -90,7 +90,7 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
   }
 
   async function resetAppData() {
-    await mainDocument.remove();
+    await mainDocument.removeContent();
     state = { status: 'empty' };
     await replacedCopies.removeCopies(() => true);
   }
@@ -100,33 +100,33 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
      * Resolves to { status, appData } and never rejects or writes. status is 'empty', 'loaded',
      * 'unreadable' or 'unsupportedSchemaVersion'; appData is null unless it is 'loaded'.
      */
-    loadAppData: () => queue.enqueue(loadAppData),
+    loadAppData: () => queue.enqueueTask(loadAppData),
 
     /**
      * Resolves once appData, or the argument of a later call, is committed. After an 'unreadable'
      * or 'unsupportedSchemaVersion' load it rejects without writing.
      */
-    saveAppData: (appData) => queue.enqueueLatest(() => saveAppData(appData)),
+    saveAppData: (appData) => queue.enqueueLatestTask(() => saveAppData(appData)),
 
     /**
      * The confirmed restore, or its undo; allowed after any load. options.replacedAppData, unless
      * null, becomes the data that an undo restores, with the ISO time options.replacedAt.
      */
-    replaceAppData: (appData, options) => queue.enqueue(() => replaceAppData(appData, options)),
+    replaceAppData: (appData, options) => queue.enqueueTask(() => replaceAppData(appData, options)),
 
     /**
      * Resolves to the ISO time of the restore that can be undone at the Date now, or null, and
      * removes replaced data that is over 7 days old. Never rejects.
      */
-    getReplacedAt: (now) => queue.enqueue(() => getReplacedAt(now)),
+    getReplacedAt: (now) => queue.enqueueTask(() => getReplacedAt(now)),
 
     /** Resolves to the data that the last restore replaced, or null if none can be read. */
-    loadReplacedAppData: () => queue.enqueue(loadReplacedAppData),
+    loadReplacedAppData: () => queue.enqueueTask(loadReplacedAppData),
 
     /** Resolves to { [key]: text } for each root and page that can be read. Never rejects. */
-    dumpStoredValues: () => queue.enqueue(dumpStoredValues),
+    dumpStoredValues: () => queue.enqueueTask(dumpStoredValues),
 
     /** The confirmed start over: removes the document and any replaced data, and allows saves. */
-    resetAppData: () => queue.enqueue(resetAppData),
+    resetAppData: () => queue.enqueueTask(resetAppData),
   };
 }

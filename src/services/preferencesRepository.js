@@ -19,14 +19,14 @@ export function createPreferencesRepository(storage) {
 
   /** Rejects on a failed read or a corrupt value, since the defaults would turn the lock off. */
   function readPreferences() {
-    return queue.enqueue(async () => {
+    return queue.enqueueTask(async () => {
       const text = await storage.get(PREFERENCES_KEY);
       return preferencesSchema.parse(JSON.parse(text ?? '{}'));
     });
   }
 
   function writePreferences(preferences) {
-    return queue.enqueueLatest(() => storage.set(PREFERENCES_KEY, JSON.stringify(preferences)));
+    return queue.enqueueLatestTask(() => storage.set(PREFERENCES_KEY, JSON.stringify(preferences)));
   }
 
   return { readPreferences, writePreferences };

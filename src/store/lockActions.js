@@ -18,7 +18,7 @@ export function createLockActions({ set, get, services, updatePreferences }) {
 
   // Android's passcode prompt moves the app to the background. That time counts only when the prompt
   // fails, because whoever cancels an abandoned prompt may not be the owner.
-  async function authenticate(promptMessage) {
+  async function authenticateOwner(promptMessage) {
     if (isAuthenticating) return 'failed';
     isAuthenticating = true;
     hasTimedOutDuringPrompt = false;
@@ -55,13 +55,13 @@ export function createLockActions({ set, get, services, updatePreferences }) {
 
     /** A phone with no passcode cannot authenticate anyone, so 'unavailable' also unlocks. */
     async unlockApp() {
-      const result = await authenticate('Unlock Tedori');
+      const result = await authenticateOwner('Unlock Tedori');
       if (result !== 'failed') set({ isLocked: false });
       return result;
     },
 
     async setAppLockEnabled(isEnabled) {
-      const result = await authenticate(isEnabled ? 'Turn on app lock' : 'Turn off app lock');
+      const result = await authenticateOwner(isEnabled ? 'Turn on app lock' : 'Turn off app lock');
       const isAllowed = isEnabled ? result === 'success' : result !== 'failed';
       if (isAllowed) updatePreferences({ isAppLockEnabled: isEnabled });
       return result;

@@ -110,7 +110,7 @@ export function createPagedDocument(storage, rootKey) {
   }
 
   /** Stores content. Rejects unless the commit is confirmed. */
-  async function write(content) {
+  async function writeContent(content) {
     const {
       pageTable: storedPageTable,
       content: storedContent,
@@ -143,7 +143,7 @@ export function createPagedDocument(storage, rootKey) {
   }
 
   /** Commits the absence of the document, then removes its keys. */
-  async function remove() {
+  async function removeContent() {
     const pageTable = createPageTable();
     shouldScanForOrphanedPages = true;
     await commitRoot(EMPTY_ROOT_TEXT, pageTable);
@@ -165,5 +165,13 @@ export function createPagedDocument(storage, rootKey) {
       .map(({ key, text }) => [key, text]);
   }
 
-  return { readRoot, hasPages, readContent, invalidateLayout, write, remove, dumpEntries };
+  return {
+    readRoot,
+    hasPages,
+    readContent,
+    invalidateLayout,
+    writeContent,
+    removeContent,
+    dumpEntries,
+  };
 }

@@ -24,7 +24,7 @@ export function createReplacedCopies(storage) {
   }
 
   function writeCopy(slot, appData, replacedAt) {
-    return openCopy(slot).write({ ...appData, replacedAt });
+    return openCopy(slot).writeContent({ ...appData, replacedAt });
   }
 
   async function loadCopy(slot) {
@@ -42,7 +42,7 @@ export function createReplacedCopies(storage) {
       const { isStored, replacedAt } = await inspectCopy(slot);
       if (isStored && shouldRemove({ slot, replacedAt })) {
         try {
-          await openCopy(slot).remove();
+          await openCopy(slot).removeContent();
         } catch {
           // Expired copies are removed at every start, so this is tried again.
         }

@@ -4,24 +4,24 @@ function discardResult() {}
 /** Runs asynchronous tasks one at a time, in order. A rejection reaches only that task's caller. */
 export function createTaskQueue() {
   let tail = Promise.resolve();
-  // The last entry in the queue, if enqueueLatest added it and it has not started.
+  // The last entry in the queue, if enqueueLatestTask added it and it has not started.
   let replaceableEntry = null;
 
-  function enqueue(task) {
+  function enqueueTask(task) {
     replaceableEntry = null;
     const promise = tail.then(task);
     tail = promise.then(discardResult, discardResult);
     return promise;
   }
 
-  /** Like enqueue, but of consecutive waiting tasks only the last runs, and all get its result. */
-  function enqueueLatest(task) {
+  /** Like enqueueTask, but of consecutive waiting tasks only the last runs, and all get its result. */
+  function enqueueLatestTask(task) {
     if (replaceableEntry) {
       replaceableEntry.task = task;
       return replaceableEntry.promise;
     }
     const entry = { task };
-    entry.promise = enqueue(() => {
+    entry.promise = enqueueTask(() => {
       if (replaceableEntry === entry) {
         replaceableEntry = null;
       }
@@ -31,5 +31,5 @@ export function createTaskQueue() {
     return entry.promise;
   }
 
-  return { enqueue, enqueueLatest };
+  return { enqueueTask, enqueueLatestTask };
 }
