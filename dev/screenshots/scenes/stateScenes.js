@@ -10,6 +10,7 @@ import {
   uploadFile,
 } from '../../../test/e2e/support/actions';
 import {
+  openFromTab,
   openMenuSection,
   openWorkplaceEditor,
   openYearReport,
@@ -74,6 +75,25 @@ export const STATE_SCENES = {
     },
   ),
   'day-plain': createTemplateScene(PLAIN_DAY, (page) => pressButtons(page, TODAY_CELL)),
+  'calendar-hidden': createTemplateScene(PLAIN_DAY, (page) => pressButtons(page, 'Hide amounts')),
+  'day-hidden': createTemplateScene(PLAIN_DAY, (page) =>
+    pressButtons(page, TODAY_CELL, 'Hide amounts'),
+  ),
+  'report-hidden': createTemplateScene(PLAIN_DAY, (page) =>
+    openFromTab(page, 'Reports', 'Hide amounts'),
+  ),
+  'statement-partly-checked': createTemplateScene(
+    {
+      workplace: { payCycle: 'daily' },
+      treatments: [{ date: '2026-10-22' }, {}],
+      payouts: [{ period: '2026-10-22', receivedYen: 6000 }],
+    },
+    (page) => openFromTab(page, 'Reports', /^Pay statement/),
+  ),
+  'payout-to-salon': createTemplateScene(
+    { workplace: { payCycle: 'daily', salonFeePerDayYen: 7000 }, treatments: [{}] },
+    (page) => pressButtons(page, TODAY_CELL, 'Enter amount'),
+  ),
   'day-too-far-ahead': createTemplateScene({}, async (page) => {
     await pressButtons(page, /choose a month/, 'Next year');
     await getControl(page, 'radio', 'December 2027').tap();
@@ -128,6 +148,11 @@ export const STATE_SCENES = {
   'restore-dialog': createTemplateScene(PLAIN_DAY, (page) =>
     restoreFromSettings(page, serializeBackup(createTypicalAppData())),
   ),
+  'restore-undoable': createTemplateScene({}, async (page) => {
+    await restoreFromSettings(page, serializeBackup(createTemplateAppData(PLAIN_DAY)));
+    await pressButtons(page, 'Restore');
+    await waitForButton(page, /^Undo last restore/);
+  }),
   'restore-invalid': createTemplateScene({}, (page) => restoreFromSettings(page, 'date,workplace')),
   'restore-busy': createTemplateScene({}, async (page) => {
     await openTab(page, 'Settings');
