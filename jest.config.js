@@ -42,7 +42,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: [
-        '<rootDir>/test/{components,domain,store,services,utils,plugins,dev}/**/*.test.js',
+        '<rootDir>/test/{components,domain,presenters,exports,store,services,utils,plugins,dev}/**/*.test.js',
       ],
       testPathIgnorePatterns: ['<rootDir>/test/services/device/'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],

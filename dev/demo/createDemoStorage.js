@@ -1,4 +1,4 @@
-import { createAppDataRepository } from '../../src/services/appDataRepository';
+import { createAppDataRepository } from '../../src/services/storage/appDataRepository';
 import { createDemoAppData } from '../sampleData/createDemoAppData';
 
 const KEY_PREFIX = 'demo:';

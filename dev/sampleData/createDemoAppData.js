@@ -1,5 +1,5 @@
 import { getMonth, getWeekdayIndex } from '../../src/domain/dates';
-import { isNomination } from '../../src/domain/tiers';
+import { isNomination } from '../../src/domain/pay/tiers';
 import { createRandom } from './createRandom';
 import { getSampleToday, listPrecedingDates, planExpenseDay, planShift } from './dayPlans';
 import { generateAppData } from './generateAppData';

@@ -1,8 +1,8 @@
 // A day plan is what the therapist did on one date, before it has ids or amounts of pay:
 // `{ date, profile, isWorked, treatments, expenses }`. Menu items are referred to by name.
 import { getBusinessDate, offsetPeriod } from '../../src/domain/dates';
-import { CUSTOMER_TYPES } from '../../src/domain/enums';
-import { TEMPLATES } from '../../src/domain/templates';
+import { CUSTOMER_TYPES } from '../../src/domain/document/enums';
+import { TEMPLATES } from '../../src/domain/edits/templates';
 import { toClockTime, toShiftMinutes } from '../../src/domain/times';
 import { createRange } from '../../src/utils/arrays';
 import { HINOKI_PROFILE } from './salonProfiles';

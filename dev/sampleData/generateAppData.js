@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
-import { addAttendance } from '../../src/domain/attendances';
 import { getMonth, getYear } from '../../src/domain/dates';
-import { saveExpense } from '../../src/domain/expenses';
-import { findPayout, savePayout } from '../../src/domain/payouts';
-import { calculateTotals } from '../../src/domain/totals';
+import { addAttendance } from '../../src/domain/edits/attendances';
+import { saveExpense } from '../../src/domain/edits/expenses';
+import { calculateTotals } from '../../src/domain/pay/totals';
+import { findPayout, savePayout } from '../../src/domain/reports/payoutCheck';
 import { findById, groupBy } from '../../src/utils/arrays';
 import { getSampleToday } from './dayPlans';
 import { addMonthTreatments } from './sampleTreatments';

@@ -2,11 +2,11 @@
 // over a long history. Here a month's treatments are added together and calculated once.
 import dayjs from 'dayjs';
 
-import { changeRecords } from '../../src/domain/datedRecords';
-import { getSelectableMenu } from '../../src/domain/menu';
-import { listCommissionChanges } from '../../src/domain/monthCommissions';
-import { getCurrentPayTerms, storePayTerms } from '../../src/domain/payTerms';
-import { createCourseSnapshot, createOptionSnapshot } from '../../src/domain/snapshots';
+import { changeRecords } from '../../src/domain/document/datedRecords';
+import { getSelectableMenu } from '../../src/domain/edits/menu';
+import { listCommissionChanges } from '../../src/domain/pay/monthCommissions';
+import { getCurrentPayTerms, storePayTerms } from '../../src/domain/pay/payTerms';
+import { createCourseSnapshot, createOptionSnapshot } from '../../src/domain/pay/snapshots';
 import { toShiftMinutes } from '../../src/domain/times';
 import { findById } from '../../src/utils/arrays';
 

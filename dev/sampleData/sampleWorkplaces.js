@@ -1,7 +1,7 @@
-import { createEmptyAppData } from '../../src/domain/appData';
-import { listActiveMenuItems, updateMenuItem } from '../../src/domain/menu';
-import { savePaySettings } from '../../src/domain/paySettings';
-import { activateWorkplace, addWorkplace } from '../../src/domain/workplaces';
+import { createEmptyAppData } from '../../src/domain/document/appData';
+import { listActiveMenuItems, updateMenuItem } from '../../src/domain/edits/menu';
+import { savePaySettings } from '../../src/domain/edits/paySettings';
+import { activateWorkplace, addWorkplace } from '../../src/domain/edits/workplaces';
 import { HINOKI_PROFILE, SALON_PROFILES } from './salonProfiles';
 
 export function getWorkplaceId(appData, profile) {

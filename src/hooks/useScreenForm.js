@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { SAVE_ERROR_MESSAGE } from '../constants/messages';
+import { SAVE_ERROR_MESSAGE } from '../presenters/messages';
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
 

@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from '../domain/appData';
+import { SCHEMA_VERSION } from '../domain/document/appData';
 import { redactError } from './redactError';
 
 const REQUEST_TIMEOUT_MS = 5000;

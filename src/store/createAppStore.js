@@ -1,10 +1,10 @@
 import { createStore } from 'zustand';
 
-import { createAppDataRepository } from '../services/appDataRepository';
+import { createAppDataRepository } from '../services/storage/appDataRepository';
 import {
   createPreferencesRepository,
   DEFAULT_PREFERENCES,
-} from '../services/preferencesRepository';
+} from '../services/storage/preferencesRepository';
 import { createEditActions } from './editActions';
 import { createLoadActions } from './loadActions';
 import { createLockActions } from './lockActions';

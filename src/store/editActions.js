@@ -1,12 +1,15 @@
-import { createEmptyAppData } from '../domain/appData';
-import { addAttendance, deleteAttendance } from '../domain/attendances';
-import { markBackedUp } from '../domain/backupReminder';
-import { deleteExpense, saveExpense } from '../domain/expenses';
-import { addMenuItem, deleteMenuItem, reorderMenuItems, updateMenuItem } from '../domain/menu';
-import { deletePayout, savePayout } from '../domain/payouts';
-import { previewPaySettings, savePaySettings } from '../domain/paySettings';
-import { previewRecalculation, recalculateFromDate } from '../domain/recalculation';
-import { deleteTreatment, saveTreatment } from '../domain/treatments';
+import { createEmptyAppData } from '../domain/document/appData';
+import { addAttendance, deleteAttendance } from '../domain/edits/attendances';
+import { deleteExpense, saveExpense } from '../domain/edits/expenses';
+import {
+  addMenuItem,
+  deleteMenuItem,
+  reorderMenuItems,
+  updateMenuItem,
+} from '../domain/edits/menu';
+import { previewPaySettings, savePaySettings } from '../domain/edits/paySettings';
+import { previewRecalculation, recalculateFromDate } from '../domain/edits/recalculation';
+import { deleteTreatment, saveTreatment } from '../domain/edits/treatments';
 import {
   activateWorkplace,
   addWorkplace,
@@ -14,7 +17,9 @@ import {
   deleteWorkplace,
   unarchiveWorkplace,
   updateWorkplace,
-} from '../domain/workplaces';
+} from '../domain/edits/workplaces';
+import { markBackedUp } from '../domain/reports/backupReminder';
+import { deletePayout, savePayout } from '../domain/reports/payoutCheck';
 
 const UNDOABLE = { isUndoable: true };
 

@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES } from '../services/preferencesRepository';
+import { DEFAULT_PREFERENCES } from '../services/storage/preferencesRepository';
 
 // Unreadable preferences may have had the lock on, so they must not fall back to the defaults.
 const FAIL_CLOSED_PREFERENCES = {

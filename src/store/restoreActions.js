@@ -1,6 +1,6 @@
-import { COLLECTION_NAMES } from '../domain/appData';
-import { parseBackup, serializeBackup } from '../domain/backup';
 import { getLocalDate } from '../domain/dates';
+import { COLLECTION_NAMES } from '../domain/document/appData';
+import { parseBackup, serializeBackup } from '../domain/document/backup';
 
 /** Returns true while every record is still the one that the last restored file held. */
 export function selectIsUneditedFile({ appData, restoredFileAppData }) {

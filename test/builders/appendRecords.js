@@ -1,9 +1,9 @@
-import { addAttendance } from '../../src/domain/attendances';
 import { getBusinessDate } from '../../src/domain/dates';
-import { saveExpense } from '../../src/domain/expenses';
-import { getSelectableMenu } from '../../src/domain/menu';
-import { savePayout } from '../../src/domain/payouts';
-import { saveTreatment } from '../../src/domain/treatments';
+import { addAttendance } from '../../src/domain/edits/attendances';
+import { saveExpense } from '../../src/domain/edits/expenses';
+import { getSelectableMenu } from '../../src/domain/edits/menu';
+import { saveTreatment } from '../../src/domain/edits/treatments';
+import { savePayout } from '../../src/domain/reports/payoutCheck';
 import { findById } from '../../src/utils/arrays';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';
 import { createContext } from './createContext';

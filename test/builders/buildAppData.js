@@ -1,6 +1,6 @@
-import { createEmptyAppData } from '../../src/domain/appData';
-import { addMenuItem, deleteMenuItem, listActiveMenuItems } from '../../src/domain/menu';
-import { activateWorkplace, addWorkplace } from '../../src/domain/workplaces';
+import { createEmptyAppData } from '../../src/domain/document/appData';
+import { addMenuItem, deleteMenuItem, listActiveMenuItems } from '../../src/domain/edits/menu';
+import { activateWorkplace, addWorkplace } from '../../src/domain/edits/workplaces';
 import { appendRecords } from './appendRecords';
 import { createContext } from './createContext';
 import { changePaySettings } from './edits';

@@ -1,5 +1,5 @@
-import { savePaySettings } from '../../src/domain/paySettings';
-import { saveTreatment } from '../../src/domain/treatments';
+import { savePaySettings } from '../../src/domain/edits/paySettings';
+import { saveTreatment } from '../../src/domain/edits/treatments';
 import { createContext } from './createContext';
 
 /** Changes pay fields or `tiers` of the active workplace. By default, logged records keep theirs. */

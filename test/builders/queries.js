@@ -1,5 +1,5 @@
-import { sortByCreation } from '../../src/domain/datedRecords';
-import { calculateTotals } from '../../src/domain/totals';
+import { sortByCreation } from '../../src/domain/document/datedRecords';
+import { calculateTotals } from '../../src/domain/pay/totals';
 
 /** Returns the workplace, course or option called `name`. */
 export function getByName(records, name) {

@@ -1,8 +1,8 @@
-import { createAppDataRepository } from '../../src/services/appDataRepository';
+import { createAppDataRepository } from '../../src/services/storage/appDataRepository';
 import {
   createPreferencesRepository,
   DEFAULT_PREFERENCES,
-} from '../../src/services/preferencesRepository';
+} from '../../src/services/storage/preferencesRepository';
 import { createMemoryStorage } from './createMemoryStorage';
 
 /** `preferences` may be partial. `storedValues` maps keys to raw text, and is written last. */

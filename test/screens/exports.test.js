@@ -1,4 +1,4 @@
-import { archiveWorkplace } from '../../src/domain/workplaces';
+import { archiveWorkplace } from '../../src/domain/edits/workplaces';
 import { appendWorkplace, buildAppData, getByName } from '../builders';
 import {
   expectLabels,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { archiveWorkplace } from '../../src/domain/workplaces';
+import { archiveWorkplace } from '../../src/domain/edits/workplaces';
 import { appendWorkplace, buildAppData, getByName } from '../builders';
 import {
   expectLabels,

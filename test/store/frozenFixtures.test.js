@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { parseBackup } from '../../src/domain/backup';
-import { calculateMonthCommissions } from '../../src/domain/monthCommissions';
-import { checkPayout } from '../../src/domain/payouts';
-import { calculateTotals } from '../../src/domain/totals';
+import { parseBackup } from '../../src/domain/document/backup';
+import { calculateMonthCommissions } from '../../src/domain/pay/monthCommissions';
+import { calculateTotals } from '../../src/domain/pay/totals';
+import { checkPayout } from '../../src/domain/reports/payoutCheck';
 import { getScope, getTotals } from '../builders';
 import storedValues from '../fixtures/v1-storage.json';
 import { addExpense, loadStoredAppData, startStore } from './support';

@@ -1,4 +1,4 @@
-import { parseBackup } from '../../src/domain/backup';
+import { parseBackup } from '../../src/domain/document/backup';
 import { buildAppData } from '../builders';
 import {
   addExpense,

@@ -1,4 +1,4 @@
-import { createAppDataRepository } from '../../src/services/appDataRepository';
+import { createAppDataRepository } from '../../src/services/storage/appDataRepository';
 import { createAppStore } from '../../src/store/createAppStore';
 import { buildAppData } from '../builders';
 import { createFakeServices } from '../fakes/createFakeServices';

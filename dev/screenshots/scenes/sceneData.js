@@ -1,5 +1,5 @@
-import { MAX_YEN } from '../../../src/domain/limits';
-import { TEMPLATES } from '../../../src/domain/templates';
+import { MAX_YEN } from '../../../src/domain/document/limits';
+import { TEMPLATES } from '../../../src/domain/edits/templates';
 import { createRange } from '../../../src/utils/arrays';
 import { appendWorkplace, buildAppData } from '../../../test/builders';
 import { DEFAULT_NOW } from '../../../test/fakes/createFakeClock';

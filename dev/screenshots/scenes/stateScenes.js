@@ -1,6 +1,6 @@
 // Empty, busy and error states. Each is `{ getAppOptions(), runSteps(page) }`, where the options are
 // those of openApp. `expectsError` marks a scene that makes the app log an error.
-import { serializeBackup } from '../../../src/domain/backup';
+import { serializeBackup } from '../../../src/domain/document/backup';
 import { APP_DATA_KEY } from '../../../src/services/storage/storageKeys';
 import {
   fillFields,

@@ -1,6 +1,6 @@
+import { formatAppDataSummary } from '../../presenters/backupCaptions';
 import DividedList from '../common/DividedList';
 import ListRow from '../common/ListRow';
-import { formatAppDataSummary } from './backupCaptions';
 
 export default function RestoreComparison({ currentAppData, nextAppData }) {
   return (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { shouldShowBackupReminder } from '../../domain/backupReminder';
+import { shouldShowBackupReminder } from '../../domain/reports/backupReminder';
 import { useActions, useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { formatLastBackup } from '../backup/backupCaptions';
+import { formatLastBackup } from '../../presenters/backupCaptions';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';

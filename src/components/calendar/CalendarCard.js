@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { offsetPeriod } from '../../domain/dates';
-import { comparePayout, listDayPayouts } from '../../domain/payouts';
-import { calculateTotalsByDate } from '../../domain/totals';
+import { calculateTotalsByDate } from '../../domain/pay/totals';
+import { comparePayout, listDayPayouts } from '../../domain/reports/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
 import MonthGrid from '../pickers/MonthGrid';
 import PeriodCard from '../pickers/PeriodCard';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { calculateTierProgress } from '../../domain/tierProgress';
+import { calculateTierProgress } from '../../domain/reports/tierProgress';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity, joinCaption } from '../../utils/formatText';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { calculateTotals } from '../../domain/totals';
+import { calculateTotals } from '../../domain/pay/totals';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity, joinCaption } from '../../utils/formatText';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { listUnarchivedWorkplaces } from '../../domain/workplaces';
+import { listUnarchivedWorkplaces } from '../../domain/edits/workplaces';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { usePickerSheet } from '../../hooks/usePickerSheet';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { EMPTY_PERIOD_MESSAGE } from '../../constants/messages';
 import { useTheme } from '../../hooks/useTheme';
+import { EMPTY_PERIOD_MESSAGE } from '../../presenters/messages';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';

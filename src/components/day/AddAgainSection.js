@@ -1,12 +1,15 @@
 import { ScrollView } from 'react-native';
 
-import { CUSTOMER_TYPE_LABELS } from '../../constants/labels';
-import { listFrequentCombinations, suggestStartTime } from '../../domain/treatmentSuggestions';
+import {
+  listFrequentCombinations,
+  suggestStartTime,
+} from '../../domain/reports/treatmentSuggestions';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { formatRecalculation } from '../../utils/formatRecalculation';
+import { formatRecalculation } from '../../presenters/formatRecalculation';
+import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import { joinCaption } from '../../utils/formatText';
 import Chip from '../common/Chip';
 import Section from '../common/Section';

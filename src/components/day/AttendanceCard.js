@@ -1,5 +1,5 @@
-import { isAttendancePaid } from '../../domain/dayRules';
-import { getPayTermsForDate } from '../../domain/payTerms';
+import { isAttendancePaid } from '../../domain/pay/dayRules';
+import { getPayTermsForDate } from '../../domain/pay/payTerms';
 import { useActions, useAppData, useAppStore } from '../../hooks/useAppStore';
 import ListCard from '../common/ListCard';
 import SwitchRow from '../common/SwitchRow';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { TOTAL_LABELS } from '../../constants/labels';
-import { createTotalLine, listDayRuleLines } from '../../domain/ledger';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { TOTAL_LABELS } from '../../presenters/labels';
+import { createTotalLine, listDayRuleLines } from '../../presenters/ledger';
 import Caption from '../common/Caption';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';

@@ -1,7 +1,7 @@
-import { listTakeHomeLines } from '../../domain/ledger';
-import { listCashLines } from '../../domain/payoutLines';
-import { findPayout, isPayoutPeriod } from '../../domain/payouts';
+import { findPayout, isPayoutPeriod } from '../../domain/reports/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
+import { listTakeHomeLines } from '../../presenters/ledger';
+import { listCashLines } from '../../presenters/payoutLines';
 import LedgerCard from '../common/LedgerCard';
 import Section from '../common/Section';
 import PayoutSection from '../payout/PayoutSection';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
-import { EXPENSE_CATEGORY_LABELS } from '../../constants/labels';
+import { EXPENSE_CATEGORY_LABELS } from '../../presenters/labels';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { useTheme } from '../../hooks/useTheme';
+import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../presenters/labels';
 import { formatQuantity, joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';

@@ -1,7 +1,7 @@
-import { useFormField } from '../../hooks/useFormField';
 import ChoiceCard from '../common/ChoiceCard';
 import Grid from '../common/Grid';
 import Field from './Field';
+import { useFormField } from './useFormField';
 
 /** Selects one of `choices`, each `{ value, title, caption, icon }`. `children` follow the cards. */
 export default function ChoiceField({ name, label, labelVariant, choices, columnCount, children }) {

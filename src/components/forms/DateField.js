@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 
 import { getYear } from '../../domain/dates';
 import { useToday, useWorkplace } from '../../hooks/useAppStore';
-import { useFormField } from '../../hooks/useFormField';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { formatDateWithYear, formatAbbreviatedDate } from '../../utils/formatDate';
 import DatePicker from '../pickers/DatePicker';
 import PickerField from './PickerField';
+import { useFormField } from './useFormField';
 
 /** The form also has a `workplaceId`. With `isMonthFixed`, the date stays within its month. */
 export default function DateField({ name = 'date', label = 'Date', hint, isMonthFixed }) {

@@ -1,6 +1,6 @@
-import { useFormField } from '../../hooks/useFormField';
 import SegmentedControl from '../common/SegmentedControl';
 import Field from './Field';
+import { useFormField } from './useFormField';
 
 export default function SegmentedField({ name, label, labels }) {
   const { value, setValue } = useFormField(name);

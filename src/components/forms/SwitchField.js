@@ -1,5 +1,5 @@
-import { useFormField } from '../../hooks/useFormField';
 import SwitchRow from '../common/SwitchRow';
+import { useFormField } from './useFormField';
 
 export default function SwitchField({ name, ...props }) {
   const { value, setValue } = useFormField(name);

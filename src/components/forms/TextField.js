@@ -1,6 +1,6 @@
-import { useFormField } from '../../hooks/useFormField';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import LabelledInput from './LabelledInput';
+import { useFormField } from './useFormField';
 
 const UNIT_PROPS = {
   yen: { inputMode: 'numeric', prefix: '¥' },

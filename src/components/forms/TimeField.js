@@ -1,7 +1,7 @@
-import { useFormField } from '../../hooks/useFormField';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import PickerField from './PickerField';
+import { useFormField } from './useFormField';
 
 export default function TimeField({ name, label }) {
   const { value, setValue } = useFormField(name);

@@ -1,12 +1,12 @@
 import { useFormState } from 'react-hook-form';
 
-import { listWorkplaces } from '../../domain/workplaces';
+import { listWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData } from '../../hooks/useAppStore';
-import { useFormField } from '../../hooks/useFormField';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { findById } from '../../utils/arrays';
 import WorkplacePicker from '../pickers/WorkplacePicker';
 import PickerField from './PickerField';
+import { useFormField } from './useFormField';
 
 /** Moves a record to another workplace. It shows nothing when there is only one. */
 export default function WorkplaceField({ onChange }) {

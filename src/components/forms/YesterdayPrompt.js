@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { getLocalDate, offsetPeriod } from '../../domain/dates';
-import { useFormField } from '../../hooks/useFormField';
 import { useServices } from '../../hooks/useServices';
 import InlineAction from '../common/InlineAction';
 import Notice from '../common/Notice';
+import { useFormField } from './useFormField';
 
 const PROMPT_END_HOUR = 5;
 

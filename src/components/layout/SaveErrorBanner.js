@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { SAVE_ERROR_MESSAGE } from '../../presenters/messages';
 import InlineAction from '../common/InlineAction';
 import Notice from '../common/Notice';
 

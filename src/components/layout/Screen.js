@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
-import { useToastAnchor } from '../../hooks/useToastAnchor';
 import SaveErrorBanner from './SaveErrorBanner';
+import { useToastAnchor } from './useToastAnchor';
 
 // Keeps a focused field's error message visible below it.
 const FOCUSED_FIELD_CLEARANCE = 56;

@@ -1,4 +1,4 @@
-import { listArchivedMenuItems } from '../../domain/menu';
+import { listArchivedMenuItems } from '../../domain/edits/menu';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import InlineAction from '../common/InlineAction';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { CUSTOMER_TYPE_LABELS } from '../../constants/labels';
 import { useTheme } from '../../hooks/useTheme';
+import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import ListCard from '../common/ListCard';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';

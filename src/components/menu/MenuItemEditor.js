@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { isMenuItemInUse } from '../../domain/menu';
+import { isMenuItemInUse } from '../../domain/edits/menu';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';

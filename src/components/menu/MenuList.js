@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import { listActiveMenuItems } from '../../domain/menu';
+import { listActiveMenuItems } from '../../domain/edits/menu';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';

@@ -1,4 +1,4 @@
-import { formatCourseCaption, formatOptionCaption } from './menuCaptions';
+import { formatCourseCaption, formatOptionCaption } from '../../presenters/menuCaptions';
 
 /** What differs between the screens for courses and for options, by collection name. */
 export const MENU_KINDS = {

@@ -1,7 +1,7 @@
-import { listPayoutLines } from '../../domain/payoutLines';
-import { checkPayout } from '../../domain/payouts';
+import { checkPayout } from '../../domain/reports/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { listPayoutLines } from '../../presenters/payoutLines';
 import Card from '../common/Card';
 import Ledger from '../common/Ledger';
 import Section from '../common/Section';

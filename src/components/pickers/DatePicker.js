@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { FUTURE_DATE_MESSAGE } from '../../constants/messages';
 import { getDayOfMonth, getMaxRecordDate, getMonth } from '../../domain/dates';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
 import { formatSpokenDate } from '../../utils/formatDate';
 import Notice from '../common/Notice';
 import MonthGrid from './MonthGrid';

@@ -2,11 +2,11 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { getPeriodUnit, offsetPeriod } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
+import { formatPeriod } from '../../presenters/formatPeriod';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
-import { formatPeriod } from './formatPeriod';
 
 /** The title of a month or a year between two arrows. */
 export default function PeriodStepper({ period, onChange, onPressTitle }) {

@@ -1,8 +1,8 @@
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { getWorkplaceRowProps } from '../../presenters/workplaceSummary';
 import AddRow from '../common/AddRow';
 import DividedList from '../common/DividedList';
 import RadioRow from '../common/RadioRow';
-import { getWorkplaceRowProps } from '../workplace/workplaceSummary';
 
 /** With `hasAllChoice` the first row picks null, for every workplace. `onAdd` adds a last row. */
 export default function WorkplacePicker({ workplaces, value, hasAllChoice, onPick, onAdd }) {

@@ -3,7 +3,7 @@ import {
   listCommissionByCustomerType,
   listExpensesByCategory,
   listTakeHomeByWorkplace,
-} from '../../domain/breakdowns';
+} from '../../domain/reports/breakdowns';
 import { useAppData } from '../../hooks/useAppStore';
 import BreakdownCard from './BreakdownCard';
 

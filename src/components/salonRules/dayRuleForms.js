@@ -1,6 +1,6 @@
 // The forms of the rules that apply to a day. salonRuleForms.js describes their shape.
-import { MAX_DAY_CUTOFF_HOUR } from '../../domain/limits';
-import { calculateExampleAllowance, calculateExampleDay } from '../../domain/payExample';
+import { MAX_DAY_CUTOFF_HOUR } from '../../domain/document/limits';
+import { calculateExampleAllowance, calculateExampleDay } from '../../domain/reports/payExample';
 import { MINUTES_PER_HOUR, toClockTime } from '../../domain/times';
 import { createRange } from '../../utils/arrays';
 import { createChoiceField, createNumberField } from './ruleFields';

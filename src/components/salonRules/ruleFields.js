@@ -2,14 +2,14 @@
 // gives its starting value.
 import { z } from 'zod';
 
+import { toInputText } from '../../utils/formatText';
 import {
   minutesInput,
   optionalPercentInput,
   optionalYenInput,
   percentOrZeroInput,
   yenOrZeroInput,
-} from '../../domain/schemas/inputSchemas';
-import { toInputText } from '../../utils/formatText';
+} from '../forms/inputSchemas';
 
 const NUMBER_KINDS = {
   yen: { schema: yenOrZeroInput, unit: 'yen', blankValue: 0 },

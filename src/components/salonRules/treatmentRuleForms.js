@@ -1,9 +1,9 @@
 // The forms of the rules that change one treatment. salonRuleForms.js describes their shape.
-import { DISCOUNT_POLICY_LABELS } from '../../constants/labels';
-import { calculateExample } from '../../domain/payExample';
-import { getNominationFee, hasRegularFee } from '../../domain/sales';
-import { countNominationsByBasis } from '../../domain/tiers';
-import { isExtensionPaid } from '../../domain/treatmentDraft';
+import { isExtensionPaid } from '../../domain/edits/treatmentDraft';
+import { getNominationFee, hasRegularFee } from '../../domain/pay/sales';
+import { countNominationsByBasis } from '../../domain/pay/tiers';
+import { calculateExample } from '../../domain/reports/payExample';
+import { DISCOUNT_POLICY_LABELS } from '../../presenters/labels';
 import { createChoiceField, createNumberField } from './ruleFields';
 
 const EXAMPLE_DISCOUNT_YEN = 2000;

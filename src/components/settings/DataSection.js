@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isBackupOverdue } from '../../domain/backupReminder';
+import { isBackupOverdue } from '../../domain/reports/backupReminder';
 import { useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
-import { useRestore } from '../../hooks/useRestore';
+import { formatLastBackup } from '../../presenters/backupCaptions';
 import { formatDateWithYear } from '../../utils/formatDate';
-import { formatLastBackup } from '../backup/backupCaptions';
+import { useRestore } from '../backup/useRestore';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';

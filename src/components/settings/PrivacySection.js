@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { NO_PASSCODE_MESSAGE } from '../../constants/messages';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
+import { NO_PASSCODE_MESSAGE } from '../../presenters/messages';
 import ListCard from '../common/ListCard';
 import Section from '../common/Section';
 import SegmentedControl from '../common/SegmentedControl';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { listWorkplaces } from '../../domain/workplaces';
+import { listWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { getWorkplaceRowProps } from '../../presenters/workplaceSummary';
 import AddRow from '../common/AddRow';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Section from '../common/Section';
-import { getWorkplaceRowProps } from '../workplace/workplaceSummary';
 
 export default function WorkplacesSection() {
   const navigation = useNavigation();

@@ -2,17 +2,17 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { TOTAL_LABELS } from '../../constants/labels';
-import { treatmentPreviewSchema } from '../../domain/schemas/recordFormSchemas';
-import { previewTreatment } from '../../domain/treatmentPreview';
+import { previewTreatment } from '../../domain/reports/treatmentPreview';
 import { useAppData } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { TOTAL_LABELS } from '../../presenters/labels';
+import { listPreviewLines } from '../../presenters/previewLines';
 import Button from '../common/Button';
 import Figure from '../common/Figure';
 import LedgerRow from '../common/LedgerRow';
-import { listPreviewLines } from './previewLines';
+import { treatmentPreviewSchema } from './treatmentFormSchema';
 
 const MAX_BREAKDOWN_HEIGHT_FRACTION = 0.18;
 

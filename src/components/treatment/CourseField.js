@@ -4,11 +4,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useTruncatedList } from '../../hooks/useTruncatedList';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { formatCourseCaption } from '../../presenters/menuCaptions';
 import Button from '../common/Button';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import ChoiceField from '../forms/ChoiceField';
-import { formatCourseCaption } from '../menu/menuCaptions';
 
 const COLLAPSED_COURSE_COUNT = 6;
 const MAX_HALF_WIDTH_NAME_LENGTH = 16;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useFormField } from '../../hooks/useFormField';
 import { useTheme } from '../../hooks/useTheme';
 import { useTruncatedList } from '../../hooks/useTruncatedList';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
 import Field from '../forms/Field';
+import { useFormField } from '../forms/useFormField';
 
 const COLLAPSED_OPTION_COUNT = 8;
 

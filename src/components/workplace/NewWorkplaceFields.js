@@ -1,10 +1,10 @@
 import { TEMPLATE_ICONS } from '../../constants/icons';
-import { TEMPLATE_LABELS } from '../../constants/labels';
-import { TEMPLATES } from '../../domain/templates';
+import { TEMPLATES } from '../../domain/edits/templates';
+import { TEMPLATE_LABELS } from '../../presenters/labels';
+import { formatRateRange } from '../../presenters/workplaceSummary';
 import { formatQuantity, joinCaption } from '../../utils/formatText';
 import ChoiceField from '../forms/ChoiceField';
 import TextField from '../forms/TextField';
-import { formatRateRange } from './workplaceSummary';
 
 const TEMPLATE_CHOICES = Object.entries(TEMPLATES).map(([value, { courses, payFields }]) => ({
   value,

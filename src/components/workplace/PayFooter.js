@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 
-import { calculateExample, getExampleCourse } from '../../domain/payExample';
-import { getCurrentPayTerms } from '../../domain/payTerms';
-import { createPayFormSchema } from '../../domain/schemas/settingsFormSchemas';
+import { getCurrentPayTerms } from '../../domain/pay/payTerms';
+import { calculateExample, getExampleCourse } from '../../domain/reports/payExample';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import ExampleFooter from '../forms/ExampleFooter';
+import { createPayFormSchema } from './workplaceFormSchemas';
 
 /** Shows what the rates in the form would pay, above the Save button. */
 export default function PayFooter({ workplaceId, onSave }) {

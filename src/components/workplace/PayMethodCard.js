@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import { CUSTOMER_TYPE_LABELS, PAY_METHOD_LABELS } from '../../constants/labels';
-import { RATE_FIELD_NAMES } from '../../domain/commission';
+import { RATE_FIELD_NAMES } from '../../domain/pay/commission';
+import { CUSTOMER_TYPE_LABELS, PAY_METHOD_LABELS } from '../../presenters/labels';
 import Card from '../common/Card';
 import ChoiceField from '../forms/ChoiceField';
 import TextField from '../forms/TextField';

@@ -1,4 +1,4 @@
-import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/workplaces';
+import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/edits/workplaces';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { formatQuantity } from '../../utils/formatText';

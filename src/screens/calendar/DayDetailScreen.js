@@ -15,12 +15,12 @@ import ExpenseRow from '../../components/day/ExpenseRow';
 import TreatmentRow from '../../components/day/TreatmentRow';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
-import { FUTURE_DATE_MESSAGE } from '../../constants/messages';
 import { getMaxRecordDate, getYear } from '../../domain/dates';
-import { getDay } from '../../domain/days';
-import { buildLedger } from '../../domain/ledger';
+import { getDay } from '../../domain/pay/days';
 import { useAppData, useAppStore, useToday, useWorkplace } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { buildLedger } from '../../presenters/ledger';
+import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
 import { formatLongDate } from '../../utils/formatDate';
 import { joinCaption } from '../../utils/formatText';
 

@@ -7,14 +7,14 @@ import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import FormScreen from '../../components/layout/FormScreen';
 import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
+import { createExpenseFormSchema } from '../../components/treatment/treatmentFormSchema';
 import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
-import { EXPENSE_CATEGORY_LABELS } from '../../constants/labels';
-import { createExpenseFormSchema } from '../../domain/schemas/recordFormSchemas';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useServices } from '../../hooks/useServices';
+import { EXPENSE_CATEGORY_LABELS } from '../../presenters/labels';
 import { formatLongDate } from '../../utils/formatDate';
 import { toInputText } from '../../utils/formatText';
 

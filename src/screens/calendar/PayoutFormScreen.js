@@ -7,16 +7,21 @@ import ChoiceField from '../../components/forms/ChoiceField';
 import TextField from '../../components/forms/TextField';
 import FormScreen from '../../components/layout/FormScreen';
 import PayoutNotice from '../../components/payout/PayoutNotice';
-import { formatPeriod } from '../../components/pickers/formatPeriod';
+import { createPayoutFormSchema } from '../../components/treatment/treatmentFormSchema';
 import { getPeriodUnit } from '../../domain/dates';
-import { createTotalLine } from '../../domain/ledger';
-import { checkPayout, comparePayout, findPayout, sumDayPayouts } from '../../domain/payouts';
-import { createPayoutFormSchema } from '../../domain/schemas/recordFormSchemas';
-import { calculateTotals } from '../../domain/totals';
+import { calculateTotals } from '../../domain/pay/totals';
+import {
+  checkPayout,
+  comparePayout,
+  findPayout,
+  sumDayPayouts,
+} from '../../domain/reports/payoutCheck';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { formatPeriod } from '../../presenters/formatPeriod';
+import { createTotalLine } from '../../presenters/ledger';
 import { joinCaption, toInputText } from '../../utils/formatText';
 
 const RECEIVED_FIELD_TEXT = {

@@ -13,14 +13,14 @@ import CommissionPreview from '../../components/treatment/CommissionPreview';
 import CourseField from '../../components/treatment/CourseField';
 import MoreFields from '../../components/treatment/MoreFields';
 import OptionsField from '../../components/treatment/OptionsField';
-import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
-import { isExtensionPaid } from '../../domain/treatmentDraft';
+import { useTreatmentForm } from '../../components/treatment/useTreatmentForm';
+import { isExtensionPaid } from '../../domain/edits/treatmentDraft';
 import { useActions } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useTreatmentForm } from '../../hooks/useTreatmentForm';
+import { formatRecalculation } from '../../presenters/formatRecalculation';
+import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../presenters/labels';
 import { formatLongDate } from '../../utils/formatDate';
-import { formatRecalculation } from '../../utils/formatRecalculation';
 
 /** Takes `{ treatmentId }` to edit, or `{ workplaceId, date }` to add. */
 export default function TreatmentFormScreen({ navigation, route }) {

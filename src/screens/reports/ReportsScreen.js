@@ -8,17 +8,17 @@ import SegmentedControl from '../../components/common/SegmentedControl';
 import HeaderBar from '../../components/layout/HeaderBar';
 import Screen from '../../components/layout/Screen';
 import PeriodCard from '../../components/pickers/PeriodCard';
+import { useScopeSelection } from '../../components/pickers/useScopeSelection';
 import Breakdowns from '../../components/reports/Breakdowns';
 import MonthActions from '../../components/reports/MonthActions';
 import MonthTable from '../../components/reports/MonthTable';
 import ReportHero from '../../components/reports/ReportHero';
 import StatTiles from '../../components/reports/StatTiles';
 import WorkplaceButton from '../../components/workplace/WorkplaceButton';
-import { PERIOD_UNIT_LABELS } from '../../constants/labels';
-import { listTakeHomeLines } from '../../domain/ledger';
-import { buildReport } from '../../domain/report';
+import { buildReport } from '../../domain/reports/report';
 import { useAppData } from '../../hooks/useAppStore';
-import { useScopeSelection } from '../../hooks/useScopeSelection';
+import { PERIOD_UNIT_LABELS } from '../../presenters/labels';
+import { listTakeHomeLines } from '../../presenters/ledger';
 
 export default function ReportsScreen({ navigation }) {
   const appData = useAppData();

@@ -1,9 +1,9 @@
 import PayoutButtons from '../../components/payout/PayoutButtons';
 import PayoutNotice from '../../components/payout/PayoutNotice';
 import ReceiptLayout from '../../components/receipt/ReceiptLayout';
-import { buildStatement } from '../../domain/statement';
+import { buildStatementHtml } from '../../exports/statementHtml';
 import { useAppData } from '../../hooks/useAppStore';
-import { buildStatementHtml } from '../../services/statementHtml';
+import { buildStatement } from '../../presenters/statement';
 import { formatMonthWithYear } from '../../utils/formatDate';
 
 /** Takes `{ workplaceId, period }` for a month. */

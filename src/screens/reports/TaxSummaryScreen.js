@@ -1,8 +1,8 @@
 import Caption from '../../components/common/Caption';
 import ReceiptLayout from '../../components/receipt/ReceiptLayout';
-import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../../domain/taxSummary';
+import { buildTaxSummaryHtml } from '../../exports/taxSummaryHtml';
 import { useAppData } from '../../hooks/useAppStore';
-import { buildTaxSummaryHtml } from '../../services/taxSummaryHtml';
+import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../../presenters/taxSummary';
 
 export default function TaxSummaryScreen({ route }) {
   const { year } = route.params;

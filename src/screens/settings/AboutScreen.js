@@ -10,8 +10,8 @@ import Notice from '../../components/common/Notice';
 import Section from '../../components/common/Section';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
-import { DISCLAIMER } from '../../constants/labels';
 import { useTheme } from '../../hooks/useTheme';
+import { DISCLAIMER } from '../../presenters/labels';
 
 export default function AboutScreen() {
   const { tw } = useTheme();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { formatAppDataSummary, formatLastBackup } from '../../components/backup/backupCaptions';
+import { useBackupSharing } from '../../components/backup/useBackupSharing';
 import Button from '../../components/common/Button';
 import ListCard from '../../components/common/ListCard';
 import ListRow from '../../components/common/ListRow';
@@ -9,8 +9,8 @@ import Section from '../../components/common/Section';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { useActions, useAppData, useToday } from '../../hooks/useAppStore';
-import { useBackupSharing } from '../../hooks/useBackupSharing';
 import { useOverlays } from '../../hooks/useOverlays';
+import { formatAppDataSummary, formatLastBackup } from '../../presenters/backupCaptions';
 
 /** The share sheet does not report a cancellation, so only the user can confirm a backup. */
 export default function BackupScreen({ navigation }) {

@@ -2,7 +2,7 @@ import TextField from '../../components/forms/TextField';
 import TextFieldRow from '../../components/forms/TextFieldRow';
 import FixedPayCard from '../../components/menu/FixedPayCard';
 import MenuItemEditor from '../../components/menu/MenuItemEditor';
-import { createCourseFormSchema } from '../../domain/schemas/settingsFormSchemas';
+import { createCourseFormSchema } from '../../components/workplace/workplaceFormSchemas';
 import { useWorkplace } from '../../hooks/useAppStore';
 import { toInputText } from '../../utils/formatText';
 

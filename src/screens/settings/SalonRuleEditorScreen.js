@@ -7,9 +7,9 @@ import ExampleFooter from '../../components/forms/ExampleFooter';
 import TextField from '../../components/forms/TextField';
 import FormScreen from '../../components/layout/FormScreen';
 import { SALON_RULE_FORMS } from '../../components/salonRules/salonRuleForms';
+import { useSalonRuleContext } from '../../components/salonRules/useSalonRuleContext';
+import { usePaySettingsSave } from '../../components/workplace/usePaySettingsSave';
 import { useWorkplace } from '../../hooks/useAppStore';
-import { usePaySettingsSave } from '../../hooks/usePaySettingsSave';
-import { useSalonRuleContext } from '../../hooks/useSalonRuleContext';
 import { useScreenForm } from '../../hooks/useScreenForm';
 
 export default function SalonRuleEditorScreen({ navigation, route }) {

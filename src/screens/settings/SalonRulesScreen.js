@@ -5,8 +5,8 @@ import Section from '../../components/common/Section';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { SALON_RULE_FORMS, SALON_RULE_SECTIONS } from '../../components/salonRules/salonRuleForms';
+import { useSalonRuleContext } from '../../components/salonRules/useSalonRuleContext';
 import { useWorkplace } from '../../hooks/useAppStore';
-import { useSalonRuleContext } from '../../hooks/useSalonRuleContext';
 
 export default function SalonRulesScreen({ navigation, route }) {
   const { workplaceId } = route.params;

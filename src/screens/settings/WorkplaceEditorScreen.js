@@ -11,9 +11,9 @@ import AddMenuItemButton from '../../components/menu/AddMenuItemButton';
 import MenuList from '../../components/menu/MenuList';
 import PayFields from '../../components/workplace/PayFields';
 import PayFooter from '../../components/workplace/PayFooter';
+import { usePayForm } from '../../components/workplace/usePayForm';
 import WorkplaceRemovalCard from '../../components/workplace/WorkplaceRemovalCard';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
-import { usePayForm } from '../../hooks/usePayForm';
 import { useTheme } from '../../hooks/useTheme';
 
 const SECTION_LABELS = { pay: 'Pay', courses: 'Courses', options: 'Options' };

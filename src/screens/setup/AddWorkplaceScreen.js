@@ -1,7 +1,7 @@
 import Caption from '../../components/common/Caption';
 import FormScreen from '../../components/layout/FormScreen';
 import NewWorkplaceFields from '../../components/workplace/NewWorkplaceFields';
-import { useNewWorkplaceForm } from '../../hooks/useNewWorkplaceForm';
+import { useNewWorkplaceForm } from '../../components/workplace/useNewWorkplaceForm';
 import { useOverlays } from '../../hooks/useOverlays';
 
 export default function AddWorkplaceScreen({ navigation }) {

@@ -4,16 +4,16 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRestore } from '../../components/backup/useRestore';
 import AppLogo from '../../components/common/AppLogo';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Caption from '../../components/common/Caption';
 import Screen from '../../components/layout/Screen';
 import NewWorkplaceFields from '../../components/workplace/NewWorkplaceFields';
-import { DISCLAIMER } from '../../constants/labels';
-import { useNewWorkplaceForm } from '../../hooks/useNewWorkplaceForm';
-import { useRestore } from '../../hooks/useRestore';
+import { useNewWorkplaceForm } from '../../components/workplace/useNewWorkplaceForm';
 import { useTheme } from '../../hooks/useTheme';
+import { DISCLAIMER } from '../../presenters/labels';
 
 export default function FirstRunScreen() {
   const { tw, colors, isDark } = useTheme();

@@ -1,11 +1,11 @@
 import DailyCopyButton from '../../components/backup/DailyCopyButton';
+import { useRestore } from '../../components/backup/useRestore';
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
 import { useActions, useAppStore, useToday } from '../../hooks/useAppStore';
 import { useBusyTask } from '../../hooks/useBusyTask';
 import { useFileSharing } from '../../hooks/useFileSharing';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useRestore } from '../../hooks/useRestore';
 
 const STATUS_MESSAGES = {
   unreadable: 'Nothing has been erased. Try again, or restore from a backup file.',

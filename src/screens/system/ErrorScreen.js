@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
 import DailyCopyButton from '../../components/backup/DailyCopyButton';
+import { useBackupSharing } from '../../components/backup/useBackupSharing';
+import { useRestore } from '../../components/backup/useRestore';
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
 import { useAppData } from '../../hooks/useAppStore';
-import { useBackupSharing } from '../../hooks/useBackupSharing';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useRestore } from '../../hooks/useRestore';
 
 export default function ErrorScreen({ onRetry }) {
   const hasAppData = useAppData() !== null;

@@ -3,10 +3,10 @@ import { BackHandler, Keyboard } from 'react-native';
 
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
-import { NO_PASSCODE_MESSAGE } from '../../constants/messages';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { NO_PASSCODE_MESSAGE } from '../../presenters/messages';
 
 export default function LockScreen() {
   const isLocked = useAppStore((state) => state.isLocked);

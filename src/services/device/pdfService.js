@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { A4_SIZE_POINTS, PAGE_MARGIN_POINTS } from '../pdf/stylesheet';
+import { A4_SIZE_POINTS, PAGE_MARGIN_POINTS } from '../../exports/pdf/stylesheet';
 import { prepareExportFile } from './cacheFiles';
 
 // Only iOS reads this option. Android takes its margins from the @page rule in the HTML.

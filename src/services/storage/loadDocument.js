@@ -1,5 +1,5 @@
-import { hasAppDataShape } from '../../domain/appData';
-import { getSchemaVersionStatus, migrateAppData } from '../../domain/migrations';
+import { hasAppDataShape } from '../../domain/document/appData';
+import { getSchemaVersionStatus, migrateAppData } from '../../domain/document/migrations';
 
 /** Resolves to { status }, with the migrated content or any error thrown. Never rejects. */
 export async function loadDocument(pagedDocument) {

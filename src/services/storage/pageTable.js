@@ -5,7 +5,7 @@
  */
 import { z } from 'zod';
 
-import { DATED_COLLECTION_NAMES } from '../../domain/appData';
+import { DATED_COLLECTION_NAMES } from '../../domain/document/appData';
 import { getSharedPrefixLength } from '../../utils/arrayRevisions';
 import { getUnusedSlot } from './storageKeys';
 

@@ -1,10 +1,10 @@
 import { createDemoAppData } from '../../../dev/sampleData/createDemoAppData';
-import { parseBackup, serializeBackup } from '../../../src/domain/backup';
-import { getDay, listDays } from '../../../src/domain/days';
-import { buildLedger } from '../../../src/domain/ledger';
-import { checkPayout } from '../../../src/domain/payouts';
-import { calculateTierProgress } from '../../../src/domain/tierProgress';
-import { getActiveWorkplace } from '../../../src/domain/workplaces';
+import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { getActiveWorkplace } from '../../../src/domain/edits/workplaces';
+import { getDay, listDays } from '../../../src/domain/pay/days';
+import { checkPayout } from '../../../src/domain/reports/payoutCheck';
+import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
+import { buildLedger } from '../../../src/presenters/ledger';
 import { getByName, getScope } from '../../builders';
 import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 

@@ -1,7 +1,7 @@
 import { createLargeAppData } from '../../../dev/sampleData/createLargeAppData';
-import { parseBackup, serializeBackup } from '../../../src/domain/backup';
-import { listRecordMonths } from '../../../src/domain/datedRecords';
-import { listCommissionChanges } from '../../../src/domain/monthCommissions';
+import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { listRecordMonths } from '../../../src/domain/document/datedRecords';
+import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions';
 import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 
 function createHistory(treatmentCount, seed = 1) {

@@ -9,8 +9,8 @@ import {
   PAY_METHODS,
   CUSTOMER_PAYMENT_METHODS,
   TIER_BASES,
-} from '../../../src/domain/enums';
-import { MAX_YEN } from '../../../src/domain/limits';
+} from '../../../src/domain/document/enums';
+import { MAX_YEN } from '../../../src/domain/document/limits';
 
 const COURSE_NAMES = ['Standard', 'ロング, "特別"'];
 const OPTION_NAMES = ['Head', 'Hand'];

@@ -1,4 +1,4 @@
-import { calculateCommission } from '../../../src/domain/commission';
+import { calculateCommission } from '../../../src/domain/pay/commission';
 
 // Neither record has a salon rule field, as in a backup that never used one.
 const TREATMENT = {

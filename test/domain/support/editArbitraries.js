@@ -1,12 +1,12 @@
 // An edit is plain data with a `type`, so that fast-check can print and shrink a failing sequence.
 import * as fc from 'fast-check';
 
-import { deleteAttendance } from '../../../src/domain/attendances';
-import { deleteExpense } from '../../../src/domain/expenses';
-import { deleteMenuItem, updateMenuItem } from '../../../src/domain/menu';
-import { deletePayout } from '../../../src/domain/payouts';
-import { recalculateFromDate } from '../../../src/domain/recalculation';
-import { deleteTreatment } from '../../../src/domain/treatments';
+import { deleteAttendance } from '../../../src/domain/edits/attendances';
+import { deleteExpense } from '../../../src/domain/edits/expenses';
+import { deleteMenuItem, updateMenuItem } from '../../../src/domain/edits/menu';
+import { recalculateFromDate } from '../../../src/domain/edits/recalculation';
+import { deleteTreatment } from '../../../src/domain/edits/treatments';
+import { deletePayout } from '../../../src/domain/reports/payoutCheck';
 import { appendRecords, changePaySettings, createContext, editTreatment } from '../../builders';
 import { dateArbitrary, priceArbitrary } from './arbitraries';
 

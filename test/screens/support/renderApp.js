@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import App from '../../../App';
-import { createAppDataRepository } from '../../../src/services/appDataRepository';
+import { createAppDataRepository } from '../../../src/services/storage/appDataRepository';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createSeededStorage } from '../../fakes/createSeededStorage';
 

@@ -6,7 +6,7 @@
 //   backupTexts       the backups that can be restored
 import * as fc from 'fast-check';
 
-import { parseBackup, serializeBackup } from '../../../src/domain/backup';
+import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
 import { dateArbitrary } from '../../domain/support/arbitraries';
 import { advanceClock, DAY_MS, HOUR_MS, launchStore, waitForStorage } from '../support';
 import { EDITS, selectItem } from './edits';

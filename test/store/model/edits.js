@@ -8,9 +8,9 @@
 import * as fc from 'fast-check';
 
 import { getBusinessDate, getMonth } from '../../../src/domain/dates';
-import { TEMPLATE_IDS } from '../../../src/domain/enums';
-import { getSelectableMenu } from '../../../src/domain/menu';
-import { isLastUnarchivedWorkplace } from '../../../src/domain/workplaces';
+import { TEMPLATE_IDS } from '../../../src/domain/document/enums';
+import { getSelectableMenu } from '../../../src/domain/edits/menu';
+import { isLastUnarchivedWorkplace } from '../../../src/domain/edits/workplaces';
 import { createArbitraries, priceArbitrary } from '../../domain/support/arbitraries';
 
 const arbitraries = createArbitraries({ hasSalonRules: true });

@@ -1,7 +1,7 @@
-import { DATED_COLLECTION_NAMES } from '../../../src/domain/appData';
-import { parseBackup, serializeBackup } from '../../../src/domain/backup';
 import { getMonth } from '../../../src/domain/dates';
-import { calculateTotals } from '../../../src/domain/totals';
+import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/appData';
+import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { calculateTotals } from '../../../src/domain/pay/totals';
 import { loadStoredAppData } from '../support';
 
 function listDatedRecords(appData) {

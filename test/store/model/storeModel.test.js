@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { serializeBackup } from '../../../src/domain/backup';
-import { CUSTOMER_TYPES } from '../../../src/domain/enums';
+import { serializeBackup } from '../../../src/domain/document/backup';
+import { CUSTOMER_TYPES } from '../../../src/domain/document/enums';
 import { appendWorkplace, buildAppData } from '../../builders';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { createIdSequence } from '../../fakes/createIdSequence';

@@ -1,0 +1,23 @@
+import { listDayRuleLines } from '../../presenters/ledger';
+import { calculateDraft } from '../edits/treatmentDraft';
+import { saveTreatment } from '../edits/treatments';
+import { calculateTotals } from '../pay/totals';
+import { listCommissionParts } from './earnings';
+
+/**
+ * Returns the result of calculateDraft with the commission's `parts`, and `dayRuleLines`: the ledger
+ * lines of the per-day rules as they would stand once the draft is saved.
+ */
+export function previewTreatment(appData, draft, now) {
+  const calculatedDraft = calculateDraft(appData, draft, now);
+  const saved = saveTreatment(appData, draft, { now, createId: () => 'preview' });
+  const dayTotals = calculateTotals(saved.appData, {
+    period: draft.date,
+    workplaceId: draft.workplaceId,
+  });
+  return {
+    ...calculatedDraft,
+    parts: listCommissionParts(calculatedDraft, calculatedDraft.commission.commissionYen),
+    dayRuleLines: listDayRuleLines(dayTotals),
+  };
+}

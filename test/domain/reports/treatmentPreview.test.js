@@ -1,0 +1,28 @@
+import { previewTreatment } from '../../../src/domain/reports/treatmentPreview';
+import { buildAppData, buildTreatmentDraft } from '../../builders';
+import { DEFAULT_NOW } from '../../fakes/createFakeClock';
+
+function previewNewTreatment(description, fields) {
+  const appData = buildAppData(description);
+  return previewTreatment(appData, buildTreatmentDraft(appData, fields), DEFAULT_NOW);
+}
+
+test('lists the parts of the commission', () => {
+  const { parts } = previewNewTreatment({ options: [{ name: 'Head' }] }, { optionNames: ['Head'] });
+  expect(parts).toMatchObject([
+    { kind: 'course', amountYen: 5000 },
+    { kind: 'option', amountYen: 500, option: { name: 'Head' } },
+  ]);
+});
+
+test('has no line for a per-day rule that is off', () => {
+  expect(previewNewTreatment().dayRuleLines).toEqual([]);
+});
+
+test('gives the per-day rules as they will be with the draft saved', () => {
+  const workplace = { dailyGuaranteeYen: 12000, salonFeePerTreatmentYen: 500 };
+  expect(previewNewTreatment({ workplace, treatments: [{}] }).dayRuleLines).toMatchObject([
+    { label: 'Minimum guarantee', amountYen: 2000 },
+    { label: 'Salon fee', amountYen: -1000 },
+  ]);
+});
