@@ -19,8 +19,39 @@ const DEVICE_MODULES = {
 
 const FRAMEWORK_MODULES = {
   regex: '^(@?react|@?expo|@gorhom|twrnc|victory|zustand)',
-  message: 'src/domain is pure JavaScript: no React, React Native, Expo or store.',
+  message: 'This layer is pure JavaScript: no React, React Native, Expo or store.',
 };
+
+/** A layer imports only from those after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'context',
+  'store',
+  'services',
+  'exports',
+  'presenters',
+  'domain',
+];
+
+/** Any layer may import these, and they import no layer. */
+const SHARED_DIRECTORIES = ['utils', 'theme', 'constants'];
+
+function createLayerZone(directory, allowedLayers) {
+  return {
+    target: `./src/${directory}`,
+    from: './src',
+    except: [...allowedLayers, ...SHARED_DIRECTORIES].map((name) => `./${name}`),
+    message: `Imports point one way: ${LAYERS.join(' → ')}.`,
+  };
+}
+
+const LAYER_ZONES = [
+  ...LAYERS.map((layer, index) => createLayerZone(layer, LAYERS.slice(index))),
+  ...SHARED_DIRECTORIES.map((directory) => createLayerZone(directory, [])),
+];
 
 const RESTRICTED_ZONES = [
   {
@@ -28,12 +59,7 @@ const RESTRICTED_ZONES = [
     from: ['./dev', './test'],
     message: 'The release must build with dev/ and test/ deleted.',
   },
-  {
-    target: './src/domain',
-    from: './src',
-    except: ['./domain', './constants', './utils'],
-    message: 'src/domain imports no store, service or UI module.',
-  },
+  ...LAYER_ZONES,
   {
     target: ['./src/screens', './src/components'],
     from: './src/utils/formatYen.js',
@@ -63,7 +89,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_MODULES] }] },
   },
   {
-    files: ['src/domain/**'],
+    files: ['src/{domain,presenters,exports,utils}/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [FRAMEWORK_MODULES] }] },
   },
   {

@@ -18,6 +18,7 @@ function createPlatformProject(platform) {
     testMatch: [
       '<rootDir>/test/screens/**/*.test.js',
       '<rootDir>/test/services/device/**/*.test.js',
+      `<rootDir>/test/**/*.${platform}.test.js`,
     ],
     // A file named *.ios.test.js or *.android.test.js runs on that platform only.
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.js$`],
@@ -44,7 +45,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/test/{components,domain,presenters,exports,store,services,utils,plugins,dev}/**/*.test.js',
       ],
-      testPathIgnorePatterns: ['<rootDir>/test/services/device/'],
+      testPathIgnorePatterns: ['<rootDir>/test/services/device/', '\\.(ios|android)\\.test\\.js$'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
     },
     createPlatformProject('ios'),

@@ -55,7 +55,7 @@ export function addMonthTreatments(appData, { month, dayPlans }, context) {
   nextAppData = changeRecords(nextAppData, 'treatments', additions);
 
   for (const { id: workplaceId } of appData.workplaces) {
-    const changes = listCommissionChanges(nextAppData, { month, workplaceId });
+    const changes = listCommissionChanges(nextAppData, { period: month, workplaceId });
     nextAppData = changeRecords(nextAppData, 'treatments', changes);
   }
   return nextAppData;

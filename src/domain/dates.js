@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { createRange } from '../utils/arrays';
+import { getDayCutoffHour } from './times';
 
 // A period is a local string: a year, a month or a day. Periods never pass through UTC, and
 // periods of one unit compare correctly as strings.
@@ -67,9 +68,9 @@ export function getLocalDate(timestamp) {
 }
 
 /** Returns "today" at `workplace`: the previous date until its dayCutoffHour. */
-export function getBusinessDate(now, { dayCutoffHour = 0 }) {
+export function getBusinessDate(now, workplace) {
   const date = getLocalDate(now);
-  return now.getHours() < dayCutoffHour ? offsetPeriod(date, -1) : date;
+  return now.getHours() < getDayCutoffHour(workplace) ? offsetPeriod(date, -1) : date;
 }
 
 /** Returns the latest date that a record may be given: one year after `now`. */

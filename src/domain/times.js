@@ -3,16 +3,21 @@
 export const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 
+/** Returns the hour until which "today" is still the previous date at `workplace`. */
+export function getDayCutoffHour(workplace) {
+  return workplace.dayCutoffHour ?? 0;
+}
+
 /** Converts a clock time (HH:mm) at `workplace` to shift minutes. */
-export function toShiftMinutes(time, { dayCutoffHour = 0 }) {
+export function toShiftMinutes(time, workplace) {
   const [hour, minute] = time.split(':').map(Number);
-  const shiftHour = hour < dayCutoffHour ? hour + HOURS_PER_DAY : hour;
+  const shiftHour = hour < getDayCutoffHour(workplace) ? hour + HOURS_PER_DAY : hour;
   return shiftHour * MINUTES_PER_HOUR + minute;
 }
 
 /** Returns the last minute that still belongs to a business date at `workplace`. */
-export function getLastShiftMinute({ dayCutoffHour = 0 }) {
-  return (HOURS_PER_DAY + dayCutoffHour) * MINUTES_PER_HOUR - 1;
+export function getLastShiftMinute(workplace) {
+  return (HOURS_PER_DAY + getDayCutoffHour(workplace)) * MINUTES_PER_HOUR - 1;
 }
 
 /** Converts shift minutes to a clock time (HH:mm). */

@@ -1,3 +1,14 @@
+import { MAX_BACKUP_MEGABYTES } from '../domain/document/limits';
+
+const FILE_ISSUE_MESSAGES = {
+  file_too_large: `It is larger than ${MAX_BACKUP_MEGABYTES} MB.`,
+  empty_file: 'It is empty.',
+  malformed_json: 'It is incomplete or damaged.',
+  not_json: 'It is another kind of file.',
+  newer_version: 'It was made by a newer version of Tedori, so update the app first.',
+  unknown_version: 'It has no Tedori backup version that this app knows.',
+};
+
 const RECORD_LABELS = {
   workplaces: 'Workplace',
   nominationTiers: 'Step',
@@ -62,8 +73,10 @@ function describeFieldIssue(code, fieldName) {
   }
 }
 
-/** Returns one sentence for the user about an issue from appDataSchema or findIntegrityIssue. */
+/** Returns one sentence for the user about the `issue` of an InvalidBackupError. */
 export function describeIssue({ code, path }) {
+  if (code in FILE_ISSUE_MESSAGES) return FILE_ISSUE_MESSAGES[code];
+
   const [collectionName, recordIndex, fieldName] = path;
   if (code === 'no_workplace') {
     return 'It has no workplace.';

@@ -1,6 +1,7 @@
 import { getTreatmentMinutes } from '../domain/pay/commission';
 import { getNominationFee } from '../domain/pay/sales';
 import { DISCOUNT_POLICY_LABELS } from './labels';
+import { listDayRuleLines } from './ledger';
 
 /** Returns the `{ label, detail }` that explain one part of a previewed commission. */
 function describePart(part, { treatment, payTerms, commission }, formatYen) {
@@ -55,7 +56,7 @@ export function listPreviewLines(preview, formatYen) {
       amountYen: part.amountYen,
       role: 'compact',
     })),
-    ...preview.dayRuleLines.map((line) => ({
+    ...listDayRuleLines(preview.dayTotals).map((line) => ({
       ...line,
       detail: '(whole day)',
       role: 'compactReference',

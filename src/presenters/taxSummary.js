@@ -1,6 +1,6 @@
 import { listWorkplaces } from '../domain/edits/workplaces';
 import { calculateTotals } from '../domain/pay/totals';
-import { listExpensesByCategory } from '../domain/reports/breakdowns';
+import { sumExpensesByCategory } from '../domain/reports/breakdowns';
 import { listSubperiodTotals } from '../domain/reports/report';
 import { sumBy } from '../utils/arrays';
 import { formatMonthName } from '../utils/formatDate';
@@ -19,7 +19,7 @@ function createSection({ title, items, note }) {
 }
 
 function listExpenseAccounts(appData, scope, salonFeeYen) {
-  const categories = listExpensesByCategory(appData, scope);
+  const categories = sumExpensesByCategory(appData, scope);
   const getAmount = (category) => categories.find(({ key }) => key === category)?.amountYen ?? 0;
   return [
     { label: 'Transport', detail: '旅費交通費', amountYen: getAmount('transport') },

@@ -1,6 +1,6 @@
 import { getLocalDate } from '../domain/dates';
-import { COLLECTION_NAMES } from '../domain/document/appData';
 import { parseBackup, serializeBackup } from '../domain/document/backup';
+import { COLLECTION_NAMES } from '../domain/document/collections';
 
 /** Returns true while every record is still the one that the last restored file held. */
 export function selectIsUneditedFile({ appData, restoredFileAppData }) {

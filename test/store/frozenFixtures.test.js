@@ -36,7 +36,7 @@ describe('the schemaVersion 1 backup', () => {
 
   test('gives the same commissions when they are calculated again', () => {
     const appData = parseBackup(backupText);
-    const scope = { month: '2026-09', workplaceId: appData.meta.activeWorkplaceId };
+    const scope = { period: '2026-09', workplaceId: appData.meta.activeWorkplaceId };
     const entries = calculateMonthCommissions(appData, scope);
 
     expect(entries.map(({ commission }) => commission.commissionYen)).toEqual([13200, 9100]);

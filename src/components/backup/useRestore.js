@@ -3,6 +3,7 @@ import { useActions, useAppData, useAppStore } from '../../hooks/useAppStore';
 import { useBusyTask } from '../../hooks/useBusyTask';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
+import { describeIssue } from '../../presenters/describeIssue';
 import { SAVE_ERROR_MESSAGE } from '../../presenters/messages';
 import { selectIsUneditedFile } from '../../store/restoreActions';
 import RestoreComparison from './RestoreComparison';
@@ -32,7 +33,7 @@ export function useRestore({ onRestored } = {}) {
         icon: 'document-outline',
         tone: 'warning',
         title: 'This file is not a valid backup',
-        message: `${error.reason} Nothing was changed.`,
+        message: `${describeIssue(error.issue)} Nothing was changed.`,
       });
       return null;
     }

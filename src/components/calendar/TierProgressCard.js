@@ -12,9 +12,9 @@ import ProgressBar from '../common/ProgressBar';
 
 const REMAINING_NOUNS = { allNominations: 'more nomination', regularOnly: 'more regular' };
 
-export default function TierProgressCard({ month, workplaceId }) {
+export default function TierProgressCard({ scope }) {
   const { tw } = useTheme();
-  const progress = calculateTierProgress(useAppData(), { month, workplaceId });
+  const progress = calculateTierProgress(useAppData(), scope);
   if (!progress) return null;
 
   const { tier, tierBasis, nominationCount, remainingCount, gainYen } = progress;

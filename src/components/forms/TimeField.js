@@ -1,11 +1,13 @@
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import PickerField from './PickerField';
+import { pickPlatformTime } from './pickPlatformTime';
 import { useFormField } from './useFormField';
 
 export default function TimeField({ name, label }) {
   const { value, setValue } = useFormField(name);
-  const { pickTime } = useServices();
+  // An entry point may hand in another picker.
+  const { pickTime = pickPlatformTime } = useServices();
   const { openSheet } = useOverlays();
   return (
     <PickerField

@@ -1,15 +1,21 @@
 import { z } from 'zod';
 
+import { getMaxRecordDate } from '../../domain/dates';
 import {
+  dateSchema,
   extensionMinutesSchema,
   minutesSchema,
   nameSchema,
   noteSchema,
+  optionIdsSchema,
   percentSchema,
   positiveYenSchema,
   tierMinimumSchema,
+  timeSchema,
   yenSchema,
 } from '../../domain/document/schemas/fieldSchemas';
+import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
+import { formatInteger } from '../../utils/formatText';
 
 // Number() alone would also accept '1e3', '0x10' and 'Infinity'.
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
@@ -18,6 +24,7 @@ const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 // A format without a decimalMessage accepts decimals.
 const YEN_FORMAT = {
   unitPattern: /^¥\s*|\s*円$/g,
+  noun: 'an amount',
   blankMessage: 'Enter an amount.',
   syntaxMessage: 'Use digits only, like 12000.',
   commaMessage: 'Check the commas, or leave them out.',
@@ -26,6 +33,7 @@ const YEN_FORMAT = {
 
 const PERCENT_FORMAT = {
   unitPattern: /^\+|\s*%$/g,
+  noun: 'a rate',
   blankMessage: 'Enter a rate.',
   syntaxMessage: 'Use digits only, like 52.5.',
   commaMessage: 'Use a point for decimals, like 52.5.',
@@ -33,6 +41,7 @@ const PERCENT_FORMAT = {
 
 const MINUTES_FORMAT = {
   unitPattern: /\s*(分|min)$/,
+  noun: 'minutes',
   blankMessage: 'Enter the minutes.',
   syntaxMessage: 'Use digits only, like 60.',
   commaMessage: 'Leave out the comma.',
@@ -41,6 +50,7 @@ const MINUTES_FORMAT = {
 
 const COUNT_FORMAT = {
   unitPattern: /\s*[本回]$/,
+  noun: 'a number',
   blankMessage: 'Enter a number of nominations.',
   syntaxMessage: 'Use digits only, like 10.',
   commaMessage: 'Leave out the comma.',
@@ -66,6 +76,19 @@ function parseNumberText(text, format) {
   return { value: Number(ungroupedText) + 0 };
 }
 
+/** Returns a schema that accepts what `fieldSchema` does, and words an issue by `getMessage`. */
+function addMessages(fieldSchema, getMessage) {
+  return z.any().check(({ value, issues }) => {
+    const issue = fieldSchema.safeParse(value).error?.issues[0];
+    if (issue) issues.push({ code: 'custom', message: getMessage(issue), input: value });
+  });
+}
+
+function describeNumberIssue(issue, format, { minValue, maxValue }) {
+  if (issue.code === 'not_multiple_of') return 'Use at most 2 decimal places.';
+  return `Enter ${format.noun} from ${formatInteger(minValue)} to ${formatInteger(maxValue)}.`;
+}
+
 /** Returns a schema from typed text to a number. Blank text is refused unless blankValue is set. */
 function createNumberInput(format, fieldSchema, { blankValue } = {}) {
   return z
@@ -82,16 +105,37 @@ function createNumberInput(format, fieldSchema, { blankValue } = {}) {
       }
       return value;
     })
-    .pipe(fieldSchema);
+    .pipe(
+      addMessages(fieldSchema.nullable(), (issue) =>
+        describeNumberIssue(issue, format, fieldSchema),
+      ),
+    );
 }
 
-export const nameInput = z.string().trim().pipe(nameSchema);
-export const noteInput = z.string().trim().pipe(noteSchema);
+function describeTextIssue({ code, maximum }) {
+  return code === 'too_big' ? `Use ${maximum} characters or fewer.` : 'Enter a name.';
+}
+
+export const nameInput = z.string().trim().pipe(addMessages(nameSchema, describeTextIssue));
+export const noteInput = z.string().trim().pipe(addMessages(noteSchema, describeTextIssue));
+
+export const dateInput = addMessages(dateSchema, () => 'Choose a date that exists.');
+export const timeInput = addMessages(timeSchema, () => 'Choose a time from 00:00 to 23:59.');
+export const optionIdsInput = addMessages(
+  optionIdsSchema,
+  ({ maximum }) => `Choose at most ${maximum} options.`,
+);
+
+/** The limit applies to a date that the user picks, not to the `storedDate` of an edited record. */
+export function createRecordDateInput({ now, storedDate }) {
+  const maxDate = getMaxRecordDate(now);
+  return dateInput.refine((date) => date <= maxDate || date === storedDate, FUTURE_DATE_MESSAGE);
+}
 
 export const yenInput = createNumberInput(YEN_FORMAT, yenSchema);
 export const positiveYenInput = createNumberInput(YEN_FORMAT, positiveYenSchema);
 export const yenOrZeroInput = createNumberInput(YEN_FORMAT, yenSchema, { blankValue: 0 });
-export const optionalYenInput = createNumberInput(YEN_FORMAT, yenSchema.nullable(), {
+export const optionalYenInput = createNumberInput(YEN_FORMAT, yenSchema, {
   blankValue: null,
 });
 
@@ -99,7 +143,7 @@ export const percentInput = createNumberInput(PERCENT_FORMAT, percentSchema);
 export const percentOrZeroInput = createNumberInput(PERCENT_FORMAT, percentSchema, {
   blankValue: 0,
 });
-export const optionalPercentInput = createNumberInput(PERCENT_FORMAT, percentSchema.nullable(), {
+export const optionalPercentInput = createNumberInput(PERCENT_FORMAT, percentSchema, {
   blankValue: null,
 });
 

@@ -1,61 +1,27 @@
-// Each schema turns the values of a form, with numbers as typed text, into a draft.
+// Turns the values of the form, with numbers as typed text, into a treatment draft.
 import { z } from 'zod';
 
-import { getMaxRecordDate } from '../../domain/dates';
-import {
-  CUSTOMER_TYPES,
-  EXPENSE_CATEGORIES,
-  CUSTOMER_PAYMENT_METHODS,
-} from '../../domain/document/enums';
-import {
-  dateSchema,
-  idSchema,
-  optionIdsSchema,
-  timeSchema,
-} from '../../domain/document/schemas/fieldSchemas';
+import { CUSTOMER_PAYMENT_METHODS, CUSTOMER_TYPES } from '../../domain/document/enums';
+import { idSchema } from '../../domain/document/schemas/fieldSchemas';
 import { calculateDraft, findStoredTreatment } from '../../domain/edits/treatmentDraft';
-import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
 import {
+  createRecordDateInput,
+  dateInput,
   extensionMinutesInput,
   noteInput,
-  positiveYenInput,
-  yenInput,
+  optionIdsInput,
+  timeInput,
   yenOrZeroInput,
 } from '../forms/inputSchemas';
-
-/** The limit applies to a date that the user picks, not to the `storedDate` of an edited record. */
-function createRecordDateSchema(now, storedDate) {
-  const maxDate = getMaxRecordDate(now);
-  return dateSchema.refine((date) => date <= maxDate || date === storedDate, FUTURE_DATE_MESSAGE);
-}
-
-export function createExpenseFormSchema({ now, storedDate }) {
-  return z.object({
-    id: idSchema.optional(),
-    workplaceId: idSchema,
-    date: createRecordDateSchema(now, storedDate),
-    amountYen: positiveYenInput,
-    category: z.enum(EXPENSE_CATEGORIES),
-    memo: noteInput,
-  });
-}
-
-/** With `isPaidToSalon`, the typed amount went the other way and is stored as negative. */
-export function createPayoutFormSchema({ isPaidToSalon }) {
-  return z.object({
-    expectedYen: z.int(),
-    receivedYen: yenInput.transform((amountYen) => (isPaidToSalon ? 0 - amountYen : amountYen)),
-  });
-}
 
 const treatmentFieldsSchema = z.object({
   id: idSchema.optional(),
   workplaceId: idSchema,
-  date: dateSchema,
-  startTime: timeSchema,
+  date: dateInput,
+  startTime: timeInput,
   courseId: z.string('Choose a course.'),
   customerType: z.enum(CUSTOMER_TYPES),
-  optionIds: optionIdsSchema,
+  optionIds: optionIdsInput,
   extensionMinutes: extensionMinutesInput,
   paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS),
   note: noteInput,
@@ -82,7 +48,7 @@ export const treatmentPreviewSchema = treatmentFieldsSchema
 
 export function createTreatmentFormSchema({ appData, now, storedDate }) {
   return treatmentFieldsSchema
-    .extend({ date: createRecordDateSchema(now, storedDate) })
+    .extend({ date: createRecordDateInput({ now, storedDate }) })
     .transform((values, context) => {
       const draft = toTreatmentDraft(values);
       const { treatment, commission } = calculateDraft(appData, draft, now);

@@ -2,13 +2,7 @@
 import { z } from 'zod';
 
 import { PAY_METHODS, TEMPLATE_IDS } from '../../domain/document/enums';
-import {
-  minutesInput,
-  nameInput,
-  percentInput,
-  tierMinimumInput,
-  yenInput,
-} from '../forms/inputSchemas';
+import { nameInput, percentInput, tierMinimumInput, yenInput } from '../forms/inputSchemas';
 
 export const newWorkplaceFormSchema = z.object({ template: z.enum(TEMPLATE_IDS), name: nameInput });
 
@@ -44,17 +38,3 @@ export function createPayFormSchema({ payMethod, withholdingOn }) {
     ...(withholdingOn && { withholdingPct: percentInput }),
   });
 }
-
-export function createCourseFormSchema({ hasFixedPay }) {
-  const courseSchema = z.object({ name: nameInput, minutes: minutesInput, priceYen: yenInput });
-  if (!hasFixedPay) return courseSchema.transform((fields) => ({ ...fields, fixedPayYen: null }));
-  return courseSchema.extend({
-    fixedPayYen: z.object({ free: yenInput, nominated: yenInput, regular: yenInput }),
-  });
-}
-
-export const optionFormSchema = z.object({
-  name: nameInput,
-  priceYen: yenInput,
-  sharePct: percentInput,
-});

@@ -1,19 +1,6 @@
+import { COLLECTION_NAMES, COLLECTIONS } from './collections';
+
 export const SCHEMA_VERSION = 1;
-
-/** The collections that grow with every day worked. */
-export const DATED_COLLECTION_NAMES = ['treatments', 'expenses', 'attendances', 'payouts'];
-
-export const COLLECTION_NAMES = [
-  'workplaces',
-  'nominationTiers',
-  'courses',
-  'options',
-  'payTerms',
-  ...DATED_COLLECTION_NAMES,
-];
-
-/** The collections that a document may omit. An absent collection is empty. */
-export const OPTIONAL_COLLECTION_NAMES = ['attendances', 'payouts'];
 
 /** Returns the document before first run. It is valid only once it has a workplace. */
 export function createEmptyAppData() {
@@ -35,7 +22,7 @@ export function hasAppDataShape(appData) {
   const hasCollections = COLLECTION_NAMES.every((collectionName) => {
     const records = appData[collectionName];
     return records === undefined
-      ? OPTIONAL_COLLECTION_NAMES.includes(collectionName)
+      ? COLLECTIONS[collectionName].isOptional
       : Array.isArray(records) && records.every(isRecord);
   });
   return hasCollections && appData.workplaces.length > 0;

@@ -1,6 +1,5 @@
 // Reads and edits of the dated collections: treatments, expenses, attendances and payouts. An index
 // by month makes their cost depend on the size of the period, not on the size of the history.
-import { registerRevision } from '../../utils/arrayRevisions';
 import { concatBy, sortBy } from '../../utils/arrays';
 import { getMonth, getPeriodUnit, listMonths } from '../dates';
 
@@ -68,11 +67,10 @@ export function sortByCreation(treatments) {
   return sortBy(treatments, (treatment) => treatment.createdAt + treatment.id);
 }
 
-/** Returns the lowest index that it changed. */
 function applyChangeToArray(records, { before, after }) {
   if (after && !before) {
     records.push(after);
-    return records.length - 1;
+    return;
   }
   const index = records.lastIndexOf(before);
   if (index === -1) {
@@ -82,7 +80,6 @@ function applyChangeToArray(records, { before, after }) {
   // the repository rewrite every later page.
   records[index] = after ?? records.at(-1);
   if (!after) records.pop();
-  return index;
 }
 
 function applyChangesToIndex(monthIndex, changes) {
@@ -106,8 +103,7 @@ export function changeRecords(appData, collectionName, changes) {
   const previousRecords = getCollection(appData, collectionName);
 
   const records = previousRecords.slice();
-  const changedIndexes = changes.map((change) => applyChangeToArray(records, change));
-  registerRevision(records, previousRecords, Math.min(...changedIndexes));
+  for (const change of changes) applyChangeToArray(records, change);
 
   const monthIndex = new Map(getMonthIndex(previousRecords));
   applyChangesToIndex(monthIndex, changes);

@@ -1,19 +1,4 @@
-import { COLLECTION_NAMES } from './appData';
-
-/** The field of each collection whose value occurs at most once in a workplace. */
-const UNIQUE_FIELD_NAMES = {
-  nominationTiers: 'minMonthlyNominations',
-  attendances: 'date',
-  payouts: 'period',
-};
-
-/** Each field holds an id, or an array of ids, of target records in the record's own workplace. */
-const REFERENCES = [
-  { collectionName: 'treatments', fieldName: 'courseId', targetName: 'courses' },
-  { collectionName: 'treatments', fieldName: 'optionIds', targetName: 'options' },
-  { collectionName: 'treatments', fieldName: 'payTermsId', targetName: 'payTerms' },
-  { collectionName: 'attendances', fieldName: 'payTermsId', targetName: 'payTerms' },
-];
+import { COLLECTION_NAMES, COLLECTIONS } from './collections';
 
 /** Returns a predicate that is true for a record whose key an earlier call has seen. */
 function createDuplicatePredicate(getKey) {
@@ -33,14 +18,16 @@ function createUniquenessRules() {
     fieldName: 'id',
     isViolatedBy: createDuplicatePredicate((record) => record.id),
   }));
-  const fieldRules = Object.entries(UNIQUE_FIELD_NAMES).map(([collectionName, fieldName]) => ({
-    code: 'duplicate_value',
-    collectionName,
-    fieldName,
-    isViolatedBy: createDuplicatePredicate(
-      (record) => `${record.workplaceId}/${record[fieldName]}`,
-    ),
-  }));
+  const fieldRules = COLLECTION_NAMES.flatMap((collectionName) =>
+    (COLLECTIONS[collectionName].uniqueFieldNames ?? []).map((fieldName) => ({
+      code: 'duplicate_value',
+      collectionName,
+      fieldName,
+      isViolatedBy: createDuplicatePredicate(
+        (record) => `${record.workplaceId}/${record[fieldName]}`,
+      ),
+    })),
+  );
   const tiersRule = {
     code: 'duplicate_tier',
     collectionName: 'payTerms',
@@ -61,8 +48,18 @@ function createWorkplaceRules(appData) {
   }));
 }
 
+function listReferences() {
+  return Object.entries(COLLECTIONS).flatMap(([collectionName, { references = {} }]) =>
+    Object.entries(references).map(([fieldName, targetName]) => ({
+      collectionName,
+      fieldName,
+      targetName,
+    })),
+  );
+}
+
 function createReferenceRules(appData) {
-  return REFERENCES.map(({ collectionName, fieldName, targetName }) => {
+  return listReferences().map(({ collectionName, fieldName, targetName }) => {
     const workplaceIdsByTargetId = new Map(
       appData[targetName].map((target) => [target.id, target.workplaceId]),
     );

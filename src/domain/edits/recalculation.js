@@ -51,7 +51,7 @@ export function recalculateFromDate(appData, request, context) {
   if (shouldUseCurrentRates) nextAppData = applyCurrentRates(nextAppData, range, context);
   if (shouldUseCurrentPrices) nextAppData = applyCurrentPrices(nextAppData, range, context);
 
-  const changes = listCommissionChanges(nextAppData, { month: getMonth(fromDate), workplaceId });
+  const changes = listCommissionChanges(nextAppData, { period: getMonth(fromDate), workplaceId });
   return changeRecords(nextAppData, 'treatments', changes);
 }
 

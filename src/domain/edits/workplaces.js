@@ -1,5 +1,5 @@
 import { findById, sortBy, updateById } from '../../utils/arrays';
-import { COLLECTION_NAMES } from '../document/appData';
+import { COLLECTION_NAMES } from '../document/collections';
 import { getNextSortOrder } from './sortOrder';
 import { TEMPLATES } from './templates';
 

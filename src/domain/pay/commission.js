@@ -1,8 +1,8 @@
 import { sumBy } from '../../utils/arrays';
 import { addRates, applyRate, prorateAmount } from '../money';
 import { MINUTES_PER_HOUR } from '../times';
+import { applyRuleDefaults } from './payTerms';
 import { calculateExtensionSales, calculateSales, getNominationFee } from './sales';
-import { applyRuleDefaults } from './salonRuleDefaults';
 import { getTierBonusPct } from './tiers';
 
 const MAX_RATE_PCT = 100;

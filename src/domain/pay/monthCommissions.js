@@ -5,11 +5,11 @@ import { calculateCommission } from './commission';
 import { getRecordPayTerms } from './payTerms';
 import { countNominationsByBasis } from './tiers';
 
-/** Returns each distinct `{ month, workplaceId }` of `treatments`. */
+/** Returns each distinct month and workplace of `treatments`, as a scope. */
 export function listMonthScopes(treatments) {
   const groups = groupBy(treatments, ({ date, workplaceId }) => `${getMonth(date)} ${workplaceId}`);
   return [...groups.values()].map(([{ date, workplaceId }]) => ({
-    month: getMonth(date),
+    period: getMonth(date),
     workplaceId,
   }));
 }
@@ -20,9 +20,9 @@ export function listMonthScopes(treatments) {
  */
 export function calculateMonthCommissions(
   appData,
-  { month, workplaceId, simulatedTreatments = [] },
+  { period, workplaceId, simulatedTreatments = [] },
 ) {
-  const treatments = selectRecords(appData, 'treatments', { period: month, workplaceId });
+  const treatments = selectRecords(appData, 'treatments', { period, workplaceId });
   const nominationCounts = countNominationsByBasis([...treatments, ...simulatedTreatments]);
   return treatments.map((treatment) => {
     const payTerms = getRecordPayTerms(appData, treatment);

@@ -2,20 +2,13 @@ import { findById, sortBy } from '../../utils/arrays';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { getBusinessDate, getDayOfMonth, getMonth } from '../dates';
 import { selectRecords, sortByCreation } from '../document/datedRecords';
-import { applyRuleDefaults, SALON_RULE_DEFAULTS } from './salonRuleDefaults';
+import { PAY_FIELD_NAMES, SALON_RULE_DEFAULTS } from '../document/schemas/payFields';
 
-const PAY_FIELD_NAMES = [
-  'payMethod',
-  'hourlyRateYen',
-  'rateFreePct',
-  'rateNominatedPct',
-  'rateRegularPct',
-  'nominationFeeYen',
-  'nominationFeeSharePct',
-  'withholdingOn',
-  'withholdingPct',
-  ...Object.keys(SALON_RULE_DEFAULTS),
-];
+/** Returns a Workplace or PayTerms record with each absent salon rule set to its default. */
+export const applyRuleDefaults = memoizeByIdentity((record) => ({
+  ...SALON_RULE_DEFAULTS,
+  ...record,
+}));
 
 /** Returns the pay fields and tiers of `source` in a canonical order, with defaults applied. */
 function normalizePayFields(source) {

@@ -1,8 +1,7 @@
-import { buildLedger } from '../../presenters/ledger';
 import { getPeriodUnit, listDates, listMonths } from '../dates';
 import { prorateAmount } from '../money';
 import { listDays } from '../pay/days';
-import { sumDays } from '../pay/totals';
+import { calculateTotals, sumDays } from '../pay/totals';
 import { MINUTES_PER_HOUR } from '../times';
 import { compareWithPreviousPeriod } from './periodComparison';
 
@@ -29,13 +28,11 @@ function calculateAverages({ takeHomeYen, workedDayCount, commissionYen, treatme
 
 /** Returns the figures of a month or year report. */
 export function buildReport(appData, scope, today) {
-  const ledger = buildLedger(appData, scope);
   const subperiods = listSubperiodTotals(appData, scope);
   return {
-    ledger,
     subperiods,
     hasRecords: subperiods.some((subperiod) => subperiod.hasRecords),
-    averages: calculateAverages(ledger.totals),
+    averages: calculateAverages(calculateTotals(appData, scope)),
     comparison: compareWithPreviousPeriod(appData, scope, today),
   };
 }

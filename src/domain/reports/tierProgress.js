@@ -6,12 +6,11 @@ import { countNominationsByBasis, findNextTier } from '../pay/tiers';
 import { calculateTotals } from '../pay/totals';
 
 /**
- * Returns the workplace's next tier in `month`, or null when there is none. `gainYen` is what
+ * Returns the next tier of one workplace and month, or null when there is none. `gainYen` is what
  * reaching it would add to the income already logged, by each treatment's own terms.
  */
-export function calculateTierProgress(appData, { month, workplaceId }) {
-  const scope = { period: month, workplaceId };
-  const terms = getCurrentPayTerms(appData, workplaceId);
+export function calculateTierProgress(appData, scope) {
+  const terms = getCurrentPayTerms(appData, scope.workplaceId);
   const treatments = selectRecords(appData, 'treatments', scope);
   const nominationCount = countNominationsByBasis(treatments)[terms.tierBasis];
   const tier = findNextTier(terms, nominationCount);
@@ -21,7 +20,7 @@ export function calculateTierProgress(appData, { month, workplaceId }) {
   // Regulars are assumed only where the tier needs them, since older terms may count nothing else.
   const customerType = terms.tierBasis === 'regularOnly' ? 'regular' : 'nominated';
   const simulatedTreatments = createRange(0, remainingCount).map(() => ({ customerType }));
-  const changes = listCommissionChanges(appData, { month, workplaceId, simulatedTreatments });
+  const changes = listCommissionChanges(appData, { ...scope, simulatedTreatments });
   // Income, not commission: on a guaranteed day, more commission only shrinks the top-up.
   const gainYen =
     calculateTotals(changeRecords(appData, 'treatments', changes), scope).incomeYen -

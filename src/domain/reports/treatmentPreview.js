@@ -1,12 +1,11 @@
-import { listDayRuleLines } from '../../presenters/ledger';
 import { calculateDraft } from '../edits/treatmentDraft';
 import { saveTreatment } from '../edits/treatments';
 import { calculateTotals } from '../pay/totals';
 import { listCommissionParts } from './earnings';
 
 /**
- * Returns the result of calculateDraft with the commission's `parts`, and `dayRuleLines`: the ledger
- * lines of the per-day rules as they would stand once the draft is saved.
+ * Returns the result of calculateDraft with the commission's `parts`, and `dayTotals`
+ * as they would stand once the draft is saved.
  */
 export function previewTreatment(appData, draft, now) {
   const calculatedDraft = calculateDraft(appData, draft, now);
@@ -18,6 +17,6 @@ export function previewTreatment(appData, draft, now) {
   return {
     ...calculatedDraft,
     parts: listCommissionParts(calculatedDraft, calculatedDraft.commission.commissionYen),
-    dayRuleLines: listDayRuleLines(dayTotals),
+    dayTotals,
   };
 }

@@ -82,7 +82,7 @@ export default function CalendarScreen({ navigation }) {
           />
         </ListCard>
       )}
-      {month === getMonth(today) && <TierProgressCard month={month} workplaceId={workplaceId} />}
+      {month === getMonth(today) && <TierProgressCard scope={scope} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { createExpenseFormSchema } from '../../components/expense/expenseFormSchema';
 import ChoiceField from '../../components/forms/ChoiceField';
 import DateField from '../../components/forms/DateField';
 import TextField from '../../components/forms/TextField';
@@ -7,7 +8,6 @@ import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import FormScreen from '../../components/layout/FormScreen';
 import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
-import { createExpenseFormSchema } from '../../components/treatment/treatmentFormSchema';
 import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';

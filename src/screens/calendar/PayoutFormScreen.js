@@ -6,8 +6,8 @@ import Notice from '../../components/common/Notice';
 import ChoiceField from '../../components/forms/ChoiceField';
 import TextField from '../../components/forms/TextField';
 import FormScreen from '../../components/layout/FormScreen';
+import { createPayoutFormSchema } from '../../components/payout/payoutFormSchema';
 import PayoutNotice from '../../components/payout/PayoutNotice';
-import { createPayoutFormSchema } from '../../components/treatment/treatmentFormSchema';
 import { getPeriodUnit } from '../../domain/dates';
 import { calculateTotals } from '../../domain/pay/totals';
 import {

@@ -18,17 +18,14 @@ import WorkplaceButton from '../../components/workplace/WorkplaceButton';
 import { buildReport } from '../../domain/reports/report';
 import { useAppData } from '../../hooks/useAppStore';
 import { PERIOD_UNIT_LABELS } from '../../presenters/labels';
-import { listTakeHomeLines } from '../../presenters/ledger';
+import { buildLedger, listTakeHomeLines } from '../../presenters/ledger';
 
 export default function ReportsScreen({ navigation }) {
   const appData = useAppData();
   const { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker } =
     useScopeSelection(appData);
-  const { ledger, subperiods, hasRecords, averages, comparison } = buildReport(
-    appData,
-    scope,
-    today,
-  );
+  const { subperiods, hasRecords, averages, comparison } = buildReport(appData, scope, today);
+  const ledger = buildLedger(appData, scope);
   const { totals } = ledger;
   const Chart = unit === 'year' ? MonthlyLineChart : DailyBarChart;
 

@@ -1,8 +1,8 @@
 import TextField from '../../components/forms/TextField';
 import TextFieldRow from '../../components/forms/TextFieldRow';
 import FixedPayCard from '../../components/menu/FixedPayCard';
+import { createCourseFormSchema } from '../../components/menu/menuFormSchemas';
 import MenuItemEditor from '../../components/menu/MenuItemEditor';
-import { createCourseFormSchema } from '../../components/workplace/workplaceFormSchemas';
 import { useWorkplace } from '../../hooks/useAppStore';
 import { toInputText } from '../../utils/formatText';
 

@@ -1,7 +1,7 @@
 import TextField from '../../components/forms/TextField';
 import TextFieldRow from '../../components/forms/TextFieldRow';
+import { optionFormSchema } from '../../components/menu/menuFormSchemas';
 import MenuItemEditor from '../../components/menu/MenuItemEditor';
-import { optionFormSchema } from '../../components/workplace/workplaceFormSchemas';
 import { toInputText } from '../../utils/formatText';
 
 const NUMBER_FIELDS = [

@@ -12,7 +12,6 @@ import { createId } from './idService';
 import { pdfService } from './pdfService';
 import { screenCaptureService } from './screenCaptureService';
 import { storageService } from './storageService';
-import { pickTime } from './timePickerService';
 
 /** Returns the `services` prop of App for a phone. */
 export function createDeviceServices() {
@@ -32,6 +31,5 @@ export function createDeviceServices() {
       endpointUrl: appConfig.expo.extra.errorReportUrl,
       appVersion: appConfig.expo.version,
     }),
-    pickTime,
   };
 }

@@ -1,4 +1,4 @@
-import { DATED_COLLECTION_NAMES } from '../../domain/document/appData';
+import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
 import { createPageTable, listPages } from './pageTable';
 import { getPageKey, getUnusedSlot, SLOTS } from './storageKeys';
 import { probeKey } from './storageValues';

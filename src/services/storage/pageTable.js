@@ -5,8 +5,7 @@
  */
 import { z } from 'zod';
 
-import { DATED_COLLECTION_NAMES } from '../../domain/document/appData';
-import { getSharedPrefixLength } from '../../utils/arrayRevisions';
+import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
 import { getUnusedSlot } from './storageKeys';
 
 const PAGE_RECORD_COUNT = 200;
@@ -48,7 +47,7 @@ export function subtractPages(pageTable, otherPageTable) {
   );
 }
 
-// Records are immutable, so identity is equality. A save can run this on every page, and
+// Records are immutable, so identity is equality. A save runs this on every page, and
 // without a JIT a plain loop is several times faster than every().
 function hasSameRecords(pageRecords, records, startIndex) {
   const recordCount = pageRecords.length;
@@ -61,20 +60,15 @@ function hasSameRecords(pageRecords, records, startIndex) {
 }
 
 /** Returns the table for content. It shares unchanged pages; a changed one gets its unused slot. */
-export function planPageTable(content, storedPageTable, storedContent = {}) {
+export function planPageTable(content, storedPageTable) {
   const pageTable = createPageTable();
   for (const collectionName of DATED_COLLECTION_NAMES) {
     const records = content[collectionName] ?? [];
     const pageCount = Math.floor(records.length / PAGE_RECORD_COUNT);
-    const unchangedCount = getSharedPrefixLength(records, storedContent[collectionName] ?? []);
     pageTable[collectionName] = Array.from({ length: pageCount }, (_, pageIndex) => {
       const storedPage = storedPageTable[collectionName][pageIndex];
       const startIndex = pageIndex * PAGE_RECORD_COUNT;
-      const isKnownUnchanged = startIndex + PAGE_RECORD_COUNT <= unchangedCount;
-      if (
-        storedPage?.records &&
-        (isKnownUnchanged || hasSameRecords(storedPage.records, records, startIndex))
-      ) {
+      if (storedPage?.records && hasSameRecords(storedPage.records, records, startIndex)) {
         return storedPage;
       }
       return {

@@ -22,7 +22,7 @@ const EMPTY_ROOT_TEXT = '{"isEmpty":true}';
  * The caller runs one operation at a time.
  */
 export function createPagedDocument(storage, rootKey) {
-  // { pageTable, content, shouldWriteEmptyRoot } for what is stored, or null while that is unknown.
+  // { pageTable, shouldWriteEmptyRoot } for what is stored, or null while that is unknown.
   let layout = null;
   // { rootText, layout } of a root write that reported failure, and may still have been committed.
   let unconfirmedCommit = null;
@@ -54,7 +54,7 @@ export function createPagedDocument(storage, rootKey) {
     );
     const pageTable = createPageTable(pages);
     const content = assembleContent(root, pageTable);
-    setLayout({ pageTable, content, shouldWriteEmptyRoot: false });
+    setLayout({ pageTable, shouldWriteEmptyRoot: false });
     return content;
   }
 
@@ -96,8 +96,8 @@ export function createPagedDocument(storage, rootKey) {
     return layout;
   }
 
-  async function commitRoot(rootText, pageTable, content) {
-    unconfirmedCommit = { rootText, layout: { pageTable, content, shouldWriteEmptyRoot: false } };
+  async function commitRoot(rootText, pageTable) {
+    unconfirmedCommit = { rootText, layout: { pageTable, shouldWriteEmptyRoot: false } };
     await storage.set(rootKey, rootText);
     setLayout(unconfirmedCommit.layout);
   }
@@ -111,12 +111,8 @@ export function createPagedDocument(storage, rootKey) {
 
   /** Stores content. Rejects unless the commit is confirmed. */
   async function writeContent(content) {
-    const {
-      pageTable: storedPageTable,
-      content: storedContent,
-      shouldWriteEmptyRoot,
-    } = await resolveLayout();
-    const pageTable = planPageTable(content, storedPageTable, storedContent);
+    const { pageTable: storedPageTable, shouldWriteEmptyRoot } = await resolveLayout();
+    const pageTable = planPageTable(content, storedPageTable);
     const changedPages = subtractPages(pageTable, storedPageTable);
     const rootText = serializeValue(buildRoot(content, pageTable));
 
@@ -128,7 +124,7 @@ export function createPagedDocument(storage, rootKey) {
     for (const page of changedPages) {
       await storage.set(getPageKey(rootKey, page), serializeValue(page.records));
     }
-    await commitRoot(rootText, pageTable, content);
+    await commitRoot(rootText, pageTable);
 
     try {
       await removeKeys(

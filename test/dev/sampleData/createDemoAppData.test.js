@@ -50,7 +50,7 @@ test.each([
 ])('leaves %s at most five nominations short of a tier', (month, now) => {
   const demoAppData = createDemoAppData(now);
   const workplaceId = demoAppData.meta.activeWorkplaceId;
-  const { remainingCount } = calculateTierProgress(demoAppData, { month, workplaceId });
+  const { remainingCount } = calculateTierProgress(demoAppData, { period: month, workplaceId });
   expect(remainingCount).toBeLessThanOrEqual(5);
 });
 

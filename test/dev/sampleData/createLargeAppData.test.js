@@ -30,7 +30,7 @@ test('is a valid backup', () => {
 test('stores the commissions that the pay rules give', () => {
   const changes = listRecordMonths(appData, 'treatments').flatMap((month) =>
     appData.workplaces.flatMap(({ id }) =>
-      listCommissionChanges(appData, { month, workplaceId: id }),
+      listCommissionChanges(appData, { period: month, workplaceId: id }),
     ),
   );
   expect(changes).toEqual([]);

@@ -6,10 +6,20 @@ import {
   serializeBackup,
   summarizeAppData,
 } from '../../../src/domain/document/backup';
+import { describeIssue } from '../../../src/presenters/describeIssue';
 import basicBackup from '../../fixtures/backup-basic.json';
 import salonRulesBackup from '../../fixtures/backup-salon-rules.json';
 
 const backupText = serializeBackup(basicBackup);
+
+function getRejectionReason(text) {
+  try {
+    parseBackup(text);
+  } catch (error) {
+    return describeIssue(error.issue);
+  }
+  return null;
+}
 
 describe('parseBackup', () => {
   test.each([
@@ -46,7 +56,7 @@ describe('parseBackup', () => {
       'It has no workplace.',
     ],
   ])('rejects %s', (_, text, reason) => {
-    expect(() => parseBackup(text)).toThrow(expect.objectContaining({ reason }));
+    expect(getRejectionReason(text)).toBe(reason);
   });
 
   test.each([
@@ -57,9 +67,7 @@ describe('parseBackup', () => {
     '{"meta":{"schemaVersion":0}}',
     '{"meta":{"schemaVersion":"1"}}',
   ])('rejects %s for having no known version', (text) => {
-    expect(() => parseBackup(text)).toThrow(
-      expect.objectContaining({ reason: 'It has no Tedori backup version that this app knows.' }),
-    );
+    expect(getRejectionReason(text)).toBe('It has no Tedori backup version that this app knows.');
   });
 
   test('does not quote malformed text in the error message', () => {

@@ -10,7 +10,6 @@ import { deleteTreatment } from '../../../src/domain/edits/treatments';
 import * as workplaces from '../../../src/domain/edits/workplaces';
 import { getCurrentPayTerms } from '../../../src/domain/pay/payTerms';
 import { countDaysSinceBackup, isBackupOverdue } from '../../../src/domain/reports/backupReminder';
-import * as breakdowns from '../../../src/domain/reports/breakdowns';
 import { calculateExample, getExampleCourse } from '../../../src/domain/reports/payExample';
 import { deletePayout, savePayout } from '../../../src/domain/reports/payoutCheck';
 import { buildReport } from '../../../src/domain/reports/report';
@@ -19,6 +18,8 @@ import { calculateTierProgress } from '../../../src/domain/reports/tierProgress'
 import { previewTreatment } from '../../../src/domain/reports/treatmentPreview';
 import * as suggestions from '../../../src/domain/reports/treatmentSuggestions';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
+import * as breakdowns from '../../../src/presenters/breakdownRows';
+import { describeIssue } from '../../../src/presenters/describeIssue';
 import { buildLedger, listTakeHomeLines } from '../../../src/presenters/ledger';
 import { listCashLines, listPayoutLines } from '../../../src/presenters/payoutLines';
 import { buildStatement } from '../../../src/presenters/statement';
@@ -71,7 +72,7 @@ function readDate(appData, { date, workplaceId }) {
     [buildRecordsCsv, ...Object.values(breakdowns)].map((read) => read(appData, year)),
     buildReport(appData, { ...year, workplaceId: null }, TODAY),
     buildTaxSummary(appData, year.period),
-    calculateTierProgress(appData, { month: month.period, workplaceId }),
+    calculateTierProgress(appData, { period: month.period, workplaceId }),
     calculateExample(
       getExampleCourse(appData, workplaceId),
       getCurrentPayTerms(appData, workplaceId),
@@ -134,7 +135,7 @@ async function checkBackupText(text) {
     parsedAppData = backups.parseBackup(text);
   } catch (error) {
     expect(error).toBeInstanceOf(backups.InvalidBackupError);
-    expect(error.reason).not.toMatch(/undefined|NaN/);
+    expect(describeIssue(error.issue)).not.toMatch(/undefined|NaN/);
     return 'refused';
   }
   const storage = createMemoryStorage();

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { InvalidBackupError, parseBackup } from '../../../src/domain/document/backup';
+import { describeIssue } from '../../../src/presenters/describeIssue';
 import backup from '../../fixtures/backup-salon-rules.json';
 
 const [workplace, otherWorkplace] = backup.workplaces;
@@ -81,7 +82,7 @@ describe('parseBackup record validation', () => {
     ['payouts.0.period', '2026', 'Payout 1 has a missing or invalid date.'],
     ['meta.lastBackupAt', 'yesterday', 'The date of its last backup is missing or invalid.'],
   ])('rejects %s = %j', (path, value, expectedReason) => {
-    expect(getParseError(buildBackupText(path, value)).reason).toBe(expectedReason);
+    expect(describeIssue(getParseError(buildBackupText(path, value)).issue)).toBe(expectedReason);
   });
 
   test('names the field path and not the value in the error message', () => {
@@ -129,7 +130,7 @@ describe('parseBackup integrity checks', () => {
       'Payout 2 has the same date as an earlier one at its workplace.',
     ],
   ])('rejects a duplicate at %s', (path, value, expectedReason) => {
-    expect(getParseError(buildBackupText(path, value)).reason).toBe(expectedReason);
+    expect(describeIssue(getParseError(buildBackupText(path, value)).issue)).toBe(expectedReason);
   });
 
   test('accepts payouts for the same period at two workplaces', () => {
@@ -146,7 +147,9 @@ describe('parseBackup integrity checks', () => {
     ['attendances.0.payTermsId', 'Worked day 1 has no matching rate record at its workplace.'],
     ['meta.activeWorkplaceId', 'Its current workplace is missing or archived.'],
   ])('rejects a dangling %s', (path, expectedReason) => {
-    expect(getParseError(buildBackupText(path, 'unknown-id')).reason).toBe(expectedReason);
+    expect(describeIssue(getParseError(buildBackupText(path, 'unknown-id')).issue)).toBe(
+      expectedReason,
+    );
   });
 
   test.each([
@@ -161,13 +164,13 @@ describe('parseBackup integrity checks', () => {
   });
 
   test('rejects optionSnap and optionIds of different lengths', () => {
-    expect(getParseError(buildBackupText('treatments.0.optionSnap', [])).reason).toBe(
+    expect(describeIssue(getParseError(buildBackupText('treatments.0.optionSnap', [])).issue)).toBe(
       'Treatment 1 has options that do not match their saved prices.',
     );
   });
 
   test('rejects an archived active workplace', () => {
-    expect(getParseError(buildBackupText('workplaces.0.archived', true)).reason).toBe(
+    expect(describeIssue(getParseError(buildBackupText('workplaces.0.archived', true)).issue)).toBe(
       'Its current workplace is missing or archived.',
     );
   });

@@ -1,8 +1,8 @@
 import { createEmptyAppData } from '../../../src/domain/document/appData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { SALON_RULE_DEFAULTS } from '../../../src/domain/document/schemas/payFields';
 import { addWorkplace } from '../../../src/domain/edits/workplaces';
 import { getCurrentPayTerms } from '../../../src/domain/pay/payTerms';
-import { SALON_RULE_DEFAULTS } from '../../../src/domain/pay/salonRuleDefaults';
 import { createContext } from '../../builders';
 
 const EXPECTED_TEMPLATES = [

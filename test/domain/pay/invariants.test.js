@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { listMonths } from '../../../src/domain/dates';
-import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/appData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/collections';
 import { listRecordMonths, selectRecords } from '../../../src/domain/document/datedRecords';
 import { deleteTreatment, saveTreatment } from '../../../src/domain/edits/treatments';
 import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions';
@@ -133,7 +133,7 @@ describe.each([
     assertAfterEdits([], (appData) => {
       const workplaceId = appData.meta.activeWorkplaceId;
       expect(
-        MONTHS.flatMap((month) => listCommissionChanges(appData, { month, workplaceId })),
+        MONTHS.flatMap((month) => listCommissionChanges(appData, { period: month, workplaceId })),
       ).toEqual([]);
     });
   });

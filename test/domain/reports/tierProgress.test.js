@@ -9,7 +9,7 @@ const tiers = [
 
 function calculateOctoberProgress(appData) {
   const workplaceId = appData.meta.activeWorkplaceId;
-  return calculateTierProgress(appData, { month: '2026-10', workplaceId });
+  return calculateTierProgress(appData, { period: '2026-10', workplaceId });
 }
 
 test('gives the nominations left to the next tier and its gain on logged treatments', () => {

@@ -1,4 +1,5 @@
 import { previewTreatment } from '../../../src/domain/reports/treatmentPreview';
+import { listDayRuleLines } from '../../../src/presenters/ledger';
 import { buildAppData, buildTreatmentDraft } from '../../builders';
 import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 
@@ -16,12 +17,14 @@ test('lists the parts of the commission', () => {
 });
 
 test('has no line for a per-day rule that is off', () => {
-  expect(previewNewTreatment().dayRuleLines).toEqual([]);
+  expect(listDayRuleLines(previewNewTreatment().dayTotals)).toEqual([]);
 });
 
 test('gives the per-day rules as they will be with the draft saved', () => {
   const workplace = { dailyGuaranteeYen: 12000, salonFeePerTreatmentYen: 500 };
-  expect(previewNewTreatment({ workplace, treatments: [{}] }).dayRuleLines).toMatchObject([
+  expect(
+    listDayRuleLines(previewNewTreatment({ workplace, treatments: [{}] }).dayTotals),
+  ).toMatchObject([
     { label: 'Minimum guarantee', amountYen: 2000 },
     { label: 'Salon fee', amountYen: -1000 },
   ]);

@@ -1,6 +1,6 @@
 import { getMonth } from '../../../src/domain/dates';
-import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/appData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
+import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/collections';
 import { calculateTotals } from '../../../src/domain/pay/totals';
 import { loadStoredAppData } from '../support';
 

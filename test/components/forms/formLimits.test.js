@@ -1,9 +1,7 @@
 // The limits that depend on other fields or on the clock. Those of single fields are tested with
 // their schemas.
-import {
-  createExpenseFormSchema,
-  createTreatmentFormSchema,
-} from '../../../src/components/treatment/treatmentFormSchema';
+import { createExpenseFormSchema } from '../../../src/components/expense/expenseFormSchema';
+import { createTreatmentFormSchema } from '../../../src/components/treatment/treatmentFormSchema';
 import { createPayFormSchema } from '../../../src/components/workplace/workplaceFormSchemas';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
 import { buildAppData, buildTreatmentDraft } from '../../builders';

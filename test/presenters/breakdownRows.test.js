@@ -1,13 +1,13 @@
-import { updateMenuItem } from '../../../src/domain/edits/menu';
+import { updateMenuItem } from '../../src/domain/edits/menu';
 import {
   listCommissionByCourse,
   listCommissionByCustomerType,
   listExpensesByCategory,
   listTakeHomeByWorkplace,
-} from '../../../src/domain/reports/breakdowns';
-import { sumBy } from '../../../src/utils/arrays';
-import { appendWorkplace, buildAppData, getScope } from '../../builders';
-import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
+} from '../../src/presenters/breakdownRows';
+import { sumBy } from '../../src/utils/arrays';
+import { appendWorkplace, buildAppData, getScope } from '../builders';
+import { REFERENCE_FIXTURES } from '../fixtures/referenceFixtures';
 
 const appData = buildAppData({
   courses: [{}, { name: 'Long 120', priceYen: 20000 }],

@@ -1,13 +1,13 @@
 import { NativeModules } from 'react-native';
 
-import { pickTime } from '../../../src/services/device/timePickerService';
+import { pickPlatformTime } from '../../../src/components/forms/pickPlatformTime';
 
 const openDialog = NativeModules.RNCTimePicker.open;
 
 async function pickWithResult(dialogResult) {
   const onPick = jest.fn();
   openDialog.mockResolvedValue(dialogResult);
-  pickTime({ time: '21:40', onPick });
+  pickPlatformTime({ time: '21:40', onPick });
   await new Promise(setImmediate);
   return onPick;
 }

@@ -1,12 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { pickTime } from '../../../src/services/device/timePickerService';
+import { pickPlatformTime } from '../../../src/components/forms/pickPlatformTime';
 
 function openSpinner() {
   const onPick = jest.fn();
   const closeSheet = jest.fn();
   const openSheet = ({ renderContent }) => render(renderContent(closeSheet));
-  pickTime({ time: '21:40', onPick, openSheet });
+  pickPlatformTime({ time: '21:40', onPick, openSheet });
   return { onPick, closeSheet };
 }
 

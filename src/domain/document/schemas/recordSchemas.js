@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import {
+  CUSTOMER_PAYMENT_METHODS,
+  CUSTOMER_TYPES,
+  EXPENSE_CATEGORIES,
+  TEMPLATE_IDS,
+} from '../enums';
+import {
+  dateSchema,
+  dayCutoffHourSchema,
+  extensionMinutesSchema,
+  idSchema,
+  minutesSchema,
+  monthSchema,
+  nameSchema,
+  noteSchema,
+  optionIdsSchema,
+  percentSchema,
+  positiveYenSchema,
+  signedYenSchema,
+  tierMinimumSchema,
+  timeSchema,
+  timestampSchema,
+  yenSchema,
+} from './fieldSchemas';
+import { PAY_FIELD_SCHEMAS } from './payFields';
+
+const workplaceRecordFields = { id: idSchema, workplaceId: idSchema };
+const listItemFields = { name: nameSchema, sortOrder: z.int(), archived: z.boolean() };
+const tierFields = { minMonthlyNominations: tierMinimumSchema, bonusPct: percentSchema };
+const optionPriceFields = { priceYen: yenSchema, sharePct: percentSchema };
+const fixedPaySchema = z.object({ free: yenSchema, nominated: yenSchema, regular: yenSchema });
+
+export const workplaceSchema = z.object({
+  id: idSchema,
+  ...listItemFields,
+  template: z.enum(TEMPLATE_IDS),
+  ...PAY_FIELD_SCHEMAS,
+  hasReviewedRates: z.boolean().optional(),
+  dayCutoffHour: dayCutoffHourSchema.optional(),
+  createdAt: timestampSchema,
+});
+
+export const nominationTierSchema = z.object({ ...workplaceRecordFields, ...tierFields });
+
+export const courseSchema = z.object({
+  ...workplaceRecordFields,
+  ...listItemFields,
+  minutes: minutesSchema,
+  priceYen: yenSchema,
+  fixedPayYen: fixedPaySchema.nullish(),
+});
+
+export const optionSchema = z.object({
+  ...workplaceRecordFields,
+  ...listItemFields,
+  ...optionPriceFields,
+});
+
+export const payTermsSchema = z.object({
+  ...workplaceRecordFields,
+  ...PAY_FIELD_SCHEMAS,
+  tiers: z.array(z.object(tierFields)),
+});
+
+export const treatmentSchema = z.object({
+  ...workplaceRecordFields,
+  date: dateSchema,
+  startTime: timeSchema,
+  courseId: idSchema,
+  courseNameSnap: nameSchema,
+  coursePriceSnap: yenSchema,
+  courseMinutesSnap: minutesSchema,
+  courseFixedPaySnap: fixedPaySchema.nullish(),
+  customerType: z.enum(CUSTOMER_TYPES),
+  optionIds: optionIdsSchema,
+  optionSnap: z.array(z.object({ name: nameSchema, ...optionPriceFields })),
+  extensionMinutes: extensionMinutesSchema,
+  discountYen: yenSchema.optional(),
+  adjustmentYen: signedYenSchema.optional(),
+  paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS).optional(),
+  payTermsId: idSchema,
+  appliedRatePct: percentSchema,
+  // A sum of typed amounts, so it may exceed MAX_YEN.
+  commissionYen: z.int().nonnegative(),
+  note: noteSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const expenseSchema = z.object({
+  ...workplaceRecordFields,
+  date: dateSchema,
+  category: z.enum(EXPENSE_CATEGORIES),
+  amountYen: positiveYenSchema,
+  memo: noteSchema,
+});
+
+export const attendanceSchema = z.object({
+  ...workplaceRecordFields,
+  date: dateSchema,
+  payTermsId: idSchema,
+});
+
+export const payoutSchema = z.object({
+  ...workplaceRecordFields,
+  period: z.union([dateSchema, monthSchema]),
+  // Totals may exceed MAX_YEN, and are negative when salon fees exceed income.
+  expectedYen: z.int(),
+  receivedYen: z.int(),
+});
