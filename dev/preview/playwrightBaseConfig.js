@@ -1,5 +1,5 @@
 const { findChromium } = require('./findChromium');
-const { PREVIEW_DIRECTORY, PREVIEW_URL, ROOT_DIRECTORY } = require('./previewSettings');
+const { PREVIEW_DIRECTORY, ROOT_DIRECTORY } = require('./previewSettings');
 
 /** Settings common to the end-to-end tests and the screenshots. */
 const playwrightBaseConfig = {
@@ -10,7 +10,6 @@ const playwrightBaseConfig = {
   timeout: 90_000,
   expect: { timeout: 10_000 },
   use: {
-    baseURL: PREVIEW_URL,
     actionTimeout: 15_000,
     hasTouch: true,
     isMobile: true,
@@ -29,7 +28,12 @@ const playwrightBaseConfig = {
       ],
     },
   },
-  webServer: { command: 'node dev/preview/servePreview.js', cwd: ROOT_DIRECTORY, url: PREVIEW_URL },
+  webServer: {
+    command: 'node dev/preview/servePreview.js',
+    cwd: ROOT_DIRECTORY,
+    // Playwright stores the named group in the environment, where it is the default baseURL.
+    wait: { stdout: /Serving the preview at (?<playwright_test_base_url>\S+)/ },
+  },
 };
 
 module.exports = { playwrightBaseConfig };

@@ -1,10 +1,15 @@
 const http = require('node:http');
 const serveHandler = require('serve-handler');
 
-const { PREVIEW_DIRECTORY, PREVIEW_HOST, PREVIEW_PORT, PREVIEW_URL } = require('./previewSettings');
+const { PREVIEW_DIRECTORY } = require('./previewSettings');
 
-http
-  .createServer((request, response) =>
-    serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
-  )
-  .listen(PREVIEW_PORT, PREVIEW_HOST, () => console.log(`Serving the preview at ${PREVIEW_URL}`));
+const HOST = '127.0.0.1';
+const ANY_FREE_PORT = 0;
+
+const server = http.createServer((request, response) =>
+  serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
+);
+
+server.listen(ANY_FREE_PORT, HOST, () => {
+  console.log(`Serving the preview at http://${HOST}:${server.address().port}`);
+});
