@@ -1,10 +1,10 @@
+import { useAppData } from '../../hooks/useAppStore';
 import {
   listCommissionByCourse,
   listCommissionByCustomerType,
   listExpensesByCategory,
   listTakeHomeByWorkplace,
-} from '../../domain/reports/breakdowns';
-import { useAppData } from '../../hooks/useAppStore';
+} from '../../presenters/breakdownRows';
 import BreakdownCard from './BreakdownCard';
 
 const CUSTOMER_TYPE_COLORS = { free: 'muted', nominated: 'info', regular: 'gold' };
