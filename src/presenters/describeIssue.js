@@ -2,6 +2,7 @@ import { MAX_BACKUP_MEGABYTES } from '../domain/document/limits';
 
 const FILE_ISSUE_MESSAGES = {
   file_too_large: `It is larger than ${MAX_BACKUP_MEGABYTES} MB.`,
+  not_text: 'It could not be read as text.',
   empty_file: 'It is empty.',
   malformed_json: 'It is incomplete or damaged.',
   not_json: 'It is another kind of file.',

@@ -75,7 +75,7 @@ export function useRestore({ onRestored } = {}) {
     assertBackupSize(file.sizeBytes);
     // iOS refuses to read a binary file, such as an image, as text.
     const text = await file.readText().catch(() => {
-      throw new InvalidBackupError('file.readText rejected', 'It could not be read as text.');
+      throw new InvalidBackupError('file.readText rejected', { code: 'not_text' });
     });
     return parseBackup(text);
   }
