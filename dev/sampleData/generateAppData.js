@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
 
-import { getMonth, getYear } from '../../src/domain/dates';
-import { addAttendance } from '../../src/domain/edits/attendances';
+import { getDayOfMonth, getFirstDate, getMonth, getYear } from '../../src/domain/dates';
+import { saveAttendance } from '../../src/domain/edits/attendances';
 import { saveExpense } from '../../src/domain/edits/expenses';
+import { findPayout, savePayout } from '../../src/domain/edits/payouts';
 import { calculateTotals } from '../../src/domain/pay/totals';
-import { findPayout, savePayout } from '../../src/domain/reports/payoutCheck';
 import { findById, groupBy } from '../../src/utils/arrays';
 import { getSampleToday } from './dayPlans';
 import { addMonthTreatments } from './sampleTreatments';
 import { applyYearlyRates, createSampleWorkplaces, getWorkplaceId } from './sampleWorkplaces';
 
-const SHORT_PAYOUT_PROBABILITY = 0.05;
+const SHORT_PAYOUT_DAY_OF_MONTH = 14;
 const SHORTFALLS_YEN = [500, 1000, 2000];
 const DAYS_SINCE_BACKUP = 12;
 
@@ -22,9 +22,9 @@ function addPayout(appData, { date, workplaceId }, context) {
   if (today.startsWith(scope.period) || findPayout(appData, scope)) return appData;
 
   const expectedYen = calculateTotals(appData, scope).expectedPayoutYen;
-  const isShort = random.getBoolean(SHORT_PAYOUT_PROBABILITY);
+  const isShort = getDayOfMonth(date) === SHORT_PAYOUT_DAY_OF_MONTH;
   const receivedYen = expectedYen - (isShort ? random.pickItem(SHORTFALLS_YEN) : 0);
-  return savePayout(appData, { ...scope, expectedYen, receivedYen }, context);
+  return savePayout(appData, { ...scope, receivedYen }, context);
 }
 
 /** Adds a day's expenses, attendance and payout. Its month's treatments must be in `appData`. */
@@ -35,13 +35,13 @@ function addDayRecords(appData, dayPlan, context) {
     nextAppData = saveExpense(nextAppData, { workplaceId, date, ...expense }, context);
   }
   if (!dayPlan.isWorked) return nextAppData;
-  if (dayPlan.treatments.length === 0) nextAppData = addAttendance(nextAppData, dayPlan, context);
+  if (dayPlan.treatments.length === 0) nextAppData = saveAttendance(nextAppData, dayPlan, context);
   return addPayout(nextAppData, dayPlan, context);
 }
 
 function addMonthRecords(appData, { month, dayPlans }, context) {
   const yearsAgo = Number(getYear(context.today)) - Number(getYear(month));
-  let nextAppData = applyYearlyRates(appData, yearsAgo, context);
+  let nextAppData = applyYearlyRates(appData, { yearsAgo, today: getFirstDate(month) }, context);
   nextAppData = addMonthTreatments(nextAppData, { month, dayPlans }, context);
   for (const dayPlan of dayPlans) {
     nextAppData = addDayRecords(nextAppData, dayPlan, context);

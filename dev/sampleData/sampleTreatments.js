@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import { changeRecords } from '../../src/domain/document/datedRecords';
 import { getSelectableMenu } from '../../src/domain/edits/menu';
 import { listCommissionChanges } from '../../src/domain/pay/monthCommissions';
-import { getCurrentPayTerms, storePayTerms } from '../../src/domain/pay/payTerms';
+import { getPayTermsForDate } from '../../src/domain/pay/payTermsHistory';
 import { createCourseSnapshot, createOptionSnapshot } from '../../src/domain/pay/snapshots';
 import { toShiftMinutes } from '../../src/domain/times';
 import { findById } from '../../src/utils/arrays';
@@ -13,10 +13,11 @@ import { findById } from '../../src/utils/arrays';
 const MS_PER_MINUTE = 60_000;
 
 /** Returns a day's treatment records, which still lack appliedRatePct and commissionYen. */
-function createDayTreatments(appData, { dayPlan, payTermsId }, { now, createId }) {
+function createDayTreatments(appData, dayPlan, { now, createId }) {
   const { date, workplaceId } = dayPlan;
   const workplace = findById(appData.workplaces, workplaceId);
   const menu = getSelectableMenu(appData, workplaceId);
+  const payTermsId = getPayTermsForDate(appData, dayPlan).id;
   const midnightMs = dayjs(date).valueOf();
 
   return dayPlan.treatments.map(({ courseName, optionNames, ...fields }) => {
@@ -41,18 +42,12 @@ function createDayTreatments(appData, { dayPlan, payTermsId }, { now, createId }
   });
 }
 
-/** Adds the treatments of `dayPlans`, which are all in `month`, under the current pay terms. */
+/** Adds the treatments of `dayPlans`, which are all in `month`. */
 export function addMonthTreatments(appData, { month, dayPlans }, context) {
-  let nextAppData = appData;
-  const additions = [];
-  for (const dayPlan of dayPlans) {
-    const payTerms = getCurrentPayTerms(nextAppData, dayPlan.workplaceId);
-    const stored = storePayTerms(nextAppData, payTerms, context.createId);
-    nextAppData = stored.appData;
-    const day = { dayPlan, payTermsId: stored.payTermsId };
-    additions.push(...createDayTreatments(nextAppData, day, context).map((after) => ({ after })));
-  }
-  nextAppData = changeRecords(nextAppData, 'treatments', additions);
+  const additions = dayPlans
+    .flatMap((dayPlan) => createDayTreatments(appData, dayPlan, context))
+    .map((after) => ({ after }));
+  let nextAppData = changeRecords(appData, 'treatments', additions);
 
   for (const { id: workplaceId } of appData.workplaces) {
     const changes = listCommissionChanges(nextAppData, { period: month, workplaceId });

@@ -13,7 +13,7 @@ function addSampleWorkplace(appData, profile, context) {
   const workplaceId = getWorkplaceId(nextAppData, profile);
   for (const { id, name } of listActiveMenuItems(nextAppData, 'courses', workplaceId)) {
     const fields = { fixedPayYen: profile.fixedPayByCourseName[name] ?? null };
-    nextAppData = updateMenuItem(nextAppData, { collectionName: 'courses', id, fields });
+    nextAppData = updateMenuItem(nextAppData, { collectionName: 'courses', id, fields }, context);
   }
   return nextAppData;
 }
@@ -29,11 +29,11 @@ export function createSampleWorkplaces(tiers, context) {
   return activateWorkplace(savePaySettings(appData, request, context), workplaceId);
 }
 
-/** Gives each workplace the pay fields that it had `yearsAgo` calendar years before the present. */
-export function applyYearlyRates(appData, yearsAgo, context) {
+/** From `today` on, gives each workplace its pay fields of `yearsAgo` years before the present. */
+export function applyYearlyRates(appData, { yearsAgo, today }, context) {
   return SALON_PROFILES.reduce((nextAppData, profile) => {
     const workplaceId = getWorkplaceId(appData, profile);
     const fields = { ...profile.getPayFields(yearsAgo), hasReviewedRates: true };
-    return savePaySettings(nextAppData, { workplaceId, fields }, context);
+    return savePaySettings(nextAppData, { workplaceId, fields, today }, context);
   }, appData);
 }

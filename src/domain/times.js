@@ -1,23 +1,35 @@
-// Shift minutes count from the midnight that starts a business date. With a dayCutoffHour of 6, 02:00
-// belongs to the previous date and is minute 1560, so it sorts after that date's evening.
+// Shift minutes count from the midnight that starts a business date. A time before the night ends
+// belongs to the previous evening's shift: 02:00 is minute 1560, so it sorts after 23:00.
 export const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
+const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+
+/** The night ends at this hour, or at a workplace's dayCutoffHour if that is later. */
+export const NIGHT_END_HOUR = 5;
 
 /** Returns the hour until which "today" is still the previous date at `workplace`. */
 export function getDayCutoffHour(workplace) {
   return workplace.dayCutoffHour ?? 0;
 }
 
-/** Converts a clock time (HH:mm) at `workplace` to shift minutes. */
-export function toShiftMinutes(time, workplace) {
-  const [hour, minute] = time.split(':').map(Number);
-  const shiftHour = hour < getDayCutoffHour(workplace) ? hour + HOURS_PER_DAY : hour;
-  return shiftHour * MINUTES_PER_HOUR + minute;
+function getNightEndMinute(workplace) {
+  return Math.max(NIGHT_END_HOUR, getDayCutoffHour(workplace)) * MINUTES_PER_HOUR;
 }
 
-/** Returns the last minute that still belongs to a business date at `workplace`. */
+function toClockMinutes(time) {
+  const [hour, minute] = time.split(':').map(Number);
+  return hour * MINUTES_PER_HOUR + minute;
+}
+
+/** Converts a clock time (HH:mm) to shift minutes. */
+export function toShiftMinutes(time, workplace = {}) {
+  const minutes = toClockMinutes(time);
+  return minutes < getNightEndMinute(workplace) ? minutes + MINUTES_PER_DAY : minutes;
+}
+
+/** Returns the last minute that still belongs to a shift at `workplace`. */
 export function getLastShiftMinute(workplace) {
-  return (HOURS_PER_DAY + getDayCutoffHour(workplace)) * MINUTES_PER_HOUR - 1;
+  return MINUTES_PER_DAY + getNightEndMinute(workplace) - 1;
 }
 
 /** Converts shift minutes to a clock time (HH:mm). */
@@ -25,4 +37,9 @@ export function toClockTime(shiftMinutes) {
   const hour = Math.floor(shiftMinutes / MINUTES_PER_HOUR) % HOURS_PER_DAY;
   const minute = shiftMinutes % MINUTES_PER_HOUR;
   return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** An `endTime` before `startTime` is on the next day. */
+export function countMinutesBetween(startTime, endTime) {
+  return (toClockMinutes(endTime) - toClockMinutes(startTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }

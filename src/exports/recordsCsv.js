@@ -58,7 +58,7 @@ function createDayRows(appData, day) {
       createTreatmentRow(appData, treatment, workplace),
     ),
     ...createDayRuleRows(day),
-    ...day.expenses.map(createExpenseRow),
+    ...sortByCreation(day.expenses).map(createExpenseRow),
   ];
   return rows.map((row) => ({ date: day.date, workplace: workplace.name, ...row }));
 }

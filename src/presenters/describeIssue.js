@@ -16,10 +16,12 @@ const RECORD_LABELS = {
   courses: 'Course',
   options: 'Option',
   payTerms: 'Rate record',
+  payTermsHistory: 'Rate change',
   treatments: 'Treatment',
   expenses: 'Expense',
   attendances: 'Worked day',
   payouts: 'Payout',
+  payItems: 'Pay item',
 };
 
 /** The first pattern that matches a field name gives its label. */
@@ -67,6 +69,14 @@ function describeFieldIssue(code, fieldName) {
       return 'has options that do not match their saved prices';
     case 'excessive_discount':
       return 'has a discount above its course price';
+    case 'tier_basis_mismatch':
+      return 'has a minimum that does not match what counts for steps';
+    case 'excessive_card_sales':
+      return 'has a card payment above its bill';
+    case 'incomplete_shift':
+      return 'has only one of its start and end times';
+    case 'excessive_withholding':
+      return 'has more tax withheld than it pays';
     default:
       return code === 'invalid_format' && fieldLabel === 'date'
         ? 'has a date that does not exist'

@@ -13,6 +13,8 @@ export const CUSTOMER_TYPE_LABELS = { free: 'Walk-in', nominated: 'Nominated', r
 
 export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card' };
 
+export const PAY_ITEM_KIND_LABELS = { otherIncome: 'Other pay', salonCharge: 'Salon charge' };
+
 export const PERIOD_UNIT_LABELS = { month: 'Month', year: 'Year' };
 
 export const DISCOUNT_POLICY_LABELS = {
@@ -23,9 +25,16 @@ export const DISCOUNT_POLICY_LABELS = {
 };
 
 export const EXPENSE_CATEGORY_LABELS = {
+  rent: 'Room rent',
   transport: 'Transport',
+  communication: 'Phone',
+  advertising: 'Advertising',
+  gifts: 'Gifts',
   supplies: 'Supplies',
   clothing: 'Clothing',
+  beauty: 'Beauty',
+  training: 'Training',
+  fees: 'Fees',
   other: 'Other',
 };
 
@@ -36,6 +45,8 @@ export const EARNING_LABELS = {
   option: 'Options',
   nominationFee: 'Nomination fees',
   regularFee: 'Regular fees',
+  tierBonus: 'Step bonuses',
+  lateNightBonus: 'Late-night bonuses',
   discount: 'Discounts',
   bonus: 'Bonuses',
   penalty: 'Penalties',
@@ -47,8 +58,12 @@ export const TOTAL_LABELS = {
   commissionYen: 'Commission',
   guaranteeYen: 'Minimum guarantee',
   allowanceYen: 'Transport allowance',
+  otherIncomeYen: 'Other pay',
+  roundingYen: 'Rounding',
   withholdingYen: 'Tax withheld',
   salonFeeYen: 'Salon fee',
+  dayFeeYen: 'Salon fee',
+  salonChargeYen: 'Salon charges',
   expectedPayoutYen: 'Due from the salon',
   expensesYen: 'Expenses',
   takeHomeYen: 'Take-home',

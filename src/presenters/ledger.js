@@ -1,15 +1,15 @@
 // A ledger line is `{ label, detail, amountYen, role }`. A deduction's amount is negative. `role` is
 // 'item', 'part' (of the item above it), 'reference' (not in the sum), 'subtotal' or 'total'.
 import { listDays } from '../domain/pay/days';
-import { sumDays } from '../domain/pay/totals';
+import { sumDays, SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { findCommonWithholdingPct } from '../domain/pay/withholding';
 import { listEarnings } from '../domain/reports/earnings';
 import { formatInteger } from '../utils/formatText';
 import { EARNING_LABELS, TOTAL_LABELS } from './labels';
 
 const BASIC_EARNING_KINDS = ['course', 'option', 'nominationFee'];
-const DAY_RULE_NAMES = ['guaranteeYen', 'allowanceYen', 'salonFeeYen'];
-const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', 'expensesYen'];
+const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
+const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', ...SALON_FEE_NAMES, 'expensesYen'];
 
 export function createTotalLine(totals, name, role = 'item') {
   const amountYen = DEDUCTION_NAMES.includes(name) ? 0 - totals[name] : totals[name];
@@ -20,20 +20,19 @@ export function hasAmount(line) {
   return line.amountYen !== 0;
 }
 
-/** Returns a line for each per-day rule that has an amount in `totals`. */
-export function listDayRuleLines(totals) {
-  return DAY_RULE_NAMES.map((name) => createTotalLine(totals, name)).filter(hasAmount);
+function listLinesWithAmount(totals, names) {
+  return names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
 }
 
-/** Returns the totals of `scope` with the lines that explain them. A rule that is off has no line. */
-export function buildLedger(appData, scope) {
-  const days = listDays(appData, scope);
-  const totals = sumDays(appData, days);
-  const earnings = listEarnings(appData, scope);
-  const withholdingPct = findCommonWithholdingPct(
-    appData,
-    days.filter((day) => day.payTerms),
-  );
+/** Returns a line for each amount in `totals` that the salon adds to commission or charges. */
+export function listDayRuleLines(totals) {
+  return listLinesWithAmount(totals, [...SUPPLEMENT_NAMES, ...SALON_FEE_NAMES]);
+}
+
+/** Returns the `totals` of `days` with the lines that explain them. A rule that is off has no line. */
+export function buildDaysLedger(appData, days, totals) {
+  const earnings = listEarnings(appData, days);
+  const withholdingPct = findCommonWithholdingPct(appData, days);
 
   const earningLines = earnings.map(({ kind, count, amountYen }) => ({
     label: EARNING_LABELS[kind],
@@ -41,7 +40,6 @@ export function buildLedger(appData, scope) {
     amountYen,
     role: 'item',
   }));
-  const dayRuleLines = listDayRuleLines(totals);
   const withholdingLine = {
     ...createTotalLine(totals, 'withholdingYen'),
     detail: withholdingPct ? `${withholdingPct}%` : undefined,
@@ -50,11 +48,16 @@ export function buildLedger(appData, scope) {
   return {
     totals,
     earningLines,
-    supplementLines: dayRuleLines.filter((line) => line.amountYen > 0),
-    deductionLines: [withholdingLine, ...dayRuleLines.filter((line) => line.amountYen < 0)],
+    supplementLines: listLinesWithAmount(totals, SUPPLEMENT_NAMES),
+    deductionLines: [withholdingLine, ...listLinesWithAmount(totals, SALON_FEE_NAMES)],
     hasTreatmentRules: earnings.some(({ kind }) => !BASIC_EARNING_KINDS.includes(kind)),
-    hasDayRules: dayRuleLines.length > 0,
+    hasDayRules: listDayRuleLines(totals).length > 0,
   };
+}
+
+export function buildLedger(appData, scope) {
+  const days = listDays(appData, scope);
+  return buildDaysLedger(appData, days, sumDays(appData, days));
 }
 
 /** Returns the lines from gross sales down to take-home. */

@@ -35,6 +35,10 @@ function describePart(part, { treatment, payTerms, commission }, formatYen) {
       return { label: 'Nomination fee', detail: formatShare(feeYen, sharePct) };
     case 'regularFee':
       return { label: 'Regular fee', detail: formatShare(feeYen, sharePct) };
+    case 'tierBonus':
+      return { label: 'Step bonus' };
+    case 'lateNightBonus':
+      return { label: 'Late-night bonus' };
     case 'discount':
       return { label: 'Discount', detail: DISCOUNT_POLICY_LABELS[payTerms.discountPolicy] };
     case 'bonus':

@@ -1,5 +1,5 @@
 import { createEmptyAppData } from '../domain/document/appData';
-import { addAttendance, deleteAttendance } from '../domain/edits/attendances';
+import { deleteAttendance, saveAttendance } from '../domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../domain/edits/expenses';
 import {
   addMenuItem,
@@ -7,6 +7,8 @@ import {
   reorderMenuItems,
   updateMenuItem,
 } from '../domain/edits/menu';
+import { deletePayItem, savePayItem } from '../domain/edits/payItems';
+import { deletePayout, savePayout } from '../domain/edits/payouts';
 import { previewPaySettings, savePaySettings } from '../domain/edits/paySettings';
 import { previewRecalculation, recalculateFromDate } from '../domain/edits/recalculation';
 import { deleteTreatment, saveTreatment } from '../domain/edits/treatments';
@@ -19,7 +21,6 @@ import {
   updateWorkplace,
 } from '../domain/edits/workplaces';
 import { markBackedUp } from '../domain/reports/backupReminder';
-import { deletePayout, savePayout } from '../domain/reports/payoutCheck';
 
 const UNDOABLE = { isUndoable: true };
 
@@ -48,8 +49,10 @@ export function createEditActions({ get, services, commitAppData }) {
     deleteTreatment: createTreatmentAction(deleteTreatment),
     saveExpense: createAction(saveExpense),
     deleteExpense: createAction(deleteExpense, UNDOABLE),
-    addAttendance: createAction(addAttendance),
+    saveAttendance: createAction(saveAttendance),
     deleteAttendance: createAction(deleteAttendance),
+    savePayItem: createAction(savePayItem, UNDOABLE),
+    deletePayItem: createAction(deletePayItem, UNDOABLE),
     savePayout: createAction(savePayout, UNDOABLE),
     deletePayout: createAction(deletePayout, UNDOABLE),
 

@@ -1,9 +1,10 @@
 import { getBusinessDate } from '../../src/domain/dates';
-import { addAttendance } from '../../src/domain/edits/attendances';
+import { saveAttendance } from '../../src/domain/edits/attendances';
 import { saveExpense } from '../../src/domain/edits/expenses';
 import { getSelectableMenu } from '../../src/domain/edits/menu';
+import { savePayItem } from '../../src/domain/edits/payItems';
+import { savePayout } from '../../src/domain/edits/payouts';
 import { saveTreatment } from '../../src/domain/edits/treatments';
-import { savePayout } from '../../src/domain/reports/payoutCheck';
 import { findById } from '../../src/utils/arrays';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';
 import { createContext } from './createContext';
@@ -41,17 +42,23 @@ function appendExpense(appData, fields, context) {
   return saveExpense(appData, draft, context);
 }
 
-// Payouts come last, because each stores what is due when it is entered.
+function appendPayItem(appData, fields, context) {
+  const draft = { kind: 'otherIncome', amountYen: 10000, withholdingYen: 0, memo: '', ...fields };
+  return savePayItem(appData, draft, context);
+}
+
 const APPEND_FUNCTIONS = {
   treatments: appendTreatment,
   expenses: appendExpense,
-  attendances: addAttendance,
+  attendances: saveAttendance,
+  payItems: appendPayItem,
   payouts: savePayout,
 };
 
 /**
  * Logs records at `workplaceId` as of `now`: `treatments` (see buildTreatmentDraft), `expenses`
- * (¥1,000 of transport by default), `attendances: [{ date }]`, `payouts: [{ period, receivedYen }]`.
+ * (¥1,000 of transport by default), `payItems` (¥10,000 of other pay by default),
+ * `attendances: [{ date, startTime, endTime }]` and `payouts: [{ period, receivedYen }]`.
  */
 export function appendRecords(appData, { workplaceId, now = DEFAULT_NOW, ...collections }) {
   let nextAppData = appData;

@@ -1,7 +1,8 @@
 import { toClockTime, toShiftMinutes } from '../../src/domain/times';
 
 test.each([
-  ['02:00', undefined, 120],
+  ['04:59', undefined, 1739],
+  ['05:00', undefined, 300],
   ['02:00', 6, 1560],
   ['06:00', 6, 360],
 ])(

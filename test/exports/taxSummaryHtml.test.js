@@ -1,8 +1,9 @@
+import { migrateAppData } from '../../src/domain/document/migrations';
 import { buildTaxSummaryHtml } from '../../src/exports/taxSummaryHtml';
 import salonRulesBackup from '../fixtures/backup-salon-rules.json';
 import { listTableRows } from './pdf/listTableRows';
 
-const html = buildTaxSummaryHtml(salonRulesBackup, '2026');
+const html = buildTaxSummaryHtml(migrateAppData(salonRulesBackup), '2026');
 
 test('names the year', () => {
   expect(html).toContain('<title>Tax summary, 2026</title>');

@@ -46,7 +46,11 @@ test('lists the parts of commission once a per-treatment rule applies', () => {
 });
 
 test('names no withholding rate when the period has several', () => {
-  let appData = changePaySettings(buildAppData({ treatments: [{}] }), { withholdingOn: true });
+  let appData = buildAppData({
+    workplace: { payCycle: 'daily' },
+    treatments: [{ date: '2026-10-01' }],
+  });
+  appData = changePaySettings(appData, { withholdingOn: true });
   appData = appendRecords(appData, { treatments: [{}] });
   expect(listLines(appData)).toContainEqual({
     label: 'Tax withheld',

@@ -124,7 +124,7 @@ describe('from Settings', () => {
     ['null', 'null', /no Tedori backup version/],
     ['a CSV', 'date,workplace\r\n2026-10-23,Lavender', /another kind of file/],
     ['an image', '\x89PNG\r\n\x1a\n', /another kind of file/],
-    ['a newer version', serializeWith({ meta: { schemaVersion: 2 } }), /newer version of Tedori/],
+    ['a newer version', serializeWith({ meta: { schemaVersion: 999 } }), /newer version of Tedori/],
     ['no workplace', serializeWith({ workplaces: [] }), /It has no workplace/],
     [
       'a duplicate id',

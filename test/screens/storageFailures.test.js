@@ -90,7 +90,7 @@ describe('damaged storage', () => {
   }
 
   function raiseSchemaVersion(storage) {
-    storage.values.set(APP_DATA_KEY, '{"meta":{"schemaVersion":2}}');
+    storage.values.set(APP_DATA_KEY, '{"meta":{"schemaVersion":999}}');
   }
 
   test.each([

@@ -20,7 +20,7 @@ test('posts the versions with the redacted message and stack', async () => {
   expect([method, url]).toEqual(['POST', ENDPOINT_URL]);
   expect(JSON.parse(body)).toEqual({
     appVersion: '1.2.3',
-    schemaVersion: 1,
+    schemaVersion: 2,
     message: 'TypeError: Cannot read property … of undefined',
     stack: 'at save (index.android.bundle:1:42)',
   });

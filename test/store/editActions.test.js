@@ -35,7 +35,9 @@ test('previewPaySettings compares take-home without changing the document', asyn
   const { getState, actions } = await startStore({ appData });
   const request = { workplaceId: appData.meta.activeWorkplaceId, fields: { rateFreePct: 55 } };
 
-  expect(actions.previewPaySettings(request)).toMatchObject({ beforeYen: 5000, afterYen: 5500 });
+  expect(actions.previewPaySettings(request).yes.monthChanges).toMatchObject([
+    { beforeYen: 5000, afterYen: 5500 },
+  ]);
   expect(getState().appData).toEqual(appData);
 });
 

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { offsetPeriod } from '../../domain/dates';
 import { calculateTotalsByDate } from '../../domain/pay/totals';
-import { comparePayout, listDayPayouts } from '../../domain/reports/payoutCheck';
+import { listDayChecks } from '../../domain/reports/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
 import MonthGrid from '../pickers/MonthGrid';
 import PeriodCard from '../pickers/PeriodCard';
@@ -19,9 +19,7 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
   const maxTakeHomeYen = Math.max(
     ...[...totalsByDate.values()].map((totals) => totals.takeHomeYen),
   );
-  const payoutChecks = new Map(
-    listDayPayouts(appData, scope).map((payout) => [payout.period, comparePayout(payout)]),
-  );
+  const payoutChecks = new Map(listDayChecks(appData, scope).map((check) => [check.date, check]));
 
   // A cell follows the swipe, so the release that ends it can also arrive as a press on that cell.
   function swipeMonth(offset) {

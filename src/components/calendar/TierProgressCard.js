@@ -15,23 +15,24 @@ const REMAINING_NOUNS = { allNominations: 'more nomination', regularOnly: 'more 
 export default function TierProgressCard({ scope }) {
   const { tw } = useTheme();
   const progress = calculateTierProgress(useAppData(), scope);
-  if (!progress) return null;
+  if (!progress?.nextTier) return null;
 
-  const { tier, tierBasis, nominationCount, remainingCount, gainYen } = progress;
+  const { tierBasis, tierMeasure } = progress;
+  const { minimum, bonusPct, remainingMeasure, gainYen } = progress.nextTier;
   return (
     <Card style={tw`gap-2 py-3`}>
       <View style={tw`flex-row items-center gap-3`}>
         <AppText variant="strong" style={tw`min-w-1/2 flex-1`}>
-          {`${formatQuantity(remainingCount, REMAINING_NOUNS[tierBasis])} to +${tier.bonusPct}%`}
+          {`${formatQuantity(remainingMeasure, REMAINING_NOUNS[tierBasis])} to +${bonusPct}%`}
         </AppText>
         {gainYen > 0 && (
           <Amount amountYen={gainYen} format="formatSignedYen" variant="strong" color="accent" />
         )}
       </View>
-      <ProgressBar fraction={nominationCount / tier.minMonthlyNominations} />
+      <ProgressBar fraction={tierMeasure / minimum} />
       <Caption>
         {joinCaption(
-          `${nominationCount} of ${tier.minMonthlyNominations}`,
+          `${tierMeasure} of ${minimum}`,
           gainYen > 0 && 'raises this month’s earlier treatments too',
         )}
       </Caption>

@@ -1,15 +1,14 @@
 import { isAttendancePaid } from '../../domain/pay/dayRules';
-import { getPayTermsForDate } from '../../domain/pay/payTerms';
-import { useActions, useAppData, useAppStore } from '../../hooks/useAppStore';
+import { getPayTermsForDate } from '../../domain/pay/payTermsHistory';
+import { useActions, useAppData } from '../../hooks/useAppStore';
 import ListCard from '../common/ListCard';
 import SwitchRow from '../common/SwitchRow';
 
 /** For a `day` with no treatment. It shows nothing unless a guarantee or an allowance applies. */
 export default function AttendanceCard({ day }) {
   const appData = useAppData();
-  const now = useAppStore((state) => state.now);
-  const { addAttendance, deleteAttendance } = useActions();
-  if (!day.attendance && !isAttendancePaid(getPayTermsForDate(appData, day, now))) return null;
+  const { deleteAttendance, saveAttendance } = useActions();
+  if (!day.attendance && !isAttendancePaid(getPayTermsForDate(appData, day))) return null;
   return (
     <ListCard>
       <SwitchRow
@@ -17,7 +16,7 @@ export default function AttendanceCard({ day }) {
         title="I worked, no customers"
         caption="Counts your guarantee and allowance"
         isOn={Boolean(day.attendance)}
-        onChange={(isOn) => (isOn ? addAttendance(day) : deleteAttendance(day))}
+        onChange={(isOn) => (isOn ? saveAttendance(day) : deleteAttendance(day))}
       />
     </ListCard>
   );

@@ -1,4 +1,5 @@
-import { findPayout, isPayoutPeriod } from '../../domain/reports/payoutCheck';
+import { findPayout } from '../../domain/edits/payouts';
+import { isPayoutPeriod } from '../../domain/reports/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
 import { listTakeHomeLines } from '../../presenters/ledger';
 import { listCashLines } from '../../presenters/payoutLines';

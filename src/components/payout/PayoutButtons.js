@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { findPayout } from '../../domain/edits/payouts';
 import { calculateTotals } from '../../domain/pay/totals';
-import { findPayout, isPayoutPeriod } from '../../domain/reports/payoutCheck';
+import { isPayoutPeriod } from '../../domain/reports/payoutCheck';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import Button from '../common/Button';

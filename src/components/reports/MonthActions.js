@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { findPayout } from '../../domain/reports/payoutCheck';
+import { findPayout } from '../../domain/edits/payouts';
 import { useAppData } from '../../hooks/useAppStore';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';

@@ -1,7 +1,6 @@
 // The forms of the rules that change one treatment. salonRuleForms.js describes their shape.
 import { isExtensionPaid } from '../../domain/edits/treatmentDraft';
 import { getNominationFee, hasRegularFee } from '../../domain/pay/sales';
-import { countNominationsByBasis } from '../../domain/pay/tiers';
 import { calculateExample } from '../../domain/reports/payExample';
 import { DISCOUNT_POLICY_LABELS } from '../../presenters/labels';
 import { createChoiceField, createNumberField } from './ruleFields';
@@ -98,10 +97,6 @@ const TIER_BASIS_CHOICES = [
   { value: 'regularOnly', title: 'Regulars only', caption: 'Customers who came back for you' },
 ];
 
-const EXAMPLE_NOMINATIONS = ['nominated', 'nominated', 'nominated', 'regular', 'regular'].map(
-  (customerType) => ({ customerType }),
-);
-
 const tierBasis = {
   icon: 'trending-up-outline',
   title: 'What counts for steps',
@@ -111,7 +106,7 @@ const tierBasis = {
   formatValue: ({ terms }) =>
     TIER_BASIS_CHOICES.find(({ value }) => value === terms.tierBasis).title,
   formatExample: ({ terms }) =>
-    `3 nominated customers and 2 regulars count as ${countNominationsByBasis(EXAMPLE_NOMINATIONS)[terms.tierBasis]}.`,
+    `3 nominated customers and 2 regulars count as ${terms.tierBasis === 'regularOnly' ? 2 : 5}.`,
 };
 
 export const TREATMENT_RULE_FORMS = { regularFee, extension, discount, tierBasis };

@@ -51,7 +51,7 @@ export function createTreatmentFormSchema({ appData, now, storedDate }) {
     .extend({ date: createRecordDateInput({ now, storedDate }) })
     .transform((values, context) => {
       const draft = toTreatmentDraft(values);
-      const { treatment, commission } = calculateDraft(appData, draft, now);
+      const { treatment, commission } = calculateDraft(appData, draft);
       const addIssue = (name, message) =>
         context.addIssue({ code: 'custom', path: [name], message });
       if (draft.discountYen > treatment.coursePriceSnap) {

@@ -85,10 +85,6 @@ export function useTreatmentForm({ storedTreatment, initialDay, onSave }) {
     setValue('optionIds', optionIds, { shouldDirty: true });
   }
 
-  const payTerms = getDraftPayTerms(
-    appData,
-    { id: storedTreatment?.id, workplaceId, date },
-    clock.getNow(),
-  );
+  const payTerms = getDraftPayTerms(appData, { id: storedTreatment?.id, workplaceId, date });
   return { ...screenForm, workplace, menu, payTerms, moveMenuChoices };
 }

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, COLLECTIONS } from './collections';
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 /** Returns the document before first run. It is valid only once it has a workplace. */
 export function createEmptyAppData() {

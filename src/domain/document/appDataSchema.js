@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { mapValues } from '../../utils/objects';
-import { SCHEMA_VERSION } from './appData';
-import { COLLECTIONS } from './collections';
+import { getCollections } from './migrations';
 import { idSchema, timestampSchema } from './schemas/fieldSchemas';
 
 function createCollectionSchema({ schema, isOptional }) {
@@ -10,11 +9,13 @@ function createCollectionSchema({ schema, isOptional }) {
 }
 
 /** Validates each record by itself. findIntegrityIssue checks the records against each other. */
-export const appDataSchema = z.object({
-  meta: z.object({
-    schemaVersion: z.literal(SCHEMA_VERSION),
-    activeWorkplaceId: idSchema.nullable(),
-    lastBackupAt: timestampSchema.nullable(),
-  }),
-  ...mapValues(COLLECTIONS, createCollectionSchema),
-});
+export function createAppDataSchema(schemaVersion) {
+  return z.object({
+    meta: z.object({
+      schemaVersion: z.literal(schemaVersion),
+      activeWorkplaceId: idSchema.nullable(),
+      lastBackupAt: timestampSchema.nullable(),
+    }),
+    ...mapValues(getCollections(schemaVersion), createCollectionSchema),
+  });
+}

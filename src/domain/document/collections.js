@@ -1,10 +1,13 @@
+import { TIER_MINIMUM_FIELD_NAMES } from './enums';
 import {
   attendanceSchema,
   courseSchema,
   expenseSchema,
   nominationTierSchema,
   optionSchema,
+  payItemSchema,
   payoutSchema,
+  payTermsHistoryEntrySchema,
   payTermsSchema,
   treatmentSchema,
   workplaceSchema,
@@ -22,10 +25,19 @@ import {
  */
 export const COLLECTIONS = {
   workplaces: { schema: workplaceSchema },
-  nominationTiers: { schema: nominationTierSchema, uniqueFieldNames: ['minMonthlyNominations'] },
+  nominationTiers: {
+    schema: nominationTierSchema,
+    uniqueFieldNames: [...new Set(Object.values(TIER_MINIMUM_FIELD_NAMES))],
+  },
   courses: { schema: courseSchema },
   options: { schema: optionSchema },
   payTerms: { schema: payTermsSchema },
+  payTermsHistory: {
+    schema: payTermsHistoryEntrySchema,
+    isOptional: true,
+    uniqueFieldNames: ['startDate'],
+    references: { payTermsId: 'payTerms' },
+  },
   treatments: {
     schema: treatmentSchema,
     isDated: true,
@@ -37,9 +49,9 @@ export const COLLECTIONS = {
     isDated: true,
     isOptional: true,
     uniqueFieldNames: ['date'],
-    references: { payTermsId: 'payTerms' },
   },
   payouts: { schema: payoutSchema, isDated: true, isOptional: true, uniqueFieldNames: ['period'] },
+  payItems: { schema: payItemSchema, isDated: true, isOptional: true },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

@@ -56,15 +56,29 @@ export function selectRecords(appData, collectionName, { period, workplaceId }) 
     : periodRecords;
 }
 
+/** Returns one workplace's records that are dated `startDate` or later, in no particular order. */
+export function selectRecordsFrom(appData, collectionName, { startDate, workplaceId }) {
+  const months = listRecordMonths(appData, collectionName).filter(
+    (month) => month >= getMonth(startDate),
+  );
+  const records = concatBy(months, (period) =>
+    selectRecords(appData, collectionName, { period, workplaceId }),
+  );
+  return records.filter((record) => record.date >= startDate);
+}
+
 /** Returns the months in which a collection has records, oldest first. */
 export function listRecordMonths(appData, collectionName) {
   const monthIndex = getMonthIndex(getCollection(appData, collectionName));
   return [...monthIndex.keys()].filter((month) => monthIndex.get(month).length > 0).sort();
 }
 
-/** Returns treatments oldest first. The id breaks ties, since array order has no meaning. */
-export function sortByCreation(treatments) {
-  return sortBy(treatments, (treatment) => treatment.createdAt + treatment.id);
+/**
+ * Returns records oldest first, after any that have no createdAt. The id breaks ties, since array
+ * order has no meaning.
+ */
+export function sortByCreation(records) {
+  return sortBy(records, (record) => `${record.createdAt ?? ''} ${record.id}`);
 }
 
 function applyChangeToArray(records, { before, after }) {

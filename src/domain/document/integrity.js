@@ -1,65 +1,46 @@
-import { COLLECTION_NAMES, COLLECTIONS } from './collections';
+import { findById } from '../../utils/arrays';
+import { getRecordPayTerms, applyRuleDefaults } from '../pay/payTerms';
+import { calculateSales } from '../pay/sales';
+import { getTierMinimum, hasMinimumForBasis } from '../pay/tiers';
+import { getCollections } from './migrations';
 
-/** Returns a predicate that is true for a record whose key an earlier call has seen. */
+/** Returns a predicate that is true for a record whose key, if it has one, an earlier call has seen. */
 function createDuplicatePredicate(getKey) {
   const seenKeys = new Set();
   return (record) => {
     const key = getKey(record);
-    const isDuplicate = seenKeys.has(key);
+    const isDuplicate = key !== undefined && seenKeys.has(key);
     seenKeys.add(key);
     return isDuplicate;
   };
 }
 
-function createUniquenessRules() {
-  const idRules = COLLECTION_NAMES.map((collectionName) => ({
-    code: 'duplicate_id',
-    collectionName,
-    fieldName: 'id',
-    isViolatedBy: createDuplicatePredicate((record) => record.id),
-  }));
-  const fieldRules = COLLECTION_NAMES.flatMap((collectionName) =>
-    (COLLECTIONS[collectionName].uniqueFieldNames ?? []).map((fieldName) => ({
+function createUniquenessRules({ uniqueFieldNames = [] }) {
+  return [
+    {
+      code: 'duplicate_id',
+      fieldName: 'id',
+      isViolatedBy: createDuplicatePredicate(({ id }) => id),
+    },
+    ...uniqueFieldNames.map((fieldName) => ({
       code: 'duplicate_value',
-      collectionName,
       fieldName,
       isViolatedBy: createDuplicatePredicate(
-        (record) => `${record.workplaceId}/${record[fieldName]}`,
+        (record) => record[fieldName] && `${record.workplaceId}/${record[fieldName]}`,
       ),
     })),
-  );
-  const tiersRule = {
-    code: 'duplicate_tier',
-    collectionName: 'payTerms',
-    fieldName: 'tiers',
-    isViolatedBy: ({ tiers }) =>
-      tiers.some(createDuplicatePredicate((tier) => tier.minMonthlyNominations)),
-  };
-  return [...idRules, ...fieldRules, tiersRule];
+  ];
 }
 
-function createWorkplaceRules(appData) {
+function createWorkplaceRules({ schema }, appData) {
+  if (!('workplaceId' in schema.shape)) return [];
   const workplaceIds = new Set(appData.workplaces.map((workplace) => workplace.id));
-  return COLLECTION_NAMES.filter((name) => name !== 'workplaces').map((collectionName) => ({
-    code: 'dangling_workplace',
-    collectionName,
-    fieldName: 'workplaceId',
-    isViolatedBy: (record) => !workplaceIds.has(record.workplaceId),
-  }));
+  const isViolatedBy = (record) => !workplaceIds.has(record.workplaceId);
+  return [{ code: 'dangling_workplace', fieldName: 'workplaceId', isViolatedBy }];
 }
 
-function listReferences() {
-  return Object.entries(COLLECTIONS).flatMap(([collectionName, { references = {} }]) =>
-    Object.entries(references).map(([fieldName, targetName]) => ({
-      collectionName,
-      fieldName,
-      targetName,
-    })),
-  );
-}
-
-function createReferenceRules(appData) {
-  return listReferences().map(({ collectionName, fieldName, targetName }) => {
+function createReferenceRules({ references = {} }, appData) {
+  return Object.entries(references).map(([fieldName, targetName]) => {
     const workplaceIdsByTargetId = new Map(
       appData[targetName].map((target) => [target.id, target.workplaceId]),
     );
@@ -68,26 +49,73 @@ function createReferenceRules(appData) {
       Array.isArray(record[fieldName])
         ? record[fieldName].some((id) => isDangling(id, record))
         : isDangling(record[fieldName], record);
-    return { code: 'dangling_reference', collectionName, fieldName, isViolatedBy };
+    return { code: 'dangling_reference', fieldName, isViolatedBy };
   });
 }
 
-const OPTION_SNAPSHOT_RULE = {
-  code: 'snapshot_mismatch',
-  collectionName: 'treatments',
-  fieldName: 'optionSnap',
-  isViolatedBy: (treatment) => treatment.optionSnap.length !== treatment.optionIds.length,
-};
-
-const DISCOUNT_RULE = {
-  code: 'excessive_discount',
-  collectionName: 'treatments',
-  fieldName: 'discountYen',
-  isViolatedBy: (treatment) => treatment.discountYen > treatment.coursePriceSnap,
+/** Rules between the fields of a record. They run after its references have been checked. */
+const RECORD_RULES = {
+  nominationTiers: [
+    {
+      code: 'tier_basis_mismatch',
+      fieldName: 'tierBasis',
+      isViolatedBy(tier, { workplaces }) {
+        const { tierBasis } = applyRuleDefaults(findById(workplaces, tier.workplaceId));
+        return !hasMinimumForBasis(tier, tierBasis);
+      },
+    },
+  ],
+  payTerms: [
+    {
+      code: 'tier_basis_mismatch',
+      fieldName: 'tiers',
+      isViolatedBy: (terms) =>
+        !terms.tiers.every((tier) => hasMinimumForBasis(tier, applyRuleDefaults(terms).tierBasis)),
+    },
+    {
+      code: 'duplicate_tier',
+      fieldName: 'tiers',
+      isViolatedBy: ({ tiers }) => tiers.some(createDuplicatePredicate(getTierMinimum)),
+    },
+  ],
+  treatments: [
+    {
+      code: 'snapshot_mismatch',
+      fieldName: 'optionSnap',
+      isViolatedBy: (treatment) => treatment.optionSnap.length !== treatment.optionIds.length,
+    },
+    {
+      code: 'excessive_discount',
+      fieldName: 'discountYen',
+      isViolatedBy: (treatment) => treatment.discountYen > treatment.coursePriceSnap,
+    },
+    {
+      code: 'excessive_card_sales',
+      fieldName: 'cardSalesYen',
+      isViolatedBy: (treatment, appData) =>
+        treatment.cardSalesYen > 0 &&
+        treatment.cardSalesYen > calculateSales(treatment, getRecordPayTerms(appData, treatment)),
+    },
+  ],
+  attendances: [
+    {
+      code: 'incomplete_shift',
+      fieldName: 'endTime',
+      isViolatedBy: ({ startTime, endTime }) => Boolean(startTime) !== Boolean(endTime),
+    },
+  ],
+  payItems: [
+    {
+      code: 'excessive_withholding',
+      fieldName: 'withholdingYen',
+      isViolatedBy: ({ kind, amountYen, withholdingYen }) =>
+        withholdingYen > (kind === 'otherIncome' ? amountYen : 0),
+    },
+  ],
 };
 
 /**
- * Returns the first conflict between the records of appData, which has passed appDataSchema, as
+ * Returns the first conflict between the records of appData, which has passed its schema, as
  * { code, path } like a zod issue. Returns null when there is none.
  */
 export function findIntegrityIssue(appData) {
@@ -99,17 +127,17 @@ export function findIntegrityIssue(appData) {
     return { code: 'invalid_active_workplace', path: ['meta', 'activeWorkplaceId'] };
   }
 
-  const rules = [
-    ...createUniquenessRules(),
-    ...createWorkplaceRules(appData),
-    ...createReferenceRules(appData),
-    OPTION_SNAPSHOT_RULE,
-    DISCOUNT_RULE,
-  ];
-  for (const { code, collectionName, fieldName, isViolatedBy } of rules) {
-    const recordIndex = (appData[collectionName] ?? []).findIndex(isViolatedBy);
-    if (recordIndex !== -1) {
-      return { code, path: [collectionName, recordIndex, fieldName] };
+  for (const [collectionName, collection] of Object.entries(getCollections(meta.schemaVersion))) {
+    const records = appData[collectionName] ?? [];
+    const rules = [
+      ...createUniquenessRules(collection),
+      ...createWorkplaceRules(collection, appData),
+      ...createReferenceRules(collection, appData),
+      ...(RECORD_RULES[collectionName] ?? []),
+    ];
+    for (const { code, fieldName, isViolatedBy } of rules) {
+      const recordIndex = records.findIndex((record) => isViolatedBy(record, appData));
+      if (recordIndex !== -1) return { code, path: [collectionName, recordIndex, fieldName] };
     }
   }
   return null;

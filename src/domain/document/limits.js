@@ -12,5 +12,8 @@ export const MAX_TIER_MINIMUM = 999;
 export const MAX_OPTIONS_PER_TREATMENT = 20;
 export const MAX_DAY_CUTOFF_HOUR = 11;
 
+/** The last day that every month has. */
+export const MAX_CLOSING_DAY = 28;
+
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;

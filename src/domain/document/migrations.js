@@ -1,7 +1,17 @@
 import { SCHEMA_VERSION } from './appData';
+import { COLLECTIONS } from './collections';
+import { migrateFromVersion1, VERSION_1_COLLECTIONS } from './version1';
 
-/** MIGRATIONS[n - 1] upgrades a version n document, and sets meta.schemaVersion to n + 1. */
-const MIGRATIONS = [];
+/**
+ * MIGRATIONS[n - 1] describes version n: the `collections` that its documents are validated with,
+ * and `migrate`, which returns such a document as version n + 1.
+ */
+const MIGRATIONS = [{ collections: VERSION_1_COLLECTIONS, migrate: migrateFromVersion1 }];
+
+/** Returns COLLECTIONS as it is in a supported `schemaVersion`. */
+export function getCollections(schemaVersion) {
+  return schemaVersion === SCHEMA_VERSION ? COLLECTIONS : MIGRATIONS[schemaVersion - 1].collections;
+}
 
 /** Returns 'supported', 'newer' or 'invalid' for the meta.schemaVersion of any JSON value. */
 export function getSchemaVersionStatus(value) {
@@ -15,7 +25,7 @@ export function getSchemaVersionStatus(value) {
 /** Upgrades appData, whose version status must be 'supported', to SCHEMA_VERSION. */
 export function migrateAppData(appData) {
   return MIGRATIONS.slice(appData.meta.schemaVersion - 1).reduce(
-    (migratedAppData, migrate) => migrate(migratedAppData),
+    (migratedAppData, { migrate }) => migrate(migratedAppData),
     appData,
   );
 }

@@ -1,17 +1,19 @@
 import { changeRecords, selectRecords } from '../document/datedRecords';
-import { getPayTermsForDate, storePayTerms } from '../pay/payTerms';
 
 function selectAttendances(appData, { workplaceId, date }) {
   return selectRecords(appData, 'attendances', { period: date, workplaceId });
 }
 
-/** Marks a day as worked. A day has at most one attendance. */
-export function addAttendance(appData, { workplaceId, date }, { now, createId }) {
-  if (selectAttendances(appData, { workplaceId, date }).length > 0) return appData;
-  const payTerms = getPayTermsForDate(appData, { workplaceId, date }, now);
-  const stored = storePayTerms(appData, payTerms, createId);
-  const after = { id: createId(), workplaceId, date, payTermsId: stored.payTermsId };
-  return changeRecords(stored.appData, 'attendances', [{ after }]);
+/** Marks a day as worked, with both `startTime` and `endTime` or neither. A day has one attendance. */
+export function saveAttendance(appData, { workplaceId, date, startTime, endTime }, { createId }) {
+  const [before] = selectAttendances(appData, { workplaceId, date });
+  const after = {
+    id: before?.id ?? createId(),
+    workplaceId,
+    date,
+    ...(startTime && { startTime, endTime }),
+  };
+  return changeRecords(appData, 'attendances', [{ before, after }]);
 }
 
 export function deleteAttendance(appData, { workplaceId, date }) {

@@ -1,14 +1,14 @@
-import { findById } from '../../utils/arrays';
-import { changeRecords } from '../document/datedRecords';
+import { DEFAULT_BUSINESS_USE_PCT } from '../pay/businessUse';
+import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
 /** Adds an expense, or edits the one with `draft.id`. */
-export function saveExpense(appData, draft, { createId }) {
-  const before = draft.id ? findById(appData.expenses, draft.id) : undefined;
-  const { workplaceId, date, category, amountYen, memo } = draft;
-  const after = { id: before?.id ?? createId(), workplaceId, date, category, amountYen, memo };
-  return changeRecords(appData, 'expenses', [{ before, after }]);
+export function saveExpense(appData, draft, context) {
+  const { id, workplaceId, date, category, amountYen, memo } = draft;
+  const { payee = '', businessUsePct = DEFAULT_BUSINESS_USE_PCT } = draft;
+  const fields = { id, workplaceId, date, category, amountYen, memo, payee, businessUsePct };
+  return saveDatedEntry(appData, 'expenses', fields, context);
 }
 
 export function deleteExpense(appData, expenseId) {
-  return changeRecords(appData, 'expenses', [{ before: findById(appData.expenses, expenseId) }]);
+  return deleteDatedEntry(appData, 'expenses', expenseId);
 }

@@ -1,6 +1,7 @@
 // A workplace's menu. `collectionName` is 'courses' or 'options'; both behave the same way.
 import { findById, sortBy, updateById } from '../../utils/arrays';
 import { applyCourseSnapshot, applyOptionSnapshot } from '../pay/snapshots';
+import { savePaySettings } from './paySettings';
 import { getNextSortOrder } from './sortOrder';
 
 function listMenuItems(appData, collectionName, workplaceId) {
@@ -58,8 +59,22 @@ export function addMenuItem(appData, { collectionName, workplaceId, fields }, { 
   return { ...appData, [collectionName]: [...appData[collectionName], item] };
 }
 
-export function updateMenuItem(appData, { collectionName, id, fields }) {
-  return { ...appData, [collectionName]: updateById(appData[collectionName], id, fields) };
+/** Fixed pay is a rate, so its edit has a date: that of answering No to a change of pay settings. */
+export function updateMenuItem(appData, { collectionName, id, fields }, context) {
+  const { fixedPayYen, ...menuFields } = fields;
+  const nextAppData = {
+    ...appData,
+    [collectionName]: updateById(appData[collectionName], id, menuFields),
+  };
+  if (fixedPayYen === undefined) return nextAppData;
+
+  const { workplaceId } = findById(appData.courses, id);
+  const request = {
+    workplaceId,
+    fields: { fixedPayByCourseId: { [id]: fixedPayYen } },
+    shouldApplyToMonth: false,
+  };
+  return savePaySettings(nextAppData, request, context);
 }
 
 /** Deletes an item, or archives it when a treatment refers to it. */

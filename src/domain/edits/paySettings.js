@@ -1,65 +1,149 @@
-// Edits of a workplace's pay fields and tiers. `fields` holds any Workplace fields, and optionally
-// `tiers: [{ minMonthlyNominations, bonusPct }]`, which replaces all of its tiers.
+// Edits of a workplace's pay. A request is `{ workplaceId, fields, shouldApplyToMonth, today }`.
+// `fields` holds any Workplace fields, and optionally `tiers`, which replaces all of its tiers, and
+// `fixedPayByCourseId`, which sets the fixed pay of the courses that it lists. `today` defaults to the
+// business date; passing that of a preview saves exactly what was previewed.
 import { findById } from '../../utils/arrays';
-import { getBusinessDate, getFirstDate, getMonth } from '../dates';
-import { listRecordMonths, selectRecords } from '../document/datedRecords';
-import { arePayTermsEqual, getCurrentPayTerms } from '../pay/payTerms';
-import { compareTakeHome } from '../pay/totals';
-import { recalculateFromDate } from './recalculation';
-import { updateWorkplace } from './workplaces';
+import { pickKeys } from '../../utils/objects';
+import { getBusinessDate, getFirstDate, getMonth, offsetPeriod } from '../dates';
+import { selectRecords, selectRecordsFrom } from '../document/datedRecords';
+import { diffPayTerms, getCurrentPayTerms, isEmptyChange } from '../pay/payTerms';
+import { calculateTotals, compareTakeHome } from '../pay/totals';
+import {
+  coversEarlierDates,
+  findDefaultStartDate,
+  findOpenPaymentStartDate,
+} from './changeStartDates';
+import { updateCurrentSettings } from './currentSettings';
+import { changeHistory, changeTreatmentTerms, storeInitialHistory } from './payTermsChanges';
 
-function updatePayFields(appData, { workplaceId, fields: { tiers, ...fields } }, { createId }) {
-  const nextAppData = updateWorkplace(appData, { id: workplaceId, ...fields });
-  if (!tiers) return nextAppData;
-  const nominationTiers = [
-    ...appData.nominationTiers.filter((tier) => tier.workplaceId !== workplaceId),
-    ...tiers.map((tier) => ({ id: createId(), workplaceId, ...tier })),
-  ];
-  return { ...nextAppData, nominationTiers };
+const TIER_FIELD_NAMES = ['tierBasis', 'tiers'];
+const WITHHOLDING_FIELD_NAMES = ['withholdingOn', 'withholdingPct'];
+
+/** `edit` is `{ workplaceId, startDate, change }`. Logged treatments keep their terms. */
+function applyToDates(appData, edit, context) {
+  if (isEmptyChange(edit.change)) return appData;
+  const startDate = coversEarlierDates(appData, edit) ? null : edit.startDate;
+  return changeHistory(appData, { ...edit, startDate }, context);
 }
 
-function getCurrentMonth(appData, workplaceId, now) {
-  return getMonth(getBusinessDate(now, findById(appData.workplaces, workplaceId)));
-}
-
-/** Returns the current and later months in which the workplace has a record with pay terms. */
-function listOpenMonths(appData, workplaceId, now) {
-  const currentMonth = getCurrentMonth(appData, workplaceId, now);
-  const months = ['treatments', 'attendances'].flatMap((collectionName) =>
-    listRecordMonths(appData, collectionName)
-      .filter((month) => month >= currentMonth)
-      .filter(
-        (period) => selectRecords(appData, collectionName, { period, workplaceId }).length > 0,
-      ),
+function applyToDatesAndTreatments(appData, edit, context) {
+  if (isEmptyChange(edit.change)) return appData;
+  const treatments = selectRecordsFrom(appData, 'treatments', edit);
+  return changeTreatmentTerms(
+    applyToDates(appData, edit, context),
+    { treatments, change: edit.change },
+    context,
   );
-  return [...new Set(months)];
 }
 
-/** With `shouldApplyToMonth`, this month's and later records move to the new terms. */
-export function savePaySettings(appData, { workplaceId, fields, shouldApplyToMonth }, context) {
-  let nextAppData = updatePayFields(appData, { workplaceId, fields }, context);
-  if (!shouldApplyToMonth) return nextAppData;
-
-  // The months are read before the edit, because a new dayCutoffHour can change the current month.
-  for (const month of listOpenMonths(appData, workplaceId, context.now)) {
-    const request = { workplaceId, fromDate: getFirstDate(month), shouldUseCurrentRates: true };
-    nextAppData = recalculateFromDate(nextAppData, request, context);
-  }
-  return nextAppData;
+function hasSameCommissions(appData, nextAppData, range) {
+  const treatments = selectRecordsFrom(appData, 'treatments', range);
+  const commissionsById = new Map(treatments.map(({ id, commissionYen }) => [id, commissionYen]));
+  return selectRecordsFrom(nextAppData, 'treatments', range).every(
+    ({ id, commissionYen }) => commissionYen === commissionsById.get(id),
+  );
 }
 
 /**
- * Returns this month's take-home without and with `shouldApplyToMonth`, as compareTakeHome does.
- * Returns null when there is nothing to ask: the terms are unchanged, or no open month has a record.
+ * Does what both answers share: writes the settings, and gives the month its new tiers if that changes
+ * no logged commission. `isDecided` is true when nothing of `change` is left for an answer to decide.
  */
-export function previewPaySettings(appData, { workplaceId, fields }, context) {
-  if (listOpenMonths(appData, workplaceId, context.now).length === 0) return null;
+function prepareChange(appData, request, context) {
+  const { workplaceId } = request;
+  // Read before the edit, because a new dayCutoffHour can change the business date.
+  const today =
+    request.today ?? getBusinessDate(context.now, findById(appData.workplaces, workplaceId));
+  const monthRange = { workplaceId, startDate: getFirstDate(getMonth(today)) };
 
-  const request = { workplaceId, fields, shouldApplyToMonth: true };
-  const nextAppData = savePaySettings(appData, request, context);
-  const currentTerms = getCurrentPayTerms(appData, workplaceId);
-  if (arePayTermsEqual(currentTerms, getCurrentPayTerms(nextAppData, workplaceId))) return null;
+  const previousTerms = getCurrentPayTerms(appData, workplaceId);
+  const editedAppData = updateCurrentSettings(
+    storeInitialHistory(appData, workplaceId, context),
+    request,
+    context,
+  );
+  const change = diffPayTerms(
+    editedAppData,
+    previousTerms,
+    getCurrentPayTerms(editedAppData, workplaceId),
+  );
 
-  const period = getCurrentMonth(appData, workplaceId, context.now);
-  return compareTakeHome(appData, nextAppData, { period, workplaceId });
+  const tierEdit = { ...monthRange, change: pickKeys(change, TIER_FIELD_NAMES) };
+  const tieredAppData = applyToDatesAndTreatments(editedAppData, tierEdit, context);
+  const areTiersApplied = hasSameCommissions(appData, tieredAppData, monthRange);
+  return {
+    appData: areTiersApplied ? tieredAppData : editedAppData,
+    today,
+    monthRange,
+    previousTerms,
+    change,
+    isDecided:
+      areTiersApplied && Object.keys(change).every((name) => TIER_FIELD_NAMES.includes(name)),
+  };
+}
+
+/** Returns `{ appData, startDate }` for one answer to a result of prepareChange. */
+function applyAnswer({ appData, today, monthRange, change }, shouldApplyToMonth, context) {
+  const { workplaceId } = monthRange;
+  const startDate = shouldApplyToMonth
+    ? monthRange.startDate
+    : findDefaultStartDate(appData, { workplaceId, today });
+  const applyChange = shouldApplyToMonth ? applyToDatesAndTreatments : applyToDates;
+  const nextAppData = applyChange(appData, { workplaceId, startDate, change }, context);
+
+  const withholdingEdit = {
+    workplaceId,
+    startDate: findOpenPaymentStartDate(nextAppData, { workplaceId, today }),
+    change: pickKeys(change, WITHHOLDING_FIELD_NAMES),
+  };
+  return { appData: applyToDatesAndTreatments(nextAppData, withholdingEdit, context), startDate };
+}
+
+export function savePaySettings(appData, request, context) {
+  return applyAnswer(prepareChange(appData, request, context), request.shouldApplyToMonth, context)
+    .appData;
+}
+
+/** Returns the months, oldest first, with a worked day on or after `range.startDate`. */
+function listWorkedMonths(appData, range) {
+  const records = ['treatments', 'attendances'].flatMap((name) =>
+    selectRecordsFrom(appData, name, range),
+  );
+  return [...new Set(records.map((record) => getMonth(record.date)))].sort();
+}
+
+/**
+ * Returns what "Apply to this month's treatments?" shows, or null when there is nothing to ask:
+ * `{ today, previousTerms, change, treatmentCount, no, yes }`. `treatmentCount` is this month's. Each
+ * answer is `{ startDate, coversEarlierDates, takeHomeYen, monthChanges }`, with this month's take-home
+ * and a result of compareTakeHome for every month whose take-home changes.
+ */
+export function previewPaySettings(appData, request, context) {
+  const prepared = prepareChange(appData, request, context);
+  if (prepared.isDecided) return null;
+
+  const { workplaceId } = request;
+  const { today, previousTerms, change } = prepared;
+  const scope = { period: getMonth(today), workplaceId };
+  // Under a closingDay, the open payment starts in the previous month.
+  const workedMonths = listWorkedMonths(appData, {
+    workplaceId,
+    startDate: getFirstDate(offsetPeriod(scope.period, -1)),
+  });
+
+  const [no, yes] = [false, true].map((shouldApplyToMonth) => {
+    const { appData: nextAppData, startDate } = applyAnswer(prepared, shouldApplyToMonth, context);
+    return {
+      startDate,
+      coversEarlierDates: coversEarlierDates(appData, { workplaceId, startDate }),
+      takeHomeYen: calculateTotals(nextAppData, scope).takeHomeYen,
+      monthChanges: workedMonths
+        .map((period) => compareTakeHome(appData, nextAppData, { period, workplaceId }))
+        .filter(({ beforeYen, afterYen }) => beforeYen !== afterYen),
+    };
+  });
+  const hasOpenWork = workedMonths.some((month) => month >= scope.period);
+  if (!hasOpenWork && no.monthChanges.length === 0) return null;
+
+  const treatmentCount = selectRecords(appData, 'treatments', scope).length;
+  return { today, previousTerms, change, treatmentCount, no, yes };
 }

@@ -1,62 +1,102 @@
-// Moves logged records to a workplace's current rates or prices. Only the user's explicit choice
-// leads here.
+// Moves one workplace's days, from `fromDate` to the end of that month, to its current rates, its
+// current menu, or both. Only the user's explicit choice leads here.
 import { findById } from '../../utils/arrays';
-import { getMonth } from '../dates';
+import { pickBy } from '../../utils/objects';
+import { getFirstDate, getMonth, listDates, offsetPeriod } from '../dates';
 import { changeRecords, selectRecords } from '../document/datedRecords';
 import { listCommissionChanges } from '../pay/monthCommissions';
-import { getCurrentPayTerms, storePayTerms } from '../pay/payTerms';
+import { arePayTermsEqual, getCurrentPayTerms } from '../pay/payTerms';
+import { getPayTermsForDate } from '../pay/payTermsHistory';
 import { createCourseSnapshot, createOptionSnapshot } from '../pay/snapshots';
 import { compareTakeHome } from '../pay/totals';
+import { changeHistory, changeTreatmentTerms } from './payTermsChanges';
 
-/** Merges `getFields(record)` into each record from `fromDate` to the end of its month. */
-function updateRecordsFromDate(appData, collectionName, { workplaceId, fromDate }, getFields) {
-  const changes = selectRecords(appData, collectionName, {
+function selectTreatments(appData, { workplaceId, fromDate }) {
+  const treatments = selectRecords(appData, 'treatments', {
     period: getMonth(fromDate),
     workplaceId,
-  })
-    .filter((record) => record.date >= fromDate)
-    .map((record) => ({ before: record, after: { ...record, ...getFields(record) } }));
-  return changeRecords(appData, collectionName, changes);
-}
-
-function applyCurrentRates(appData, range, { now, createId }) {
-  const stored = storePayTerms(appData, getCurrentPayTerms(appData, range.workplaceId), createId);
-  const { payTermsId } = stored;
-  const nextAppData = updateRecordsFromDate(stored.appData, 'treatments', range, () => ({
-    payTermsId,
-    updatedAt: now.toISOString(),
-  }));
-  return updateRecordsFromDate(nextAppData, 'attendances', range, () => ({ payTermsId }));
-}
-
-function applyCurrentPrices(appData, range, { now }) {
-  return updateRecordsFromDate(appData, 'treatments', range, (treatment) => {
-    const course = findById(appData.courses, treatment.courseId);
-    const options = treatment.optionIds.map((optionId) => findById(appData.options, optionId));
-    return {
-      ...createCourseSnapshot(course),
-      optionSnap: options.map(createOptionSnapshot),
-      discountYen: Math.min(treatment.discountYen ?? 0, course.priceYen),
-      updatedAt: now.toISOString(),
-    };
   });
+  return treatments.filter((treatment) => treatment.date >= fromDate);
 }
 
-/** Recalculates one workplace's records from `fromDate` to the end of that month. */
+/** Fixed pay goes with the menu, and that of an archived course stays as it was. */
+function createChange(appData, request) {
+  const { fixedPayByCourseId, ...rates } = getCurrentPayTerms(appData, request.workplaceId);
+  const isActiveCourse = (_, courseId) => !findById(appData.courses, courseId).archived;
+  return {
+    ...(request.shouldUseCurrentRates && rates),
+    ...(request.shouldUseCurrentPrices && {
+      fixedPayByCourseId: pickBy(fixedPayByCourseId, isActiveCourse),
+    }),
+  };
+}
+
+/** Returns new snapshots for the treatment's course and options that are not archived. */
+function createCurrentSnapshots(appData, treatment) {
+  const course = findById(appData.courses, treatment.courseId);
+  const optionSnap = treatment.optionIds.map((optionId, index) => {
+    const option = findById(appData.options, optionId);
+    return option.archived ? treatment.optionSnap[index] : createOptionSnapshot(option);
+  });
+  return { ...(!course.archived && createCourseSnapshot(course)), optionSnap };
+}
+
+/** Takes `{ workplaceId, fromDate, shouldUseCurrentRates, shouldUseCurrentPrices }`. */
 export function recalculateFromDate(appData, request, context) {
-  const { workplaceId, fromDate, shouldUseCurrentRates, shouldUseCurrentPrices } = request;
-  const range = { workplaceId, fromDate };
+  const { workplaceId, fromDate } = request;
+  const period = getMonth(fromDate);
+  const change = createChange(appData, request);
+  const endDate = getFirstDate(offsetPeriod(period, 1));
 
-  let nextAppData = appData;
-  if (shouldUseCurrentRates) nextAppData = applyCurrentRates(nextAppData, range, context);
-  if (shouldUseCurrentPrices) nextAppData = applyCurrentPrices(nextAppData, range, context);
-
-  const changes = listCommissionChanges(nextAppData, { period: getMonth(fromDate), workplaceId });
-  return changeRecords(nextAppData, 'treatments', changes);
+  let nextAppData = changeHistory(
+    appData,
+    { workplaceId, startDate: fromDate, endDate, change },
+    context,
+  );
+  const getSnapshots = (treatment) =>
+    request.shouldUseCurrentPrices && createCurrentSnapshots(appData, treatment);
+  nextAppData = changeTreatmentTerms(
+    nextAppData,
+    { treatments: selectTreatments(appData, request), change, getSnapshots },
+    context,
+  );
+  // Also corrects a commission that a restored backup held for unchanged terms.
+  return changeRecords(
+    nextAppData,
+    'treatments',
+    listCommissionChanges(nextAppData, { period, workplaceId }),
+  );
 }
 
-/** Returns the month's take-home before and after recalculateFromDate, as compareTakeHome does. */
+function listArchivedItems(appData, treatments) {
+  const usedIds = new Set(
+    treatments.flatMap(({ courseId, optionIds }) => [courseId, ...optionIds]),
+  );
+  return [...appData.courses, ...appData.options].filter(
+    (item) => item.archived && usedIds.has(item.id),
+  );
+}
+
+/**
+ * Returns the month's take-home before and after, as compareTakeHome does. `hasChanges` is false when
+ * no treatment and no date's terms would change. `archivedItems` are those that keep their price.
+ */
 export function previewRecalculation(appData, request, context) {
-  const scope = { period: getMonth(request.fromDate), workplaceId: request.workplaceId };
-  return compareTakeHome(appData, recalculateFromDate(appData, request, context), scope);
+  const { workplaceId, fromDate, shouldUseCurrentPrices } = request;
+  const period = getMonth(fromDate);
+  const nextAppData = recalculateFromDate(appData, request, context);
+  const hasSameTerms = (date) =>
+    arePayTermsEqual(
+      appData,
+      getPayTermsForDate(appData, { workplaceId, date }),
+      getPayTermsForDate(nextAppData, { workplaceId, date }),
+    );
+  return {
+    ...compareTakeHome(appData, nextAppData, { period, workplaceId }),
+    hasChanges:
+      nextAppData.treatments !== appData.treatments || !listDates(period).every(hasSameTerms),
+    archivedItems: shouldUseCurrentPrices
+      ? listArchivedItems(appData, selectTreatments(appData, request))
+      : [],
+  };
 }

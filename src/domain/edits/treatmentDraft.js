@@ -1,17 +1,20 @@
 // A draft is what the user chooses: { workplaceId, date, startTime, courseId, customerType } and any
-// of DRAFT_DEFAULTS. It has an `id` when it edits a stored treatment.
+// of DRAFT_DEFAULTS. It has an `id` when it edits a stored treatment, `cardSalesYen` when its
+// paymentMethod is 'split', and `shouldUseCurrentTerms` to be paid by the workplace's current terms.
 import { findById } from '../../utils/arrays';
 import { getMonth } from '../dates';
-import { selectRecords } from '../document/datedRecords';
 import { calculateCommission } from '../pay/commission';
-import { getPayTermsForDate, getRecordPayTerms } from '../pay/payTerms';
+import { listTreatmentsWithTerms } from '../pay/monthCommissions';
+import { getCourseFixedPay, getCurrentPayTerms, getRecordPayTerms } from '../pay/payTerms';
+import { getPayTermsForDate } from '../pay/payTermsHistory';
 import {
   applyCourseSnapshot,
   applyOptionSnapshot,
+  clampToPrices,
   createCourseSnapshot,
   createOptionSnapshot,
 } from '../pay/snapshots';
-import { countNominationsByBasis } from '../pay/tiers';
+import { calculateTierMeasures } from '../pay/tiers';
 
 export const DRAFT_DEFAULTS = {
   optionIds: [],
@@ -26,39 +29,51 @@ export function findStoredTreatment(appData, draft) {
   return draft.id ? findById(appData.treatments, draft.id) : undefined;
 }
 
-function createSnapshots(appData, { courseId, optionIds }, storedTreatment) {
-  const course = applyCourseSnapshot(findById(appData.courses, courseId), storedTreatment);
-  const options = optionIds.map((optionId) =>
-    applyOptionSnapshot(findById(appData.options, optionId), storedTreatment),
-  );
-  return { ...createCourseSnapshot(course), optionSnap: options.map(createOptionSnapshot) };
+/** An edit keeps its terms, unless it moves the treatment to another date or workplace. */
+export function getDraftPayTerms(appData, draft) {
+  if (draft.shouldUseCurrentTerms) return getCurrentPayTerms(appData, draft.workplaceId);
+  const stored = findStoredTreatment(appData, draft);
+  const isUnmoved = stored?.workplaceId === draft.workplaceId && stored.date === draft.date;
+  return isUnmoved ? getRecordPayTerms(appData, stored) : getPayTermsForDate(appData, draft);
 }
 
-/** An edit keeps its terms, unless it moves the treatment to another workplace. */
-export function getDraftPayTerms(appData, draft, now) {
-  const storedTreatment = findStoredTreatment(appData, draft);
-  return storedTreatment?.workplaceId === draft.workplaceId
-    ? getRecordPayTerms(appData, storedTreatment)
-    : getPayTermsForDate(appData, draft, now);
+/** An item that stays selected keeps its price. Its fixed pay stays only while the terms do. */
+function createSnapshots(appData, draft, payTerms) {
+  const stored = findStoredTreatment(appData, draft);
+  const course = applyCourseSnapshot(findById(appData.courses, draft.courseId), stored);
+  const options = draft.optionIds.map((optionId) =>
+    applyOptionSnapshot(findById(appData.options, optionId), stored),
+  );
+  const keepsFixedPay = stored?.courseId === course.id && stored.payTermsId === payTerms.id;
+  const fixedPayYen = keepsFixedPay ? course.fixedPayYen : getCourseFixedPay(payTerms, course);
+  return {
+    ...createCourseSnapshot({ ...course, fixedPayYen }),
+    optionSnap: options.map(createOptionSnapshot),
+  };
 }
 
 /**
  * Returns `{ treatment, payTerms, commission }` for `draft` as if it were saved. The form's preview
  * and the saved record both come from here, so they cannot differ.
  */
-export function calculateDraft(appData, draft, now) {
-  const fields = { ...DRAFT_DEFAULTS, ...draft };
-  const snapshots = createSnapshots(appData, fields, findStoredTreatment(appData, draft));
-  const discountYen = Math.min(fields.discountYen, snapshots.coursePriceSnap);
-  const treatment = { ...fields, ...snapshots, discountYen };
-  const payTerms = getDraftPayTerms(appData, draft, now);
+export function calculateDraft(appData, draft) {
+  const { shouldUseCurrentTerms, cardSalesYen = 0, ...fields } = { ...DRAFT_DEFAULTS, ...draft };
+  const payTerms = getDraftPayTerms(appData, draft);
+  const treatment = clampToPrices(
+    {
+      ...fields,
+      ...(fields.paymentMethod === 'split' && { cardSalesYen }),
+      ...createSnapshots(appData, fields, payTerms),
+    },
+    payTerms,
+  );
 
   const monthScope = { period: getMonth(draft.date), workplaceId: draft.workplaceId };
-  const otherTreatments = selectRecords(appData, 'treatments', monthScope).filter(
-    ({ id }) => id !== draft.id,
+  const otherEntries = listTreatmentsWithTerms(appData, monthScope).filter(
+    (entry) => entry.treatment.id !== draft.id,
   );
-  const nominationCounts = countNominationsByBasis([...otherTreatments, treatment]);
-  const commission = calculateCommission(treatment, payTerms, nominationCounts[payTerms.tierBasis]);
+  const tierMeasures = calculateTierMeasures([...otherEntries, { treatment, payTerms }]);
+  const commission = calculateCommission(treatment, payTerms, tierMeasures[payTerms.tierBasis]);
   return { treatment, payTerms, commission };
 }
 

@@ -1,5 +1,6 @@
 import { findById, sortBy, updateById } from '../../utils/arrays';
 import { COLLECTION_NAMES } from '../document/collections';
+import { storeInitialHistory } from './payTermsChanges';
 import { getNextSortOrder } from './sortOrder';
 import { TEMPLATES } from './templates';
 
@@ -62,10 +63,13 @@ export function addWorkplace(appData, { template, name }, { now, createId }) {
     courses: [...appData.courses, ...courses.map(createMenuItem)],
     options: [...appData.options, ...options.map(createMenuItem)],
   };
-  return activateWorkplace(nextAppData, workplace.id);
+  return activateWorkplace(
+    storeInitialHistory(nextAppData, workplace.id, { createId }),
+    workplace.id,
+  );
 }
 
-/** Merges `fields` into the workplace with `id`. Logged records keep their terms. */
+/** Merges `fields` into the workplace with `id`. A pay field needs savePaySettings instead. */
 export function updateWorkplace(appData, { id, ...fields }) {
   return { ...appData, workplaces: updateById(appData.workplaces, id, fields) };
 }

@@ -1,9 +1,10 @@
 import { sumBy } from '../../utils/arrays';
 import { addRates, applyRate, prorateAmount } from '../money';
 import { MINUTES_PER_HOUR } from '../times';
+import { calculateBonuses } from './bonusRules';
 import { applyRuleDefaults } from './payTerms';
-import { calculateExtensionSales, calculateSales, getNominationFee } from './sales';
-import { getTierBonusPct } from './tiers';
+import { applyRateBase, calculateExtensionSales, calculateSales, getNominationFee } from './sales';
+import { findReachedTier, getTierBonus } from './tiers';
 
 const MAX_RATE_PCT = 100;
 
@@ -16,6 +17,11 @@ export const RATE_FIELD_NAMES = {
 
 export function getTreatmentMinutes(treatment) {
   return treatment.courseMinutesSnap + treatment.extensionMinutes;
+}
+
+/** Returns the therapist's `ratePct` of a course, extension or option price. */
+function calculateShare(priceYen, ratePct, terms) {
+  return applyRate(applyRateBase(priceYen, terms), ratePct);
 }
 
 function calculateAppliedRate(treatment, terms, tierBonusPct) {
@@ -35,8 +41,10 @@ function calculateCoursePay(treatment, terms, { appliedRatePct, tierBonusPct }) 
     return prorateAmount(terms.hourlyRateYen, getTreatmentMinutes(treatment), MINUTES_PER_HOUR);
   }
   const fixedPayYen = getFixedPay(treatment, terms);
-  if (fixedPayYen !== null) return fixedPayYen + applyRate(treatment.coursePriceSnap, tierBonusPct);
-  return applyRate(treatment.coursePriceSnap, appliedRatePct);
+  if (fixedPayYen !== null) {
+    return fixedPayYen + calculateShare(treatment.coursePriceSnap, tierBonusPct, terms);
+  }
+  return calculateShare(treatment.coursePriceSnap, appliedRatePct, terms);
 }
 
 function calculateExtensionPay(treatment, terms, appliedRatePct) {
@@ -46,11 +54,11 @@ function calculateExtensionPay(treatment, terms, appliedRatePct) {
   if (extensionFixedPayYen !== null) {
     return prorateAmount(extensionFixedPayYen, treatment.extensionMinutes, extensionUnitMinutes);
   }
-  return applyRate(calculateExtensionSales(treatment, terms), appliedRatePct);
+  return calculateShare(calculateExtensionSales(treatment, terms), appliedRatePct, terms);
 }
 
-export function calculateOptionPay(option) {
-  return applyRate(option.priceYen, option.sharePct);
+export function calculateOptionPay(option, terms) {
+  return calculateShare(option.priceYen, option.sharePct, terms);
 }
 
 function calculateNominationPay(treatment, terms) {
@@ -63,8 +71,8 @@ function calculateDiscountShare({ coursePriceSnap, discountYen = 0 }, terms, app
   switch (terms.discountPolicy) {
     case 'beforeRate':
       return (
-        applyRate(coursePriceSnap, appliedRatePct) -
-        applyRate(coursePriceSnap - discountYen, appliedRatePct)
+        calculateShare(coursePriceSnap, appliedRatePct, terms) -
+        calculateShare(coursePriceSnap - discountYen, appliedRatePct, terms)
       );
     case 'salon':
       return 0;
@@ -78,25 +86,28 @@ function calculateDiscountShare({ coursePriceSnap, discountYen = 0 }, terms, app
 }
 
 /**
- * Returns a treatment's commission and its parts, each floored on its own. `nominationCount` is the
- * month's count on the `tierBasis` of `payTerms`, this treatment included.
+ * Returns a treatment's commission and its parts, each floored on its own. `tierMeasure` is the
+ * month's count or sales on the `tierBasis` of `payTerms`, this treatment included.
  */
-export function calculateCommission(treatment, payTerms, nominationCount) {
+export function calculateCommission(treatment, payTerms, tierMeasure) {
   const terms = applyRuleDefaults(payTerms);
-  const tierBonusPct = getTierBonusPct(terms, nominationCount);
+  const tierBonus = getTierBonus(findReachedTier(terms.tiers, tierMeasure), terms);
+  const tierBonusPct = tierBonus.bonusPct;
   const appliedRatePct = calculateAppliedRate(treatment, terms, tierBonusPct);
 
   const coursePayYen = calculateCoursePay(treatment, terms, { appliedRatePct, tierBonusPct });
   const extensionPayYen = calculateExtensionPay(treatment, terms, appliedRatePct);
-  const optionPayYen = sumBy(treatment.optionSnap, calculateOptionPay);
+  const optionPayYen = sumBy(treatment.optionSnap, (option) => calculateOptionPay(option, terms));
   const nominationPayYen = calculateNominationPay(treatment, terms);
+  const bonuses = calculateBonuses({ treatment, terms, tierBonus });
   const discountShareYen = calculateDiscountShare(treatment, terms, appliedRatePct);
   const adjustmentYen = treatment.adjustmentYen ?? 0;
   const unclampedCommissionYen =
     coursePayYen +
     extensionPayYen +
     optionPayYen +
-    nominationPayYen -
+    nominationPayYen +
+    sumBy(bonuses, (bonus) => bonus.amountYen) -
     discountShareYen +
     adjustmentYen;
 
@@ -108,6 +119,7 @@ export function calculateCommission(treatment, payTerms, nominationCount) {
     extensionPayYen,
     optionPayYen,
     nominationPayYen,
+    bonuses,
     discountShareYen,
     adjustmentYen,
     unclampedCommissionYen,

@@ -1,33 +1,58 @@
-// Salon rules that apply once to a worked day. `terms` is that day's PayTerms record with its rule
-// defaults applied.
+// Salon rules that apply once to a worked day, by the terms of its date. `day` is an entry of listDays.
 import { sumBy } from '../../utils/arrays';
-import { applyRate } from '../money';
+import { applyRate, prorateAmount } from '../money';
+import { countMinutesBetween, MINUTES_PER_HOUR } from '../times';
 
-function calculateGuarantee(terms, commissionYen) {
-  return Math.max(0, terms.dailyGuaranteeYen - commissionYen);
+const ROUNDING_FUNCTIONS = { down: Math.floor, nearest: Math.round, up: Math.ceil };
+
+/** Returns 0 for a day without shift hours. */
+export function getShiftDurationMinutes({ attendance }) {
+  return attendance?.startTime ? countMinutesBetween(attendance.startTime, attendance.endTime) : 0;
 }
 
-function calculateSalonFee(terms, { commissionYen, treatmentCount }) {
-  if (treatmentCount === 0) return 0;
+function calculateGuarantee(day, commissionYen) {
+  const { dailyGuaranteeYen, hourlyGuaranteeYen } = day.payTerms;
+  const shiftGuaranteeYen = prorateAmount(
+    hourlyGuaranteeYen,
+    getShiftDurationMinutes(day),
+    MINUTES_PER_HOUR,
+  );
+  return Math.max(0, Math.max(dailyGuaranteeYen, shiftGuaranteeYen) - commissionYen);
+}
+
+function calculateAllowance({ payTerms }) {
+  return payTerms.dailyAllowanceYen;
+}
+
+function calculateSalonFee({ payTerms, treatments }, commissionYen) {
+  if (treatments.length === 0) return 0;
   const uncappedFeeYen =
-    terms.salonFeePerDayYen +
-    terms.salonFeePerTreatmentYen * treatmentCount +
-    applyRate(commissionYen, terms.salonFeePct);
-  return Math.min(terms.salonFeeDailyCapYen ?? Infinity, uncappedFeeYen);
+    payTerms.salonFeePerDayYen +
+    payTerms.salonFeePerTreatmentYen * treatments.length +
+    applyRate(commissionYen, payTerms.salonFeePct);
+  return Math.min(payTerms.salonFeeDailyCapYen ?? Infinity, uncappedFeeYen);
 }
 
-/** Returns true when a worked day with no treatment still earns something. */
+/** Each key is a total that is part of income, has tax withheld and gets its own line. */
+const DAY_INCOME_RULES = { guaranteeYen: calculateGuarantee, allowanceYen: calculateAllowance };
+
+export const DAY_INCOME_NAMES = Object.keys(DAY_INCOME_RULES);
+
+/** Returns true when a worked day with no treatment can still earn something. */
 export function isAttendancePaid(terms) {
-  return terms.dailyGuaranteeYen > 0 || terms.dailyAllowanceYen > 0;
+  return terms.dailyGuaranteeYen > 0 || terms.hourlyGuaranteeYen > 0 || terms.dailyAllowanceYen > 0;
 }
 
-/** Returns what the salon adds and deducts, before tax, for a worked entry of listDays. */
-export function calculateDayPay({ treatments, payTerms }) {
-  const commissionYen = sumBy(treatments, (treatment) => treatment.commissionYen);
-  return {
-    commissionYen,
-    guaranteeYen: calculateGuarantee(payTerms, commissionYen),
-    allowanceYen: payTerms.dailyAllowanceYen,
-    salonFeeYen: calculateSalonFee(payTerms, { commissionYen, treatmentCount: treatments.length }),
-  };
+/** Returns the day's commissionYen, its salonFeeYen and each of DAY_INCOME_NAMES. */
+export function calculateDayPay(day) {
+  const commissionYen = sumBy(day.treatments, (treatment) => treatment.commissionYen);
+  const dayPay = { commissionYen, salonFeeYen: calculateSalonFee(day, commissionYen) };
+  for (const name of DAY_INCOME_NAMES) dayPay[name] = DAY_INCOME_RULES[name](day, commissionYen);
+  return dayPay;
+}
+
+/** Returns what rounding adds to `dueYen`, the amount due for a daily-paid day. It may be negative. */
+export function calculateRounding({ roundingUnitYen, roundingMode }, dueYen) {
+  if (dueYen <= 0) return 0;
+  return ROUNDING_FUNCTIONS[roundingMode](dueYen / roundingUnitYen) * roundingUnitYen - dueYen;
 }

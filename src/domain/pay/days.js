@@ -1,68 +1,67 @@
-import { findById, groupBy, sortBy } from '../../utils/arrays';
+import { findById, sortBy } from '../../utils/arrays';
 import { selectRecords, sortByCreation } from '../document/datedRecords';
-import { EXPENSE_CATEGORIES } from '../document/enums';
 import { toShiftMinutes } from '../times';
-import { getRecordPayTerms } from './payTerms';
+import { getPayTermsForDate } from './payTermsHistory';
 
-function getDayKey(record) {
-  return `${record.date} ${record.workplaceId}`;
-}
-
-/** An expense has no time, and its position in the collection changes with edits and restarts. */
-function sortByCategory(expenses) {
-  const expensesById = sortBy(expenses, (expense) => expense.id);
-  return sortBy(expensesById, (expense) => EXPENSE_CATEGORIES.indexOf(expense.category));
-}
-
-/** A day has the terms of its first-created treatment, or else those of its attendance. */
-function createDay(appData, { date, workplaceId, treatments = [], expenses = [], attendance }) {
-  const firstRecord = sortByCreation(treatments)[0] ?? attendance;
-  const payTerms = firstRecord ? getRecordPayTerms(appData, firstRecord) : null;
+function createEmptyDay({ date, workplaceId }) {
   return {
     date,
     workplaceId,
-    treatments,
-    expenses: sortByCategory(expenses),
-    attendance,
-    payTerms,
+    treatments: [],
+    expenses: [],
+    payItems: [],
+    attendance: undefined,
+    payTerms: null,
   };
+}
+
+/** A treatment or an attendance makes a day worked. An expense or a pay item does not. */
+export function isWorkedDay(day) {
+  return day.treatments.length > 0 || day.attendance !== undefined;
 }
 
 /**
  * Returns, in date order, one entry for each date and workplace that has a record in `scope`:
- * `{ date, workplaceId, treatments, expenses, attendance, payTerms }`. `payTerms` is null for a day
- * that was not worked.
+ * `{ date, workplaceId, treatments, expenses, payItems, attendance, payTerms }`. Its records are in no
+ * particular order, and `payTerms` is null for a day that was not worked.
  */
 export function listDays(appData, scope) {
-  const treatments = groupBy(selectRecords(appData, 'treatments', scope), getDayKey);
-  const expenses = groupBy(selectRecords(appData, 'expenses', scope), getDayKey);
-  const attendances = groupBy(selectRecords(appData, 'attendances', scope), getDayKey);
-  const dayKeys = new Set([...treatments.keys(), ...expenses.keys(), ...attendances.keys()]);
+  const daysByKey = new Map();
+  function getRecordDay(record) {
+    const key = `${record.date} ${record.workplaceId}`;
+    if (!daysByKey.has(key)) daysByKey.set(key, createEmptyDay(record));
+    return daysByKey.get(key);
+  }
 
-  return [...dayKeys].sort().map((key) => {
-    const [{ date, workplaceId }] =
-      treatments.get(key) ?? expenses.get(key) ?? attendances.get(key);
-    return createDay(appData, {
-      date,
-      workplaceId,
-      treatments: treatments.get(key),
-      expenses: expenses.get(key),
-      attendance: attendances.get(key)?.[0],
-    });
-  });
+  for (const collectionName of ['treatments', 'expenses', 'payItems']) {
+    for (const record of selectRecords(appData, collectionName, scope)) {
+      getRecordDay(record)[collectionName].push(record);
+    }
+  }
+  for (const attendance of selectRecords(appData, 'attendances', scope)) {
+    getRecordDay(attendance).attendance = attendance;
+  }
+  for (const day of daysByKey.values()) {
+    if (isWorkedDay(day)) day.payTerms = getPayTermsForDate(appData, day);
+  }
+  return [...daysByKey.keys()].sort().map((key) => daysByKey.get(key));
 }
 
-/** Returns treatments in shift order, where times before a workplace's dayCutoffHour come last. */
-function sortByStartTime(treatments, workplace) {
-  return sortBy(sortByCreation(treatments), (treatment) =>
-    toShiftMinutes(treatment.startTime, workplace),
-  );
+/** Returns `day` with its treatments in shift order, and its other records in order of entry. */
+export function sortDayRecords(appData, day) {
+  const workplace = findById(appData.workplaces, day.workplaceId);
+  return {
+    ...day,
+    treatments: sortBy(sortByCreation(day.treatments), ({ startTime }) =>
+      toShiftMinutes(startTime, workplace),
+    ),
+    expenses: sortByCreation(day.expenses),
+    payItems: sortByCreation(day.payItems),
+  };
 }
 
-/** Returns one entry like those of listDays, with its treatments in shift order. */
+/** Returns one entry like those of listDays, with its records sorted. */
 export function getDay(appData, { date, workplaceId }) {
   const [day] = listDays(appData, { period: date, workplaceId });
-  if (!day) return createDay(appData, { date, workplaceId });
-  const workplace = findById(appData.workplaces, workplaceId);
-  return { ...day, treatments: sortByStartTime(day.treatments, workplace) };
+  return day ? sortDayRecords(appData, day) : createEmptyDay({ date, workplaceId });
 }

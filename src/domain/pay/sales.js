@@ -4,6 +4,19 @@ import { prorateAmount } from '../money';
 
 const NO_FEE = { feeYen: 0, sharePct: 0 };
 
+/** For each `rateBase`, the fraction of a price that percentages apply to. */
+const RATE_BASE_FRACTIONS = {
+  price: { numerator: 1, denominator: 1 },
+  beforeTax: { numerator: 100, denominator: 110 },
+  priceMinusTenPct: { numerator: 90, denominator: 100 },
+};
+
+/** Returns the part of `priceYen` that a percentage is taken of under `terms`. */
+export function applyRateBase(priceYen, terms) {
+  const { numerator, denominator } = RATE_BASE_FRACTIONS[terms.rateBase];
+  return Math.floor((priceYen * numerator) / denominator);
+}
+
 export function hasRegularFee(terms) {
   return terms.regularFeeYen !== null || terms.regularFeeSharePct !== null;
 }
@@ -33,4 +46,10 @@ export function calculateSales(treatment, terms) {
     getNominationFee(treatment.customerType, terms).feeYen -
     (treatment.discountYen ?? 0)
   );
+}
+
+export function calculateCashSales(treatment, terms) {
+  if (treatment.paymentMethod === 'card') return 0;
+  const cardSalesYen = treatment.paymentMethod === 'split' ? (treatment.cardSalesYen ?? 0) : 0;
+  return calculateSales(treatment, terms) - cardSalesYen;
 }

@@ -1,3 +1,5 @@
+import { calculateSales } from './sales';
+
 /** Returns the fields that a treatment copies from its course. */
 export function createCourseSnapshot(course) {
   return {
@@ -29,4 +31,13 @@ export function applyCourseSnapshot(course, treatment) {
 export function applyOptionSnapshot(option, treatment) {
   if (!treatment?.optionIds.includes(option.id)) return option;
   return { ...option, ...treatment.optionSnap[treatment.optionIds.indexOf(option.id)] };
+}
+
+/** Returns `treatment` with its discount and its card payment lowered to what its prices allow. */
+export function clampToPrices(treatment, terms) {
+  const clamped = { ...treatment };
+  if (clamped.discountYen > clamped.coursePriceSnap) clamped.discountYen = clamped.coursePriceSnap;
+  const salesYen = calculateSales(clamped, terms);
+  if (clamped.cardSalesYen > salesYen) clamped.cardSalesYen = salesYen;
+  return clamped;
 }

@@ -1,47 +1,43 @@
-// `workedDays` are entries of listDays that have pay terms.
-import { concatBy, groupBy, sumBy } from '../../utils/arrays';
-import { getMonth } from '../dates';
-import { BASIS_POINTS_PER_UNIT, toBasisPoints } from '../money';
-import { calculateDayPay } from './dayRules';
+import { concatBy } from '../../utils/arrays';
+import { applyRate, BASIS_POINTS_PER_UNIT, toBasisPoints } from '../money';
+import { isWorkedDay } from './days';
 import { getRecordPayTerms } from './payTerms';
+import { getPayTermsForDate } from './payTermsHistory';
 
 function getWithholdingPct(terms) {
   return terms.withholdingOn ? terms.withholdingPct : 0;
 }
 
-/** Returns each amount of a day's income with the rate that is withheld from it. */
-function listTaxableAmounts(appData, day) {
-  const { guaranteeYen, allowanceYen } = calculateDayPay(day);
-  return [
-    { amountYen: guaranteeYen + allowanceYen, ratePct: getWithholdingPct(day.payTerms) },
-    ...day.treatments.map((treatment) => ({
-      amountYen: treatment.commissionYen,
-      ratePct: getWithholdingPct(getRecordPayTerms(appData, treatment)),
-    })),
-  ];
+/** Returns the tax on `amountYen` in ten-thousandths of a yen, so that sums of it stay exact. */
+export function calculateScaledWithholding(amountYen, terms) {
+  return amountYen * toBasisPoints(getWithholdingPct(terms));
 }
 
-/** One payment covers a daily-paid day, or else a workplace's other days of one month. */
-function getPaymentKey({ date, workplaceId, payTerms }) {
-  return `${payTerms.payCycle === 'daily' ? date : getMonth(date)} ${workplaceId}`;
+/** Converts one payment's sum of calculateScaledWithholding to yen. */
+export function floorScaledWithholding(scaledWithholding) {
+  return Math.floor(scaledWithholding / BASIS_POINTS_PER_UNIT);
 }
 
-/** Returns the tax withheld over `workedDays`, floored once for each payment. */
-export function calculateWithholding(appData, workedDays) {
-  const payments = [...groupBy(workedDays, getPaymentKey).values()];
-  return sumBy(payments, (paymentDays) => {
-    const amounts = concatBy(paymentDays, (day) => listTaxableAmounts(appData, day));
-    const scaledYen = sumBy(
-      amounts,
-      ({ amountYen, ratePct }) => amountYen * toBasisPoints(ratePct),
-    );
-    return Math.floor(scaledYen / BASIS_POINTS_PER_UNIT);
-  });
+/** Returns the tax that the terms of `date` would withhold from other pay of `amountYen`. */
+export function suggestWithholding(appData, { workplaceId, date, amountYen }) {
+  return applyRate(
+    amountYen,
+    getWithholdingPct(getPayTermsForDate(appData, { workplaceId, date })),
+  );
 }
 
-/** Returns the withholding rate that all of `workedDays` share, or null if there is no one rate. */
-export function findCommonWithholdingPct(appData, workedDays) {
-  const amounts = concatBy(workedDays, (day) => listTaxableAmounts(appData, day));
-  const rates = [...new Set(amounts.map(({ ratePct }) => ratePct))];
-  return rates.length === 1 ? rates[0] : null;
+/** Returns the rate that was withheld from all the income of `days`, or null if there is no one rate. */
+export function findCommonWithholdingPct(appData, days) {
+  const termsList = concatBy(days.filter(isWorkedDay), (day) => [
+    day.payTerms,
+    ...day.treatments.map((treatment) => getRecordPayTerms(appData, treatment)),
+  ]);
+  const rates = [...new Set(termsList.map(getWithholdingPct))];
+  if (rates.length !== 1) return null;
+
+  const hasOtherRate = concatBy(days, (day) => day.payItems).some(
+    (item) =>
+      item.kind === 'otherIncome' && item.withholdingYen !== applyRate(item.amountYen, rates[0]),
+  );
+  return hasOtherRate ? null : rates[0];
 }

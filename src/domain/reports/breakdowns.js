@@ -2,6 +2,7 @@
 import { groupBy, sumBy } from '../../utils/arrays';
 import { selectRecords } from '../document/datedRecords';
 import { CUSTOMER_TYPES } from '../document/enums';
+import { calculateBusinessAmount } from '../pay/businessUse';
 import { listDays } from '../pay/days';
 import { sumDays } from '../pay/totals';
 
@@ -32,7 +33,7 @@ export function sumExpensesByCategory(appData, scope) {
   return [...groups].map(([key, expenses]) => ({
     key,
     count: expenses.length,
-    amountYen: sumBy(expenses, (expense) => expense.amountYen),
+    amountYen: sumBy(expenses, calculateBusinessAmount),
   }));
 }
 

@@ -1,6 +1,6 @@
 // Splits commission by where it came from, so that every yen of a total is explained.
-import { groupBy, sumBy } from '../../utils/arrays';
-import { selectRecords } from '../document/datedRecords';
+import { concatBy, groupBy, sumBy } from '../../utils/arrays';
+import { BONUS_KINDS } from '../pay/bonusRules';
 import { calculateOptionPay } from '../pay/commission';
 import { calculateMonthCommissions, listMonthScopes } from '../pay/monthCommissions';
 import { hasRegularFee } from '../pay/sales';
@@ -13,6 +13,7 @@ const EARNING_KINDS = [
   'option',
   'nominationFee',
   'regularFee',
+  ...BONUS_KINDS,
   'discount',
   'bonus',
   'penalty',
@@ -37,13 +38,14 @@ export function listCommissionParts({ treatment, payTerms, commission }, commiss
     extensionPayYen > 0 && { kind: 'extension', amountYen: extensionPayYen },
     ...treatment.optionSnap.map((option) => ({
       kind: 'option',
-      amountYen: calculateOptionPay(option),
+      amountYen: calculateOptionPay(option, payTerms),
       option,
     })),
     nominationPayYen > 0 && {
       kind: isRegularFee ? 'regularFee' : 'nominationFee',
       amountYen: nominationPayYen,
     },
+    ...commission.bonuses,
     treatment.discountYen > 0 && { kind: 'discount', amountYen: 0 - commission.discountShareYen },
     adjustmentYen !== 0 && {
       kind: adjustmentYen > 0 ? 'bonus' : 'penalty',
@@ -53,11 +55,12 @@ export function listCommissionParts({ treatment, payTerms, commission }, commiss
   ].filter(Boolean);
 }
 
-/** Returns `{ kind, count, amountYen }` for each kind in `scope`. They add up to its commissionYen. */
-export function listEarnings(appData, scope) {
-  const parts = listMonthScopes(selectRecords(appData, 'treatments', scope))
+/** Returns `{ kind, count, amountYen }` for each kind in `days`. They add up to their commissionYen. */
+export function listEarnings(appData, days) {
+  const treatments = new Set(concatBy(days, (day) => day.treatments));
+  const parts = listMonthScopes(days)
     .flatMap((monthScope) => calculateMonthCommissions(appData, monthScope))
-    .filter(({ treatment }) => treatment.date.startsWith(scope.period))
+    .filter(({ treatment }) => treatments.has(treatment))
     .flatMap((entry) => listCommissionParts(entry, entry.treatment.commissionYen));
   const partsByKind = groupBy(parts, (part) => part.kind);
 

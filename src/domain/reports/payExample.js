@@ -15,6 +15,7 @@ export function getExampleCourse(appData, workplaceId) {
 export function calculateExample(course, payTerms, treatmentFields) {
   const treatment = {
     ...createCourseSnapshot(course),
+    startTime: '12:00',
     customerType: 'free',
     optionSnap: [],
     extensionMinutes: 0,

@@ -1,106 +1,132 @@
-// A payout records what was received. It changes no total. `scope` is `{ period, workplaceId }` for
-// one workplace and a day or a month.
+// Compares what was received with what is due now. `scope` is one workplace and a day or a month.
 import { sumBy } from '../../utils/arrays';
-import { getPeriodUnit } from '../dates';
-import { changeRecords, selectRecords } from '../document/datedRecords';
-import { listDays } from '../pay/days';
-import { calculateTotals, calculateTotalsByDate, sumSales } from '../pay/totals';
+import { getMonth, getPeriodUnit } from '../dates';
+import { selectRecords } from '../document/datedRecords';
+import { findPayout } from '../edits/payouts';
+import { calculateCommission } from '../pay/commission';
+import { isWorkedDay, listDays } from '../pay/days';
+import { calculateMonthTierMeasures, listTreatmentsWithTerms } from '../pay/monthCommissions';
+import { getPayMonth, listPayPeriodDays, listPayPeriodScopes } from '../pay/payPeriods';
+import { getPayTermsForDate } from '../pay/payTermsHistory';
+import { calculateCashSales } from '../pay/sales';
+import { getTierMinimum, ZERO_TIER_MEASURES } from '../pay/tiers';
+import { calculatePayPeriodTotals, calculateTotals, sumDays } from '../pay/totals';
 
-export function findPayout(appData, scope) {
-  return selectRecords(appData, 'payouts', scope).find(({ period }) => period === scope.period);
-}
-
-/** Returns the payouts of single days within `scope`. */
-export function listDayPayouts(appData, scope) {
-  const payouts = selectRecords(appData, 'payouts', scope);
-  return payouts.filter(({ period }) => getPeriodUnit(period) === 'day');
-}
-
-/** Returns what was received day by day within `scope`. */
-export function sumDayPayouts(appData, scope) {
-  return sumBy(listDayPayouts(appData, scope), (payout) => payout.receivedYen);
-}
-
-/** Adds or replaces a period's payout. `expectedYen` defaults to what is due now. */
-export function savePayout(
-  appData,
-  { workplaceId, period, receivedYen, expectedYen },
-  { createId },
-) {
-  const scope = { period, workplaceId };
-  const before = findPayout(appData, scope);
-  const after = {
-    id: before?.id ?? createId(),
-    workplaceId,
-    period,
-    expectedYen: expectedYen ?? calculateTotals(appData, scope).expectedPayoutYen,
-    receivedYen,
-  };
-  return changeRecords(appData, 'payouts', [{ before, after }]);
-}
-
-export function deletePayout(appData, scope) {
-  return changeRecords(appData, 'payouts', [{ before: findPayout(appData, scope) }]);
-}
-
-/** `differenceYen` is negative when the therapist received less than was due. */
-export function comparePayout({ expectedYen, receivedYen }) {
-  return { expectedYen, receivedYen, differenceYen: receivedYen - expectedYen };
-}
-
-/** Each day is compared with what was due when it was paid, so a later tier leaves it settled. */
-function checkDayPayouts(appData, scope) {
-  const payouts = listDayPayouts(appData, scope);
-  if (payouts.length === 0) return null;
-
-  const totalsByDate = calculateTotalsByDate(appData, scope);
-  const workedDates = [...totalsByDate.keys()].filter(
-    (date) => totalsByDate.get(date).workedDayCount > 0,
+/** Returns what would be due for `day` just below each tier that its month has reached, and with none. */
+function listDueAtLowerTiers(appData, day) {
+  const { date, workplaceId } = day;
+  const entries = listTreatmentsWithTerms(appData, { period: date, workplaceId });
+  const measures = calculateMonthTierMeasures(appData, { period: getMonth(date), workplaceId });
+  const lowerMeasuresList = [...new Set(entries.map((entry) => entry.payTerms))].flatMap(
+    ({ tiers, tierBasis }) =>
+      tiers
+        .map(getTierMinimum)
+        .filter((minimum) => minimum <= measures[tierBasis])
+        .map((minimum) => ({ ...measures, [tierBasis]: minimum - 1 })),
   );
-  const checkedDates = payouts.map((payout) => payout.period);
-  const expectedYen = sumBy(payouts, (payout) => payout.expectedYen);
-  const receivedYen = sumBy(payouts, (payout) => payout.receivedYen);
-  const dueNowYen = sumBy(checkedDates, (date) => totalsByDate.get(date)?.expectedPayoutYen ?? 0);
+  if (lowerMeasuresList.length === 0) return [];
 
+  return [...lowerMeasuresList, ZERO_TIER_MEASURES].map((lowerMeasures) => {
+    const treatments = entries.map(({ treatment, payTerms }) => {
+      const { commissionYen } = calculateCommission(
+        treatment,
+        payTerms,
+        lowerMeasures[payTerms.tierBasis],
+      );
+      return { ...treatment, commissionYen };
+    });
+    return sumDays(appData, [{ ...day, treatments }]).expectedPayoutYen;
+  });
+}
+
+/** `day` is an entry of listDays, or undefined for a date without records. */
+function checkDay(appData, day, { period: date, receivedYen }) {
+  const expectedYen = day ? sumDays(appData, [day]).expectedPayoutYen : 0;
+  const isPaidAtLowerTier =
+    day && receivedYen !== expectedYen && listDueAtLowerTiers(appData, day).includes(receivedYen);
+  const addedByTiersYen = isPaidAtLowerTier ? expectedYen - receivedYen : 0;
   return {
-    basis: 'days',
-    ...comparePayout({ expectedYen, receivedYen }),
-    changedSincePayoutYen: dueNowYen - expectedYen,
-    mismatchedDayCount: payouts.filter((payout) => payout.receivedYen !== payout.expectedYen)
-      .length,
-    checkedDayCount: checkedDates.length,
-    dayCount: new Set([...workedDates, ...checkedDates]).size,
+    date,
+    expectedYen,
+    receivedYen,
+    addedByTiersYen,
+    differenceYen: receivedYen - expectedYen + addedByTiersYen,
   };
 }
 
 /**
- * Compares what was received with what was due, or returns null when nothing was entered. `basis` is
- * 'month' for a month's own payout, and 'days' for a day or for a month's checked days.
+ * Returns `{ date, expectedYen, receivedYen, addedByTiersYen, differenceYen }` for each day in `scope`
+ * that has a payout. A negative `differenceYen` is owed to the therapist. A payout of what would be due
+ * at a lower tier is settled: its difference is 0, and the remainder is its `addedByTiersYen`.
+ */
+export function listDayChecks(appData, scope) {
+  const payouts = selectRecords(appData, 'payouts', scope).filter(
+    ({ period }) => getPeriodUnit(period) === 'day',
+  );
+  if (payouts.length === 0) return [];
+  const daysByDate = new Map(listDays(appData, scope).map((day) => [day.date, day]));
+  return payouts.map((payout) => checkDay(appData, daysByDate.get(payout.period), payout));
+}
+
+/** Returns true for an entry of listDays that the salon pays or charges something for. */
+export function isPayableDay(day) {
+  return isWorkedDay(day) || day.payItems.length > 0;
+}
+
+function checkMonth(appData, scope) {
+  const monthPayout = findPayout(appData, scope);
+  const dayChecks = listPayPeriodScopes(appData, scope)
+    .flatMap((monthScope) => listDayChecks(appData, monthScope))
+    .filter(
+      ({ date }) => getPayMonth(appData, { workplaceId: scope.workplaceId, date }) === scope.period,
+    );
+  if (!monthPayout && dayChecks.length === 0) return null;
+
+  const expectedYen = monthPayout
+    ? calculatePayPeriodTotals(appData, scope).expectedPayoutYen
+    : sumBy(dayChecks, (check) => check.expectedYen);
+  const receivedYen =
+    sumBy(dayChecks, (check) => check.receivedYen) + (monthPayout?.receivedYen ?? 0);
+  const checkedDates = new Set(dayChecks.map((check) => check.date));
+  return {
+    expectedYen,
+    receivedYen,
+    addedByTiersYen: sumBy(dayChecks, (check) => check.addedByTiersYen),
+    differenceYen: receivedYen - expectedYen,
+    monthPayout,
+    dayChecks,
+    uncheckedDates: listPayPeriodDays(appData, scope)
+      .filter((day) => isPayableDay(day) && !checkedDates.has(day.date))
+      .map((day) => day.date),
+  };
+}
+
+/**
+ * Returns null when no payout was entered. A day's check is an entry of listDayChecks. A month's covers
+ * its pay period, and adds `{ monthPayout, dayChecks, uncheckedDates }`. With a `monthPayout`, which
+ * adds to those of its days, it compares the whole period, and otherwise the checked days only. Its
+ * `differenceYen` includes what tiers added to settled days, since that is still owed.
  */
 export function checkPayout(appData, scope) {
-  const monthPayout = getPeriodUnit(scope.period) === 'month' && findPayout(appData, scope);
-  if (!monthPayout) return checkDayPayouts(appData, scope);
-
-  const expectedYen = calculateTotals(appData, scope).expectedPayoutYen;
-  return {
-    basis: 'month',
-    ...comparePayout({ expectedYen, receivedYen: monthPayout.receivedYen }),
-    changedSincePayoutYen: 0,
-  };
+  if (getPeriodUnit(scope.period) === 'month') return checkMonth(appData, scope);
+  return listDayChecks(appData, scope)[0] ?? null;
 }
 
 /** A positive `cashSettlementYen` is handed to the salon; a negative one is owed by the salon. */
 export function calculateCashSettlement(appData, scope) {
-  const cashTreatments = selectRecords(appData, 'treatments', scope).filter(
-    (treatment) => treatment.paymentMethod !== 'card',
+  const cashSalesYen = sumBy(listTreatmentsWithTerms(appData, scope), ({ treatment, payTerms }) =>
+    calculateCashSales(treatment, payTerms),
   );
-  const cashSalesYen = sumSales(appData, cashTreatments);
   const { expectedPayoutYen } = calculateTotals(appData, scope);
   return { cashSalesYen, cashSettlementYen: cashSalesYen - expectedPayoutYen };
 }
 
-/** Returns true for a daily-paid worked day, and for a month with a monthly-paid worked day. */
+/** Returns true for a daily-paid payable day, and for a month that pays a monthly-paid one. */
 export function isPayoutPeriod(appData, scope) {
-  const payCycle = getPeriodUnit(scope.period) === 'day' ? 'daily' : 'monthly';
-  return listDays(appData, scope).some((day) => day.payTerms?.payCycle === payCycle);
+  const isDay = getPeriodUnit(scope.period) === 'day';
+  const days = isDay ? listDays(appData, scope) : listPayPeriodDays(appData, scope);
+  const payCycle = isDay ? 'daily' : 'monthly';
+  return days.some(
+    (day) => isPayableDay(day) && getPayTermsForDate(appData, day).payCycle === payCycle,
+  );
 }

@@ -1,8 +1,7 @@
 import { getPeriodUnit, listDates, listMonths } from '../dates';
-import { prorateAmount } from '../money';
 import { listDays } from '../pay/days';
-import { calculateTotals, sumDays } from '../pay/totals';
-import { MINUTES_PER_HOUR } from '../times';
+import { sumDays } from '../pay/totals';
+import { calculateAverages } from './averages';
 import { compareWithPreviousPeriod } from './periodComparison';
 
 /** Returns `{ period, hasRecords, totals }` for each day of a month, or each month of a year. */
@@ -15,24 +14,13 @@ export function listSubperiodTotals(appData, scope) {
   });
 }
 
-/** An average is null when there is nothing to divide by. */
-function calculateAverages({ takeHomeYen, workedDayCount, commissionYen, treatmentMinutes }) {
-  return {
-    takeHomePerDayYen: workedDayCount > 0 ? Math.floor(takeHomeYen / workedDayCount) : null,
-    commissionPerHourYen:
-      treatmentMinutes > 0
-        ? prorateAmount(commissionYen, MINUTES_PER_HOUR, treatmentMinutes)
-        : null,
-  };
-}
-
 /** Returns the figures of a month or year report. */
 export function buildReport(appData, scope, today) {
   const subperiods = listSubperiodTotals(appData, scope);
   return {
     subperiods,
     hasRecords: subperiods.some((subperiod) => subperiod.hasRecords),
-    averages: calculateAverages(calculateTotals(appData, scope)),
+    averages: calculateAverages(appData, listDays(appData, scope)),
     comparison: compareWithPreviousPeriod(appData, scope, today),
   };
 }

@@ -1,6 +1,6 @@
 import { sumBy } from '../../utils/arrays';
 import { calculateTotals } from '../pay/totals';
-import { comparePayout, findPayout } from './payoutCheck';
+import { checkPayout } from './payoutCheck';
 import { listSubperiodTotals } from './report';
 
 /**
@@ -9,13 +9,12 @@ import { listSubperiodTotals } from './report';
  * the month's, because each day's withholding is floored on its own.
  */
 export function buildStatementDays(appData, scope) {
-  // A month's own payout replaces the checks of its days.
-  const hasMonthPayout = Boolean(findPayout(appData, scope));
   const days = listSubperiodTotals(appData, scope)
-    .map(({ period, totals }) => {
-      const payout = hasMonthPayout ? undefined : findPayout(appData, { ...scope, period });
-      return { date: period, totals, payoutCheck: payout ? comparePayout(payout) : null };
-    })
+    .map(({ period, totals }) => ({
+      date: period,
+      totals,
+      payoutCheck: checkPayout(appData, { ...scope, period }),
+    }))
     .filter((day) => day.totals.workedDayCount > 0 || day.payoutCheck);
 
   const roundingYen =

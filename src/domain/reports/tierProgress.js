@@ -1,30 +1,41 @@
-import { createRange } from '../../utils/arrays';
-import { changeRecords, selectRecords } from '../document/datedRecords';
-import { listCommissionChanges } from '../pay/monthCommissions';
+import { changeRecords } from '../document/datedRecords';
+import { calculateMonthTierMeasures, listCommissionChanges } from '../pay/monthCommissions';
 import { getCurrentPayTerms } from '../pay/payTerms';
-import { countNominationsByBasis, findNextTier } from '../pay/tiers';
+import { findNextTier, findReachedTier, getTierBonus, getTierMinimum } from '../pay/tiers';
 import { calculateTotals } from '../pay/totals';
 
+function summarizeTier(tier, terms) {
+  return tier ? { minimum: getTierMinimum(tier), ...getTierBonus(tier, terms) } : null;
+}
+
+/** Income, not commission: on a guaranteed day, more commission only shrinks the top-up. */
+function calculateGain(appData, scope, assumedMeasures) {
+  const changes = listCommissionChanges(appData, scope, assumedMeasures);
+  const nextAppData = changeRecords(appData, 'treatments', changes);
+  return calculateTotals(nextAppData, scope).incomeYen - calculateTotals(appData, scope).incomeYen;
+}
+
 /**
- * Returns the next tier of one workplace and month, or null when there is none. `gainYen` is what
- * reaching it would add to the income already logged, by each treatment's own terms.
+ * Returns `{ tierBasis, tierMeasure, reachedTier, nextTier }` for one workplace and month, or null when
+ * no tier pays anything. Each tier is `{ minimum, bonusPct, bonusYen }` or null. `nextTier` also has
+ * `remainingMeasure`, and `gainYen`: what reaching it would add to the income already logged.
  */
 export function calculateTierProgress(appData, scope) {
   const terms = getCurrentPayTerms(appData, scope.workplaceId);
-  const treatments = selectRecords(appData, 'treatments', scope);
-  const nominationCount = countNominationsByBasis(treatments)[terms.tierBasis];
-  const tier = findNextTier(terms, nominationCount);
-  if (!tier) return null;
+  const { tiers, tierBasis } = terms;
+  const bonuses = tiers.map((tier) => getTierBonus(tier, terms));
+  if (bonuses.every(({ bonusPct, bonusYen }) => bonusPct === 0 && bonusYen === 0)) return null;
 
-  const remainingCount = tier.minMonthlyNominations - nominationCount;
-  // Regulars are assumed only where the tier needs them, since older terms may count nothing else.
-  const customerType = terms.tierBasis === 'regularOnly' ? 'regular' : 'nominated';
-  const simulatedTreatments = createRange(0, remainingCount).map(() => ({ customerType }));
-  const changes = listCommissionChanges(appData, { ...scope, simulatedTreatments });
-  // Income, not commission: on a guaranteed day, more commission only shrinks the top-up.
-  const gainYen =
-    calculateTotals(changeRecords(appData, 'treatments', changes), scope).incomeYen -
-    calculateTotals(appData, scope).incomeYen;
-
-  return { tier, tierBasis: terms.tierBasis, nominationCount, remainingCount, gainYen };
+  const tierMeasure = calculateMonthTierMeasures(appData, scope)[tierBasis];
+  const nextTier = summarizeTier(findNextTier(tiers, tierMeasure), terms);
+  return {
+    tierBasis,
+    tierMeasure,
+    reachedTier: summarizeTier(findReachedTier(tiers, tierMeasure), terms),
+    nextTier: nextTier && {
+      ...nextTier,
+      remainingMeasure: nextTier.minimum - tierMeasure,
+      gainYen: calculateGain(appData, scope, { [tierBasis]: nextTier.minimum }),
+    },
+  };
 }

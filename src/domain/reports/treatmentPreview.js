@@ -8,7 +8,7 @@ import { listCommissionParts } from './earnings';
  * as they would stand once the draft is saved.
  */
 export function previewTreatment(appData, draft, now) {
-  const calculatedDraft = calculateDraft(appData, draft, now);
+  const calculatedDraft = calculateDraft(appData, draft);
   const saved = saveTreatment(appData, draft, { now, createId: () => 'preview' });
   const dayTotals = calculateTotals(saved.appData, {
     period: draft.date,

@@ -9,13 +9,9 @@ import FormScreen from '../../components/layout/FormScreen';
 import { createPayoutFormSchema } from '../../components/payout/payoutFormSchema';
 import PayoutNotice from '../../components/payout/PayoutNotice';
 import { getPeriodUnit } from '../../domain/dates';
+import { findPayout } from '../../domain/edits/payouts';
 import { calculateTotals } from '../../domain/pay/totals';
-import {
-  checkPayout,
-  comparePayout,
-  findPayout,
-  sumDayPayouts,
-} from '../../domain/reports/payoutCheck';
+import { checkPayout, comparePayout, sumDayPayouts } from '../../domain/reports/payoutCheck';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';

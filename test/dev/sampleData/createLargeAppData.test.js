@@ -37,7 +37,7 @@ test('stores the commissions that the pay rules give', () => {
 });
 
 test('has new rates at both workplaces in each calendar year', () => {
-  expect(appData.payTerms).toHaveLength(4);
+  expect(appData.payTermsHistory).toHaveLength(4);
 });
 
 test('has treatments of a realistic size', () => {

@@ -7,9 +7,9 @@ import {
   summarizeAppData,
 } from '../../../src/domain/document/backup';
 import { describeIssue } from '../../../src/presenters/describeIssue';
-import basicBackup from '../../fixtures/backup-basic.json';
-import salonRulesBackup from '../../fixtures/backup-salon-rules.json';
+import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
+const [{ appData: basicBackup }] = REFERENCE_FIXTURES;
 const backupText = serializeBackup(basicBackup);
 
 function getRejectionReason(text) {
@@ -22,10 +22,7 @@ function getRejectionReason(text) {
 }
 
 describe('parseBackup', () => {
-  test.each([
-    ['without salon rules', basicBackup],
-    ['with salon rules', salonRulesBackup],
-  ])('returns a serialized document %s unchanged', (_, appData) => {
+  test.each(REFERENCE_FIXTURES)('returns $name unchanged after serializing', ({ appData }) => {
     expect(parseBackup(serializeBackup(appData))).toEqual(appData);
   });
 
@@ -47,7 +44,7 @@ describe('parseBackup', () => {
     ['an image', '\uFFFDPNG\r\n\u001A\n\u0000\u0000', 'It is another kind of file.'],
     [
       'a newer version',
-      '{"meta":{"schemaVersion":2}}',
+      '{"meta":{"schemaVersion":999}}',
       'It was made by a newer version of Tedori, so update the app first.',
     ],
     [

@@ -2,16 +2,16 @@ import * as fc from 'fast-check';
 
 import { getMonth, getYear } from '../../../src/domain/dates';
 import * as backups from '../../../src/domain/document/backup';
-import { addAttendance, deleteAttendance } from '../../../src/domain/edits/attendances';
+import { deleteAttendance, saveAttendance } from '../../../src/domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../../../src/domain/edits/expenses';
 import * as menu from '../../../src/domain/edits/menu';
+import { deletePayout, savePayout } from '../../../src/domain/edits/payouts';
 import { recalculateFromDate } from '../../../src/domain/edits/recalculation';
 import { deleteTreatment } from '../../../src/domain/edits/treatments';
 import * as workplaces from '../../../src/domain/edits/workplaces';
 import { getCurrentPayTerms } from '../../../src/domain/pay/payTerms';
 import { countDaysSinceBackup, isBackupOverdue } from '../../../src/domain/reports/backupReminder';
 import { calculateExample, getExampleCourse } from '../../../src/domain/reports/payExample';
-import { deletePayout, savePayout } from '../../../src/domain/reports/payoutCheck';
 import { buildReport } from '../../../src/domain/reports/report';
 import { buildStatementDays } from '../../../src/domain/reports/statementDays';
 import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
@@ -103,7 +103,7 @@ function runEdits(appData) {
     ...treatments.map((record) => editTreatment(appData, record, { date: TODAY }).appData),
     ...treatments.slice(0, 1).map(({ id }) => deleteTreatment(appData, id).appData),
     ...expenses.map((record) => deleteExpense(saveExpense(appData, record, context), record.id)),
-    ...attendances.map((day) => addAttendance(deleteAttendance(appData, day), day, context)),
+    ...attendances.map((day) => saveAttendance(deleteAttendance(appData, day), day, context)),
     ...payouts.map((payout) => savePayout(deletePayout(appData, payout), payout, context)),
     ...courses
       .slice(0, 1)

@@ -1,15 +1,16 @@
 import * as fc from 'fast-check';
 
 import { InvalidBackupError, parseBackup } from '../../../src/domain/document/backup';
+import { migrateAppData } from '../../../src/domain/document/migrations';
 import { describeIssue } from '../../../src/presenters/describeIssue';
-import backup from '../../fixtures/backup-salon-rules.json';
+import salonRulesBackup from '../../fixtures/backup-salon-rules.json';
 
+const backup = migrateAppData(salonRulesBackup);
 const [workplace, otherWorkplace] = backup.workplaces;
 const payout = {
   id: 'payout-1',
   workplaceId: workplace.id,
   period: '2026-10',
-  expectedYen: 1000,
   receivedYen: 1000,
 };
 
@@ -50,7 +51,7 @@ describe('parseBackup record validation', () => {
     ['treatments.0.commissionYen', 25000000],
     ['treatments.0.adjustmentYen', -9999999],
     ['treatments.0.date', '2099-01-01'],
-    ['payouts.0.expectedYen', -500],
+    ['payouts.0.receivedYen', -500],
     ['payouts.0.receivedYen', 25000000],
     ['payouts.0.period', '2026-10-01'],
     ['workplaces.0.dayCutoffHour', 11],
@@ -144,7 +145,7 @@ describe('parseBackup integrity checks', () => {
     ['treatments.0.courseId', 'Treatment 1 has no matching course at its workplace.'],
     ['treatments.0.optionIds.0', 'Treatment 1 has no matching option at its workplace.'],
     ['treatments.0.payTermsId', 'Treatment 1 has no matching rate record at its workplace.'],
-    ['attendances.0.payTermsId', 'Worked day 1 has no matching rate record at its workplace.'],
+    ['payTermsHistory.0.payTermsId', 'Rate change 1 has no matching rate record at its workplace.'],
     ['meta.activeWorkplaceId', 'Its current workplace is missing or archived.'],
   ])('rejects a dangling %s', (path, expectedReason) => {
     expect(describeIssue(getParseError(buildBackupText(path, 'unknown-id')).issue)).toBe(
@@ -156,7 +157,7 @@ describe('parseBackup integrity checks', () => {
     ['treatments.0.courseId', findForeignId(backup.courses)],
     ['treatments.0.optionIds', [findForeignId(backup.options)]],
     ['treatments.0.payTermsId', findForeignId(backup.payTerms)],
-    ['attendances.0.payTermsId', findForeignId(backup.payTerms)],
+    ['payTermsHistory.0.payTermsId', findForeignId(backup.payTerms)],
   ])('rejects a %s that refers to another workplace', (path, value) => {
     expect(getParseError(buildBackupText(path, value)).message).toBe(
       `dangling_reference at ${path}`,

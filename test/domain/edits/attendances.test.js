@@ -9,7 +9,7 @@ test('a day has at most one attendance', () => {
   expect(buildAppData({ attendances: [{}, {}] }).attendances).toHaveLength(1);
 });
 
-test('an attendance in a past month takes the terms of the nearest treatment', () => {
+test('an attendance in a past month has the terms of its date', () => {
   let appData = buildAppData({
     workplace: { dailyGuaranteeYen: 4000 },
     treatments: [{ date: '2026-09-10' }],

@@ -12,8 +12,21 @@ test('saveExpense adds a draft that has no id', () => {
     amountYen: 1320,
     memo: 'タオル',
   };
-  const { expenses } = saveExpense(appData, draft, { createId: () => 'new-id' });
-  expect(expenses).toEqual([firstExpense, secondExpense, { id: 'new-id', ...draft }]);
+  const { expenses } = saveExpense(appData, draft, {
+    now: new Date('2026-10-02T03:00Z'),
+    createId: () => 'new-id',
+  });
+  expect(expenses).toEqual([
+    firstExpense,
+    secondExpense,
+    {
+      id: 'new-id',
+      ...draft,
+      payee: '',
+      businessUsePct: 100,
+      createdAt: '2026-10-02T03:00:00.000Z',
+    },
+  ]);
 });
 
 test('saveExpense replaces the expense with the id of the draft', () => {
@@ -33,4 +46,9 @@ test('a new date moves an expense to the totals of that month', () => {
 
 test('deleteExpense removes one expense', () => {
   expect(deleteExpense(appData, firstExpense.id).expenses).toEqual([secondExpense]);
+});
+
+test('only the part used for work counts in totals', () => {
+  const phoneAppData = buildAppData({ expenses: [{ amountYen: 8000, businessUsePct: 40 }] });
+  expect(getTotals(phoneAppData, '2026-10').expensesYen).toBe(3200);
 });

@@ -1,4 +1,4 @@
-import { previewPaySettings } from '../../../src/domain/edits/paySettings';
+import { previewPaySettings, savePaySettings } from '../../../src/domain/edits/paySettings';
 import {
   appendRecords,
   appendWorkplace,
@@ -46,11 +46,18 @@ describe('savePaySettings without shouldApplyToMonth', () => {
     expect(listRates(appData)).toEqual([65, 65, 75]);
   });
 
-  test('applies a new tier to later treatments only', () => {
+  test('gives the whole month a new tier that changes no commission yet', () => {
     let appData = buildAppData({ treatments: [NOMINATED, NOMINATED] });
     appData = changePaySettings(appData, { tiers: [TIER] });
     appData = appendRecords(appData, { treatments: [NOMINATED] });
-    expect(listRates(appData)).toEqual([60, 60, 65]);
+    expect(listRates(appData)).toEqual([65, 65, 65]);
+  });
+
+  test('applies a new tier that is already reached to later treatments only', () => {
+    let appData = buildAppData({ treatments: [NOMINATED, NOMINATED, NOMINATED] });
+    appData = changePaySettings(appData, { tiers: [TIER] });
+    appData = appendRecords(appData, { treatments: [NOMINATED] });
+    expect(listRates(appData)).toEqual([60, 60, 60, 65]);
   });
 });
 
@@ -119,15 +126,14 @@ describe('previewPaySettings', () => {
     ['a salon rule', { salonFeePerDayYen: 300 }, 4700],
   ])('gives the take-home before and after a change of %s', (_, fields, afterYen) => {
     const appData = buildAppData({ treatments: [NOMINATED], expenses: [{ amountYen: 1000 }] });
-    expect(previewFields(appData, fields)).toEqual({
-      period: '2026-10',
-      beforeYen: 5000,
-      afterYen,
-    });
+    expect(previewFields(appData, fields).yes.monthChanges).toEqual([
+      { period: '2026-10', beforeYen: 5000, afterYen },
+    ]);
   });
 
   test.each([
     ['an unchanged rate', { rateFreePct: 50 }],
+    ['a tier that changes no commission yet', { tiers: [TIER] }],
     ['a new name', { name: 'Salon Sugi' }],
     ['a new dayCutoffHour', { dayCutoffHour: 5 }],
   ])('returns null for %s', (_, fields) => {
@@ -144,10 +150,38 @@ describe('previewPaySettings', () => {
 
   test('gives a preview when only a later month has treatments', () => {
     const appData = buildAppData({ treatments: [{ date: '2026-11-02' }] });
-    expect(previewFields(appData, { rateFreePct: 55 })).toEqual({
-      period: '2026-10',
-      beforeYen: 0,
-      afterYen: 0,
+    expect(previewFields(appData, { rateFreePct: 55 }).yes.monthChanges).toEqual([
+      { period: '2026-11', beforeYen: 5000, afterYen: 5500 },
+    ]);
+  });
+
+  test('lists only the edited fields', () => {
+    const preview = previewFields(buildAppData({ treatments: [{}] }), {
+      rateFreePct: 55,
+      rateRegularPct: 70,
     });
+    expect(preview.change).toEqual({ rateFreePct: 55 });
+  });
+
+  test('gives the start date and take-home of each answer', () => {
+    const appData = buildAppData({ treatments: [{ date: '2026-10-05' }] });
+    expect(previewFields(appData, { rateFreePct: 55 })).toMatchObject({
+      no: { startDate: '2026-10-06', takeHomeYen: 5000 },
+      yes: { startDate: '2026-10-01', takeHomeYen: 5500 },
+    });
+  });
+
+  test('is what gets saved with its today, after the month has ended', () => {
+    const appData = buildAppData({ treatments: [{}] });
+    const fields = { rateFreePct: 55 };
+    const { today } = previewFields(appData, fields);
+    const request = {
+      workplaceId: appData.meta.activeWorkplaceId,
+      fields,
+      shouldApplyToMonth: true,
+      today,
+    };
+    const nextAppData = savePaySettings(appData, request, createContext(new Date(2026, 10, 1, 12)));
+    expect(listRates(nextAppData)).toEqual([55]);
   });
 });

@@ -1,6 +1,7 @@
-import { updateMenuItem } from '../../../src/domain/edits/menu';
+import { deleteMenuItem, updateMenuItem } from '../../../src/domain/edits/menu';
 import { previewRecalculation, recalculateFromDate } from '../../../src/domain/edits/recalculation';
 import {
+  appendRecords,
   appendWorkplace,
   buildAppData,
   changePaySettings,
@@ -13,7 +14,15 @@ const RATES = { shouldUseCurrentRates: true };
 const PRICES = { shouldUseCurrentPrices: true };
 
 function updateFirstItem(appData, collectionName, fields) {
-  return updateMenuItem(appData, { collectionName, id: appData[collectionName][0].id, fields });
+  return updateMenuItem(
+    appData,
+    { collectionName, id: appData[collectionName][0].id, fields },
+    createContext(),
+  );
+}
+
+function archiveFirstCourse(appData) {
+  return deleteMenuItem(appData, { collectionName: 'courses', id: appData.courses[0].id });
 }
 
 function createRequest(appData, choice) {
@@ -51,6 +60,21 @@ describe('recalculateFromDate', () => {
     expect(listTreatmentValues(appData, 'commissionYen')).toEqual([5500, 6500, 6500, 5500]);
   });
 
+  test('gives forgotten treatments of the same days the current rates, and no others', () => {
+    const appData = recalculateSeptember(buildOutdatedRecords(['2026-10-05']), RATES);
+    const treatments = ['2026-09-14', '2026-09-15', '2026-10-01'].map((date) => ({ date }));
+    const commissions = listTreatmentValues(
+      appendRecords(appData, { treatments }),
+      'commissionYen',
+    );
+    expect(commissions.slice(1)).toEqual([6000, 7200, 6000]);
+  });
+
+  test('keeps the price of an archived course', () => {
+    const appData = archiveFirstCourse(buildOutdatedRecords(['2026-09-20']));
+    expect(recalculateSeptember(appData, PRICES).treatments[0].coursePriceSnap).toBe(10000);
+  });
+
   test('leaves other workplaces unchanged', () => {
     const appData = appendWorkplace(buildOutdatedRecords(['2026-09-20']), {
       treatments: [{ date: '2026-09-20' }],
@@ -78,11 +102,26 @@ describe('recalculateFromDate', () => {
   });
 });
 
-test('previewRecalculation gives the take-home of the whole month before and after', () => {
-  const appData = buildOutdatedRecords(['2026-09-01', '2026-09-20']);
-  expect(previewRecalculation(appData, createRequest(appData, RATES), createContext())).toEqual({
-    period: '2026-09',
-    beforeYen: 11000,
-    afterYen: 12000,
+describe('previewRecalculation', () => {
+  function previewSeptember(appData, choice) {
+    return previewRecalculation(appData, createRequest(appData, choice), createContext());
+  }
+
+  test('gives the take-home of the whole month before and after', () => {
+    expect(
+      previewSeptember(buildOutdatedRecords(['2026-09-01', '2026-09-20']), RATES),
+    ).toMatchObject({ period: '2026-09', beforeYen: 11000, afterYen: 12000, hasChanges: true });
+  });
+
+  test('has no changes when the records are up to date', () => {
+    const appData = buildAppData({ treatments: [{ date: '2026-09-20' }] });
+    expect(previewSeptember(appData, { ...RATES, ...PRICES }).hasChanges).toBe(false);
+  });
+
+  test('lists the archived items that keep their price', () => {
+    const appData = archiveFirstCourse(buildOutdatedRecords(['2026-09-20']));
+    expect(previewSeptember(appData, PRICES).archivedItems).toMatchObject([
+      { name: 'Standard 60' },
+    ]);
   });
 });

@@ -84,6 +84,7 @@ describe.each(EXPECTED_TEMPLATES)('a new $template workplace', (expected) => {
       withholdingOn: false,
       withholdingPct: 10.21,
       tiers: [],
+      fixedPayByCourseId: Object.fromEntries(appData.courses.map(({ id }) => [id, null])),
       ...SALON_RULE_DEFAULTS,
     });
   });

@@ -1,7 +1,6 @@
 import { calculateDraft, isExtensionPaid } from '../../../src/domain/edits/treatmentDraft';
 import { saveTreatment } from '../../../src/domain/edits/treatments';
 import { buildAppData, buildTreatmentDraft, createContext } from '../../builders';
-import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 
 const appData = buildAppData({
   tiers: [{ minMonthlyNominations: 2, bonusPct: 5 }],
@@ -12,11 +11,11 @@ describe('calculateDraft', () => {
   const draft = buildTreatmentDraft(appData, { customerType: 'nominated' });
 
   test('counts a new treatment towards its own tier', () => {
-    expect(calculateDraft(appData, draft, DEFAULT_NOW).commission.appliedRatePct).toBe(65);
+    expect(calculateDraft(appData, draft).commission.appliedRatePct).toBe(65);
   });
 
   test('counts an edited treatment once', () => {
-    const { commission } = calculateDraft(appData, appData.treatments[0], DEFAULT_NOW);
+    const { commission } = calculateDraft(appData, appData.treatments[0]);
     expect(commission.appliedRatePct).toBe(60);
   });
 
@@ -26,7 +25,7 @@ describe('calculateDraft', () => {
       draft,
       createContext(),
     ).treatment;
-    const { commission } = calculateDraft(appData, draft, DEFAULT_NOW);
+    const { commission } = calculateDraft(appData, draft);
     expect(commission).toMatchObject({ appliedRatePct, commissionYen });
   });
 });

@@ -12,6 +12,7 @@ import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import { buildLedger } from '../../../src/presenters/ledger';
 import { sortBy, sumBy } from '../../../src/utils/arrays';
 import {
+  appendRecords,
   appendWorkplace,
   buildAppData,
   buildTreatmentDraft,
@@ -19,7 +20,7 @@ import {
   getScope,
   getTotals,
 } from '../../builders';
-import { createArbitraries } from '../support/arbitraries';
+import { createArbitraries, DATES } from '../support/arbitraries';
 import { applyEdit, createEditArbitraries } from '../support/editArbitraries';
 
 fc.configureGlobal({ seed: 1, numRuns: 50 });
@@ -28,7 +29,7 @@ const PAST_MONTHS = ['2025-12', '2026-09'];
 const MONTHS = [...PAST_MONTHS, '2026-10', '2026-11'];
 
 function listTotals(appData) {
-  return ['2026', ...MONTHS, '2026-10-23'].map((period) => getTotals(appData, period));
+  return ['2026', ...MONTHS, ...DATES].map((period) => getTotals(appData, period));
 }
 
 function sumTotals(totalsList) {
@@ -77,21 +78,19 @@ describe.each([
     );
   }
 
-  test('the order of entry changes no total under one set of terms', () => {
-    const workplaceWithPermutation = workplace.chain((description) => {
-      const { treatments } = description;
-      return fc.tuple(
-        fc.constant(description),
-        fc.shuffledSubarray(treatments, { minLength: treatments.length }),
+  test('the order of entry changes no figure under one history', () => {
+    const treatmentOrders = fc
+      .array(treatment, { minLength: 2 })
+      .chain((treatments) =>
+        fc.tuple(
+          fc.constant(treatments),
+          fc.shuffledSubarray(treatments, { minLength: treatments.length }),
+        ),
       );
+    assertAfterEdits([treatmentOrders], (appData, orders) => {
+      const [first, second] = orders.map((treatments) => appendRecords(appData, { treatments }));
+      expect(listTotals(second)).toEqual(listTotals(first));
     });
-    fc.assert(
-      fc.property(workplaceWithPermutation, ([description, treatments]) => {
-        expect(listTotals(buildAppData({ ...description, treatments }))).toEqual(
-          listTotals(buildAppData(description)),
-        );
-      }),
-    );
   });
 
   test('adding and then deleting a treatment restores every figure', () => {

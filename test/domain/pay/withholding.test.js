@@ -1,5 +1,6 @@
 import { listDates } from '../../../src/domain/dates';
 import { calculateTotals } from '../../../src/domain/pay/totals';
+import { suggestWithholding } from '../../../src/domain/pay/withholding';
 import {
   appendRecords,
   appendWorkplace,
@@ -60,11 +61,13 @@ test.each([
 });
 
 test('uses the rate of each treatment and floors their sum once', () => {
-  let appData = buildEarnings({ dates: ['2026-10-23'] });
+  let appData = buildEarnings({ dates: ['2026-09-23'] });
   appData = changePaySettings(appData, { withholdingPct: 3.05 });
-  appData = appendRecords(appData, { treatments: [{}] });
+  appData = appendRecords(appData, {
+    treatments: [{ date: '2026-09-23', shouldUseCurrentTerms: true }],
+  });
   // 510.5 + 152.5
-  expect(getWithholding(appData)).toBe(663);
+  expect(getWithholding(appData, '2026-09')).toBe(663);
 });
 
 test('adds each daily-paid day to the monthly-paid days of the same month', () => {
@@ -79,14 +82,27 @@ test('adds each daily-paid day to the monthly-paid days of the same month', () =
 
 test('withholds from the guarantee and the allowance at the rate of the day', () => {
   const workplace = { withholdingPct: 10, dailyGuaranteeYen: 12000, dailyAllowanceYen: 1000 };
-  let appData = buildEarnings({ dates: ['2026-10-23'], workplace });
+  let appData = buildEarnings({ dates: ['2026-09-23'], workplace });
   appData = changePaySettings(appData, { withholdingOn: false });
-  appData = appendRecords(appData, { treatments: [{}] });
+  appData = appendRecords(appData, {
+    treatments: [{ date: '2026-09-23', shouldUseCurrentTerms: true }],
+  });
   // 10% of the first treatment's 5,000, the 2,000 guarantee and the 1,000 allowance
-  expect(getWithholding(appData)).toBe(800);
+  expect(getWithholding(appData, '2026-09')).toBe(800);
 });
 
 test('is not lowered by the salon fee', () => {
   const appData = buildEarnings({ dates: ['2026-10-23'], workplace: { salonFeePerDayYen: 2000 } });
   expect(getWithholding(appData)).toBe(510);
+});
+
+test.each([
+  ['2026-09-10', 0],
+  ['2026-10-10', 1021],
+])('suggests for other pay of 10,000 on %s what that date withholds: %i', (date, expectedYen) => {
+  const appData = changePaySettings(buildAppData({ treatments: [{ date: '2026-09-10' }] }), {
+    withholdingOn: true,
+  });
+  const workplaceId = appData.meta.activeWorkplaceId;
+  expect(suggestWithholding(appData, { workplaceId, date, amountYen: 10000 })).toBe(expectedYen);
 });

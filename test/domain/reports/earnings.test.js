@@ -1,10 +1,11 @@
+import { listDays } from '../../../src/domain/pay/days';
 import { listEarnings } from '../../../src/domain/reports/earnings';
 import { sumBy } from '../../../src/utils/arrays';
 import { buildAppData, getScope } from '../../builders';
 import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
 function listPeriodEarnings(appData, period = '2026-10') {
-  return listEarnings(appData, getScope(appData, period));
+  return listEarnings(appData, listDays(appData, getScope(appData, period)));
 }
 
 test('lists each kind of earning with its count', () => {
@@ -75,8 +76,20 @@ test.each(REFERENCE_FIXTURES)(
   'adds up to commissionYen in every period of $name',
   ({ appData, cases }) => {
     const sums = cases.map((scope) =>
-      sumBy(listEarnings(appData, scope), (earning) => earning.amountYen),
+      sumBy(listEarnings(appData, listDays(appData, scope)), (earning) => earning.amountYen),
     );
     expect(sums).toEqual(cases.map(({ totals }) => totals.commissionYen));
   },
 );
+
+test('lists each bonus rule that paid', () => {
+  const appData = buildAppData({
+    workplace: { lateNightBonusYen: 800, tierBasis: 'treatments' },
+    tiers: [{ minMonthlyTreatments: 2, bonusPct: 0, bonusYen: 500 }],
+    treatments: [{}, { startTime: '23:30' }],
+  });
+  expect(listPeriodEarnings(appData).slice(1)).toEqual([
+    { kind: 'tierBonus', count: 2, amountYen: 1000 },
+    { kind: 'lateNightBonus', count: 1, amountYen: 800 },
+  ]);
+});

@@ -39,9 +39,10 @@ test('commission an hour includes the minutes of extensions', () => {
 });
 
 test('a month with only an expense has no averages', () => {
-  expect(buildPeriodReport('2026-06').averages).toEqual({
+  expect(buildPeriodReport('2026-06').averages).toMatchObject({
     takeHomePerDayYen: null,
     commissionPerHourYen: null,
+    takeHomePerShiftHourYen: null,
   });
 });
 

@@ -39,10 +39,10 @@ describe('suggestStartTime', () => {
   });
 
   test.each([
-    [0, '23:30', '23:59'],
+    [0, '04:30', '04:59'],
     [6, '05:30', '05:59'],
   ])(
-    'stops at the end of the day for a dayCutoffHour of %i',
+    'stops at the end of the night for a dayCutoffHour of %i',
     (dayCutoffHour, startTime, expectedTime) => {
       expect(suggestForToday({ workplace: { dayCutoffHour }, treatments: [{ startTime }] })).toBe(
         expectedTime,

@@ -8,7 +8,12 @@ import {
   PAY_CYCLES,
   PAY_METHODS,
   CUSTOMER_PAYMENT_METHODS,
+  PAY_ITEM_KINDS,
+  RATE_BASES,
+  ROUNDING_MODES,
+  ROUNDING_UNITS_YEN,
   TIER_BASES,
+  TIER_MINIMUM_FIELD_NAMES,
 } from '../../../src/domain/document/enums';
 import { MAX_YEN } from '../../../src/domain/document/limits';
 
@@ -21,11 +26,12 @@ const MAX_DISCOUNT_YEN = 3000;
 const yen = fc.oneof({ arbitrary: fc.nat(20000), weight: 9 }, fc.constantFrom(0, MAX_YEN));
 const percent = fc.nat(10000).map((basisPoints) => basisPoints / 100);
 const minutes = fc.integer({ min: 1, max: 600 });
+const time = fc.constantFrom('02:00', '12:00', '23:30');
 
 export const priceArbitrary = yen.map((amountYen) => Math.max(MAX_DISCOUNT_YEN, amountYen));
 
 /** Few dates, so that records share days and months. The default clock is in October 2026. */
-export const dateArbitrary = fc.constantFrom(
+export const DATES = [
   '2025-12-31',
   '2026-09-01',
   '2026-09-30',
@@ -33,12 +39,15 @@ export const dateArbitrary = fc.constantFrom(
   '2026-10-23',
   '2026-10-31',
   '2026-11-01',
-);
+];
+
+export const dateArbitrary = fc.constantFrom(...DATES);
 
 const expenseArbitrary = fc.record({
   date: dateArbitrary,
   category: fc.constantFrom(...EXPENSE_CATEGORIES),
   amountYen: fc.integer({ min: 1, max: MAX_YEN }),
+  businessUsePct: percent,
 });
 
 const PAY_FIELDS = {
@@ -51,10 +60,6 @@ const PAY_FIELDS = {
   nominationFeeSharePct: percent,
   withholdingOn: fc.boolean(),
   withholdingPct: percent,
-  tiers: fc.uniqueArray(
-    fc.record({ minMonthlyNominations: fc.integer({ min: 1, max: 4 }), bonusPct: percent }),
-    { selector: (tier) => tier.minMonthlyNominations, maxLength: 3 },
-  ),
 };
 
 const SALON_RULE_FIELDS = {
@@ -64,7 +69,6 @@ const SALON_RULE_FIELDS = {
   extensionPriceYen: yen,
   extensionFixedPayYen: fc.option(yen),
   discountPolicy: fc.constantFrom(...DISCOUNT_POLICIES),
-  tierBasis: fc.constantFrom(...TIER_BASES),
   dailyGuaranteeYen: yen,
   dailyAllowanceYen: yen,
   salonFeePerDayYen: yen,
@@ -73,11 +77,17 @@ const SALON_RULE_FIELDS = {
   salonFeeDailyCapYen: fc.option(yen),
   payCycle: fc.constantFrom(...PAY_CYCLES),
   dayCutoffHour: fc.nat(11),
+  rateBase: fc.constantFrom(...RATE_BASES),
+  lateNightBonusYen: yen,
+  lateNightBonusStartTime: time,
+  hourlyGuaranteeYen: yen,
+  roundingUnitYen: fc.constantFrom(...ROUNDING_UNITS_YEN),
+  roundingMode: fc.constantFrom(...ROUNDING_MODES),
 };
 
 const TREATMENT_FIELDS = {
   date: dateArbitrary,
-  startTime: fc.constantFrom('02:00', '12:00', '23:30'),
+  startTime: time,
   courseName: fc.constantFrom(...COURSE_NAMES),
   customerType: fc.constantFrom(...CUSTOMER_TYPES),
   optionNames: fc.shuffledSubarray(OPTION_NAMES),
@@ -96,12 +106,44 @@ const COURSE_RULE_FIELDS = {
 };
 
 const RULE_COLLECTIONS = {
-  attendances: fc.array(fc.record({ date: dateArbitrary }), { maxLength: 3 }),
+  attendances: fc.array(
+    fc.oneof(
+      fc.record({ date: dateArbitrary }),
+      fc.record({ date: dateArbitrary, startTime: time, endTime: fc.constant('04:10') }),
+    ),
+    { maxLength: 3 },
+  ),
+  payItems: fc.array(
+    fc.record({
+      date: dateArbitrary,
+      kind: fc.constantFrom(...PAY_ITEM_KINDS),
+      amountYen: fc.integer({ min: 1000, max: MAX_YEN }),
+      withholdingYen: fc.nat(1000),
+    }),
+    { maxLength: 3 },
+  ),
   payouts: fc.array(
     fc.record({ period: fc.oneof(dateArbitrary, fc.constant('2026-09')), receivedYen: yen }),
     { maxLength: 3 },
   ),
 };
+
+function addCardSales(fields) {
+  if (fields.paymentMethod !== 'split') return fields;
+  return { ...fields, cardSalesYen: MAX_DISCOUNT_YEN - fields.discountYen };
+}
+
+function createTiersArbitrary(tierBasis, bonusFields) {
+  const minimumFieldName = TIER_MINIMUM_FIELD_NAMES[tierBasis];
+  const minimum = fc.integer({ min: 1, max: tierBasis === 'sales' ? 60000 : 4 });
+  return fc.record({
+    tierBasis: fc.constant(tierBasis),
+    tiers: fc.uniqueArray(fc.record({ [minimumFieldName]: minimum, ...bonusFields }), {
+      selector: (tier) => tier[minimumFieldName],
+      maxLength: 3,
+    }),
+  });
+}
 
 function createMenuArbitrary(names, fields) {
   return fc.tuple(...names.map((name) => fc.record({ name: fc.constant(name), ...fields })));
@@ -111,8 +153,17 @@ function createMenuArbitrary(names, fields) {
 export function createArbitraries({ hasSalonRules }) {
   const addRuleFields = (fields, ruleFields) =>
     hasSalonRules ? { ...fields, ...ruleFields } : fields;
-  const payFields = fc.record(addRuleFields(PAY_FIELDS, SALON_RULE_FIELDS));
-  const treatment = fc.record(addRuleFields(TREATMENT_FIELDS, TREATMENT_RULE_FIELDS));
+  const tierBases = hasSalonRules ? TIER_BASES : ['allNominations'];
+  const bonusFields = addRuleFields({ bonusPct: percent }, { bonusYen: yen });
+  const payFields = fc
+    .tuple(
+      fc.record(addRuleFields(PAY_FIELDS, SALON_RULE_FIELDS)),
+      fc.oneof(...tierBases.map((tierBasis) => createTiersArbitrary(tierBasis, bonusFields))),
+    )
+    .map(([fields, tierFields]) => ({ ...fields, ...tierFields }));
+  const treatment = fc
+    .record(addRuleFields(TREATMENT_FIELDS, TREATMENT_RULE_FIELDS))
+    .map(addCardSales);
   const collections = addRuleFields(
     {
       treatments: fc.array(treatment, { minLength: 1 }),

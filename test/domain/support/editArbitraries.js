@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 import { deleteAttendance } from '../../../src/domain/edits/attendances';
 import { deleteExpense } from '../../../src/domain/edits/expenses';
 import { deleteMenuItem, updateMenuItem } from '../../../src/domain/edits/menu';
+import { deletePayout } from '../../../src/domain/edits/payouts';
 import { recalculateFromDate } from '../../../src/domain/edits/recalculation';
 import { deleteTreatment } from '../../../src/domain/edits/treatments';
-import { deletePayout } from '../../../src/domain/reports/payoutCheck';
 import { appendRecords, changePaySettings, createContext, editTreatment } from '../../builders';
 import { dateArbitrary, priceArbitrary } from './arbitraries';
 

@@ -76,7 +76,7 @@ function planExpense({ date, amountYen, index, isNew }, { appData, workplace }) 
 function planAttendance({ date }, { workplace }) {
   const input = { workplaceId: workplace.id, date };
   return {
-    actionName: 'addAttendance',
+    actionName: 'saveAttendance',
     input,
     canChange: createMonthPredicate(input),
     savedIn: 'attendances',
@@ -116,8 +116,7 @@ function planPaySettings({ fields, shouldApplyToMonth }, { workplace, now }) {
     actionName: 'savePaySettings',
     input: { workplaceId: workplace.id, fields, shouldApplyToMonth },
     isUndoable: true,
-    canChange: ({ period, workplaceId }) =>
-      shouldApplyToMonth && workplaceId === workplace.id && period >= currentMonth,
+    canChange: ({ period, workplaceId }) => workplaceId === workplace.id && period >= currentMonth,
   };
 }
 

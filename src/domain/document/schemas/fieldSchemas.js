@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  MAX_CLOSING_DAY,
   MAX_DAY_CUTOFF_HOUR,
   MAX_MINUTES,
   MAX_NAME_LENGTH,
@@ -19,9 +20,11 @@ export const minutesSchema = z.int().min(1).max(MAX_MINUTES);
 export const extensionMinutesSchema = z.int().min(0).max(MAX_MINUTES);
 export const tierMinimumSchema = z.int().min(1).max(MAX_TIER_MINIMUM);
 export const dayCutoffHourSchema = z.int().min(0).max(MAX_DAY_CUTOFF_HOUR);
+export const closingDaySchema = z.int().min(1).max(MAX_CLOSING_DAY);
 
 // zod measures strings in code points, so an emoji or a rare kanji counts as one character.
 export const nameSchema = z.string().regex(/\S/).max(MAX_NAME_LENGTH);
+export const payeeSchema = z.string().max(MAX_NAME_LENGTH);
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 
 /** A local date, YYYY-MM-DD. The limit on future dates needs a clock, so the forms apply it. */

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 
 import { mapValues, pickBy } from '../../../utils/objects';
-import { DISCOUNT_POLICIES, PAY_CYCLES, PAY_METHODS, TIER_BASES } from '../enums';
-import { minutesSchema, percentSchema, yenSchema } from './fieldSchemas';
+import {
+  DISCOUNT_POLICIES,
+  PAY_CYCLES,
+  PAY_METHODS,
+  RATE_BASES,
+  ROUNDING_MODES,
+  ROUNDING_UNITS_YEN,
+  TIER_BASES,
+} from '../enums';
+import { minutesSchema, percentSchema, timeSchema, yenSchema } from './fieldSchemas';
 
 /**
  * The fields that a Workplace and its PayTerms share. A field with a `defaultValue` is a salon rule:
@@ -32,6 +40,12 @@ const PAY_FIELDS = {
   salonFeePct: { schema: percentSchema, defaultValue: 0 },
   salonFeeDailyCapYen: { schema: yenSchema.nullable(), defaultValue: null },
   payCycle: { schema: z.enum(PAY_CYCLES), defaultValue: 'monthly' },
+  rateBase: { schema: z.enum(RATE_BASES), defaultValue: 'price' },
+  lateNightBonusYen: { schema: yenSchema, defaultValue: 0 },
+  lateNightBonusStartTime: { schema: timeSchema, defaultValue: '23:00' },
+  hourlyGuaranteeYen: { schema: yenSchema, defaultValue: 0 },
+  roundingUnitYen: { schema: z.literal(ROUNDING_UNITS_YEN), defaultValue: 1 },
+  roundingMode: { schema: z.enum(ROUNDING_MODES), defaultValue: 'down' },
 };
 
 const SALON_RULE_FIELDS = pickBy(PAY_FIELDS, (field) => 'defaultValue' in field);

@@ -4,9 +4,11 @@ import {
   CUSTOMER_PAYMENT_METHODS,
   CUSTOMER_TYPES,
   EXPENSE_CATEGORIES,
+  PAY_ITEM_KINDS,
   TEMPLATE_IDS,
 } from '../enums';
 import {
+  closingDaySchema,
   dateSchema,
   dayCutoffHourSchema,
   extensionMinutesSchema,
@@ -16,6 +18,7 @@ import {
   nameSchema,
   noteSchema,
   optionIdsSchema,
+  payeeSchema,
   percentSchema,
   positiveYenSchema,
   signedYenSchema,
@@ -28,9 +31,17 @@ import { PAY_FIELD_SCHEMAS } from './payFields';
 
 const workplaceRecordFields = { id: idSchema, workplaceId: idSchema };
 const listItemFields = { name: nameSchema, sortOrder: z.int(), archived: z.boolean() };
-const tierFields = { minMonthlyNominations: tierMinimumSchema, bonusPct: percentSchema };
 const optionPriceFields = { priceYen: yenSchema, sharePct: percentSchema };
 const fixedPaySchema = z.object({ free: yenSchema, nominated: yenSchema, regular: yenSchema });
+
+// A tier has the one minimum that its tierBasis names. integrity.js checks that.
+const tierFields = {
+  minMonthlyNominations: tierMinimumSchema.optional(),
+  minMonthlyTreatments: tierMinimumSchema.optional(),
+  minMonthlySalesYen: positiveYenSchema.optional(),
+  bonusPct: percentSchema,
+  bonusYen: yenSchema.optional(),
+};
 
 export const workplaceSchema = z.object({
   id: idSchema,
@@ -39,6 +50,7 @@ export const workplaceSchema = z.object({
   ...PAY_FIELD_SCHEMAS,
   hasReviewedRates: z.boolean().optional(),
   dayCutoffHour: dayCutoffHourSchema.optional(),
+  closingDay: closingDaySchema.nullish(),
   createdAt: timestampSchema,
 });
 
@@ -62,6 +74,13 @@ export const payTermsSchema = z.object({
   ...workplaceRecordFields,
   ...PAY_FIELD_SCHEMAS,
   tiers: z.array(z.object(tierFields)),
+  fixedPayByCourseId: z.record(idSchema, fixedPaySchema.nullable()).optional(),
+});
+
+export const payTermsHistoryEntrySchema = z.object({
+  ...workplaceRecordFields,
+  startDate: dateSchema,
+  payTermsId: idSchema,
 });
 
 export const treatmentSchema = z.object({
@@ -80,6 +99,7 @@ export const treatmentSchema = z.object({
   discountYen: yenSchema.optional(),
   adjustmentYen: signedYenSchema.optional(),
   paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS).optional(),
+  cardSalesYen: yenSchema.optional(),
   payTermsId: idSchema,
   appliedRatePct: percentSchema,
   // A sum of typed amounts, so it may exceed MAX_YEN.
@@ -95,18 +115,31 @@ export const expenseSchema = z.object({
   category: z.enum(EXPENSE_CATEGORIES),
   amountYen: positiveYenSchema,
   memo: noteSchema,
+  payee: payeeSchema.optional(),
+  businessUsePct: percentSchema.optional(),
+  createdAt: timestampSchema.optional(),
 });
 
 export const attendanceSchema = z.object({
   ...workplaceRecordFields,
   date: dateSchema,
-  payTermsId: idSchema,
+  startTime: timeSchema.nullish(),
+  endTime: timeSchema.nullish(),
+});
+
+export const payItemSchema = z.object({
+  ...workplaceRecordFields,
+  date: dateSchema,
+  kind: z.enum(PAY_ITEM_KINDS),
+  amountYen: positiveYenSchema,
+  withholdingYen: yenSchema,
+  memo: noteSchema,
+  createdAt: timestampSchema,
 });
 
 export const payoutSchema = z.object({
   ...workplaceRecordFields,
   period: z.union([dateSchema, monthSchema]),
-  // Totals may exceed MAX_YEN, and are negative when salon fees exceed income.
-  expectedYen: z.int(),
+  // May exceed MAX_YEN, and is negative when it was paid to the salon.
   receivedYen: z.int(),
 });

@@ -72,7 +72,7 @@ describe.each([
 });
 
 describe('when schemaVersion is newer', () => {
-  const entries = [[ROOT_KEY, '{"meta":{"schemaVersion":2},"pageSlots":"another format"}']];
+  const entries = [[ROOT_KEY, '{"meta":{"schemaVersion":999},"pageSlots":"another format"}']];
 
   test('reports unsupportedSchemaVersion', async () => {
     expect(await createHarness(entries).repository.loadAppData()).toEqual({

@@ -1,6 +1,6 @@
 import { createAppDataRepository } from '../../../../src/services/storage/appDataRepository';
 import { createMemoryStorage } from '../../../fakes/createMemoryStorage';
-import backup from '../../../fixtures/backup-basic.json';
+import backup from '../../../fixtures/backup-dated-rates.json';
 
 export const ROOT_KEY = 'tedori/appData';
 export const FIRST_PAGE_KEY = 'tedori/appData/treatments/0/a';
