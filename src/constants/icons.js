@@ -6,10 +6,3 @@ export const TEMPLATE_ICONS = {
   aroma: 'flower-outline',
   custom: 'options-outline',
 };
-
-export const EXPENSE_CATEGORY_ICONS = {
-  transport: 'train-outline',
-  supplies: 'water-outline',
-  clothing: 'shirt-outline',
-  other: 'receipt-outline',
-};

@@ -6,7 +6,8 @@ import { listDays } from '../domain/pay/days';
 import { getRecordPayTerms } from '../domain/pay/payTerms';
 import { calculateSales } from '../domain/pay/sales';
 import { toShiftMinutes } from '../domain/times';
-import { CUSTOMER_TYPE_LABELS, EXPENSE_CATEGORY_LABELS } from '../presenters/labels';
+import { EXPENSE_CATEGORY_DETAILS } from '../presenters/expenseCategories';
+import { CUSTOMER_TYPE_LABELS } from '../presenters/labels';
 import { findById, sortBy } from '../utils/arrays';
 
 const COLUMNS = [
@@ -48,7 +49,7 @@ function createDayRuleRows(day) {
 }
 
 function createExpenseRow({ category, amountYen }) {
-  return { type: 'expense', course: EXPENSE_CATEGORY_LABELS[category], expense: amountYen };
+  return { type: 'expense', course: EXPENSE_CATEGORY_DETAILS[category].label, expense: amountYen };
 }
 
 function createDayRows(appData, day) {

@@ -6,7 +6,8 @@ import {
   sumTakeHomeByWorkplace,
 } from '../domain/reports/breakdowns';
 import { findById, sortBy } from '../utils/arrays';
-import { CUSTOMER_TYPE_LABELS, EXPENSE_CATEGORY_LABELS } from './labels';
+import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
+import { CUSTOMER_TYPE_LABELS } from './labels';
 
 function addLabels(rows, getLabel) {
   return rows.map((row) => ({ ...row, label: getLabel(row.key) }));
@@ -28,7 +29,7 @@ export function listCommissionByCourse(appData, scope) {
 
 export function listExpensesByCategory(appData, scope) {
   const rows = sumExpensesByCategory(appData, scope);
-  return sortLargestFirst(addLabels(rows, (category) => EXPENSE_CATEGORY_LABELS[category]));
+  return sortLargestFirst(addLabels(rows, (category) => EXPENSE_CATEGORY_DETAILS[category].label));
 }
 
 export function listTakeHomeByWorkplace(appData, scope) {

@@ -24,20 +24,6 @@ export const DISCOUNT_POLICY_LABELS = {
   therapist: 'I cover it',
 };
 
-export const EXPENSE_CATEGORY_LABELS = {
-  rent: 'Room rent',
-  transport: 'Transport',
-  communication: 'Phone',
-  advertising: 'Advertising',
-  gifts: 'Gifts',
-  supplies: 'Supplies',
-  clothing: 'Clothing',
-  beauty: 'Beauty',
-  training: 'Training',
-  fees: 'Fees',
-  other: 'Other',
-};
-
 export const EARNING_LABELS = {
   course: 'Courses',
   fixedPayCourse: 'Fixed-pay courses',

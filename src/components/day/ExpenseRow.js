@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
-import { EXPENSE_CATEGORY_LABELS } from '../../presenters/labels';
+import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';
@@ -9,11 +8,11 @@ import RecordRow from './RecordRow';
 
 export default function ExpenseRow({ expense: { id, category, amountYen, memo } }) {
   const navigation = useNavigation();
-  const title = EXPENSE_CATEGORY_LABELS[category];
+  const { label: title, icon } = EXPENSE_CATEGORY_DETAILS[category];
   return (
     <RecordRow
       label={joinAccessibilityLabel(title, memo)}
-      leading={<IconTile icon={EXPENSE_CATEGORY_ICONS[category]} tone="warning" />}
+      leading={<IconTile icon={icon} tone="warning" />}
       title={title}
       amountYen={-amountYen}
       onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}

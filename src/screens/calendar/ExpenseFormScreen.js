@@ -8,21 +8,18 @@ import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import FormScreen from '../../components/layout/FormScreen';
 import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
-import { EXPENSE_CATEGORY_ICONS } from '../../constants/icons';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useServices } from '../../hooks/useServices';
-import { EXPENSE_CATEGORY_LABELS } from '../../presenters/labels';
+import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
 import { formatLongDate } from '../../utils/formatDate';
 import { toInputText } from '../../utils/formatText';
 
-const CATEGORY_CHOICES = Object.entries(EXPENSE_CATEGORY_LABELS).map(([value, title]) => ({
-  value,
-  title,
-  icon: EXPENSE_CATEGORY_ICONS[value],
-}));
+const CATEGORY_CHOICES = Object.entries(EXPENSE_CATEGORY_DETAILS).map(
+  ([value, { label, icon }]) => ({ value, title: label, icon }),
+);
 
 function toFormValues({ amountYen, ...fields }) {
   return { category: 'transport', memo: '', ...fields, amountYen: toInputText(amountYen) };
@@ -50,7 +47,7 @@ export default function ExpenseFormScreen({ navigation, route }) {
 
   async function confirmDeletion() {
     const { id, category, date } = storedExpense;
-    const message = `${EXPENSE_CATEGORY_LABELS[category]} on ${formatLongDate(date)}.`;
+    const message = `${EXPENSE_CATEGORY_DETAILS[category].label} on ${formatLongDate(date)}.`;
     if (!(await showDialog(createDeletionDialog('expense', message)))) return;
     deleteExpense(id);
     showToast({ message: 'Expense deleted', canUndo: true });
