@@ -2,8 +2,14 @@ import { getMonth, getWeekdayIndex } from '../../src/domain/dates';
 import { isNomination } from '../../src/domain/pay/tiers';
 import { createRandom } from './createRandom';
 import { getSampleToday, listPrecedingDates, planExpenseDay, planShift } from './dayPlans';
+import {
+  DEMO_HINOKI_PROFILE,
+  DEMO_KAORI_PROFILE,
+  DEMO_MIDORI_PROFILE,
+  DEMO_PROFILES,
+} from './demoProfiles';
+import { addDemoRecords } from './demoRecords';
 import { generateAppData } from './generateAppData';
-import { HINOKI_PROFILE, MIDORI_PROFILE } from './salonProfiles';
 
 const SEED = 25;
 const HISTORY_DAY_COUNT = 730;
@@ -14,12 +20,13 @@ const TIER_SPACING = 10;
 const TIER_ROUNDING = 5;
 
 // The index of a weight is the day's number of treatments.
-const HINOKI_SHIFT = { profile: HINOKI_PROFILE, probability: 0.92, weights: [1, 2, 7, 10, 5] };
-const MIDORI_SHIFT = { profile: MIDORI_PROFILE, probability: 0.75, weights: [0, 0, 1, 3, 4] };
+const HINOKI_SHIFT = { profile: DEMO_HINOKI_PROFILE, probability: 0.92, weights: [1, 2, 7, 10, 5] };
+const MIDORI_SHIFT = { profile: DEMO_MIDORI_PROFILE, probability: 0.75, weights: [0, 0, 1, 3, 4] };
+const KAORI_SHIFT = { profile: DEMO_KAORI_PROFILE, probability: 0.4, weights: [0, 1, 2, 4, 2] };
 
 /** From Sunday to Saturday. */
 const WEEKLY_SCHEDULE = [
-  null,
+  KAORI_SHIFT,
   MIDORI_SHIFT,
   HINOKI_SHIFT,
   HINOKI_SHIFT,
@@ -36,14 +43,14 @@ function planPastDay(random, date) {
     return planShift(random, { date, profile: shift.profile, treatmentCount });
   }
   return random.getBoolean(EXPENSE_DAY_PROBABILITY)
-    ? planExpenseDay(random, { date, profile: HINOKI_PROFILE })
+    ? planExpenseDay(random, { date, profile: DEMO_HINOKI_PROFILE })
     : null;
 }
 
 /** Returns tiers with round minimums, one of which `month` is at most TIER_ROUNDING short of. */
 function createTiers(dayPlans, month) {
   const nominationCount = dayPlans
-    .filter(({ date, profile }) => profile === HINOKI_PROFILE && getMonth(date) === month)
+    .filter(({ date, profile }) => profile === DEMO_HINOKI_PROFILE && getMonth(date) === month)
     .flatMap((dayPlan) => dayPlan.treatments)
     .filter(isNomination).length;
   const nextMinimum = (Math.floor(nominationCount / TIER_ROUNDING) + 1) * TIER_ROUNDING;
@@ -55,7 +62,7 @@ function createTiers(dayPlans, month) {
     }));
 }
 
-/** Returns two years of records at two workplaces, ending on the business date of `now`. */
+/** Returns two years of records at three workplaces, ending on the business date of `now`. */
 export function createDemoAppData(now) {
   const random = createRandom(SEED);
   const today = getSampleToday(now);
@@ -63,11 +70,17 @@ export function createDemoAppData(now) {
     ...listPrecedingDates(today, HISTORY_DAY_COUNT).map((date) => planPastDay(random, date)),
     planShift(random, {
       date: today,
-      profile: HINOKI_PROFILE,
+      profile: DEMO_HINOKI_PROFILE,
       treatmentCount: 3,
       startTime: '13:00',
       hasExpense: true,
     }),
   ].filter(Boolean);
-  return generateAppData({ dayPlans, tiers: createTiers(dayPlans, getMonth(today)), now, random });
+  return generateAppData({
+    profiles: DEMO_PROFILES,
+    dayPlans: addDemoRecords(dayPlans),
+    tiers: createTiers(dayPlans, getMonth(today)),
+    now,
+    random,
+  });
 }

@@ -48,5 +48,11 @@ export function createLargeAppData({ treatmentCount, now, seed = 1 }) {
       treatmentCount: countTreatmentsBefore(index + 1) - countTreatmentsBefore(index),
     }),
   );
-  return generateAppData({ dayPlans, tiers: TIERS, now, random });
+  return generateAppData({
+    profiles: [HINOKI_PROFILE, MIDORI_PROFILE],
+    dayPlans,
+    tiers: TIERS,
+    now,
+    random,
+  });
 }

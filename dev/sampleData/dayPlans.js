@@ -1,5 +1,6 @@
 // A day plan is what the therapist did on one date, before it has ids or amounts of pay:
-// `{ date, profile, isWorked, treatments, expenses }`. Menu items are referred to by name.
+// `{ date, profile, isWorked, treatments, expenses }`, and optionally `shiftHours` and `payItems`.
+// Menu items are referred to by name.
 import { getBusinessDate, offsetPeriod } from '../../src/domain/dates';
 import { CUSTOMER_TYPES } from '../../src/domain/document/enums';
 import { TEMPLATES } from '../../src/domain/edits/templates';

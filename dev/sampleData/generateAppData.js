@@ -3,8 +3,9 @@ import dayjs from 'dayjs';
 import { getDayOfMonth, getFirstDate, getMonth, getYear } from '../../src/domain/dates';
 import { saveAttendance } from '../../src/domain/edits/attendances';
 import { saveExpense } from '../../src/domain/edits/expenses';
+import { savePayItem } from '../../src/domain/edits/payItems';
 import { findPayout, savePayout } from '../../src/domain/edits/payouts';
-import { calculateTotals } from '../../src/domain/pay/totals';
+import { calculatePayPeriodTotals, calculateTotals } from '../../src/domain/pay/totals';
 import { findById, groupBy } from '../../src/utils/arrays';
 import { getSampleToday } from './dayPlans';
 import { addMonthTreatments } from './sampleTreatments';
@@ -21,27 +22,41 @@ function addPayout(appData, { date, workplaceId }, context) {
   const scope = { period: isPaidDaily ? date : getMonth(date), workplaceId };
   if (today.startsWith(scope.period) || findPayout(appData, scope)) return appData;
 
-  const expectedYen = calculateTotals(appData, scope).expectedPayoutYen;
+  const calculateDue = isPaidDaily ? calculateTotals : calculatePayPeriodTotals;
+  const expectedYen = calculateDue(appData, scope).expectedPayoutYen;
   const isShort = getDayOfMonth(date) === SHORT_PAYOUT_DAY_OF_MONTH;
   const receivedYen = expectedYen - (isShort ? random.pickItem(SHORTFALLS_YEN) : 0);
   return savePayout(appData, { ...scope, receivedYen }, context);
 }
 
-/** Adds a day's expenses, attendance and payout. Its month's treatments must be in `appData`. */
+/** Adds a day's other records. Its month's treatments must already be in `appData`. */
 function addDayRecords(appData, dayPlan, context) {
   const { date, workplaceId } = dayPlan;
   let nextAppData = appData;
   for (const expense of dayPlan.expenses) {
     nextAppData = saveExpense(nextAppData, { workplaceId, date, ...expense }, context);
   }
+  for (const payItem of dayPlan.payItems ?? []) {
+    nextAppData = savePayItem(nextAppData, { workplaceId, date, ...payItem }, context);
+  }
   if (!dayPlan.isWorked) return nextAppData;
-  if (dayPlan.treatments.length === 0) nextAppData = saveAttendance(nextAppData, dayPlan, context);
+  if (dayPlan.shiftHours || dayPlan.treatments.length === 0) {
+    nextAppData = saveAttendance(
+      nextAppData,
+      { workplaceId, date, ...dayPlan.shiftHours },
+      context,
+    );
+  }
   return addPayout(nextAppData, dayPlan, context);
 }
 
 function addMonthRecords(appData, { month, dayPlans }, context) {
   const yearsAgo = Number(getYear(context.today)) - Number(getYear(month));
-  let nextAppData = applyYearlyRates(appData, { yearsAgo, today: getFirstDate(month) }, context);
+  let nextAppData = applyYearlyRates(
+    appData,
+    { profiles: context.profiles, yearsAgo, today: getFirstDate(month) },
+    context,
+  );
   nextAppData = addMonthTreatments(nextAppData, { month, dayPlans }, context);
   for (const dayPlan of dayPlans) {
     nextAppData = addDayRecords(nextAppData, dayPlan, context);
@@ -50,10 +65,10 @@ function addMonthRecords(appData, { month, dayPlans }, context) {
 }
 
 /** Returns the document that logging `dayPlans`, which are in date order, would have produced. */
-export function generateAppData({ dayPlans, tiers, now, random }) {
-  const context = { now, createId: random.createId, random, today: getSampleToday(now) };
+export function generateAppData({ profiles, dayPlans, tiers, now, random }) {
+  const context = { now, createId: random.createId, random, profiles, today: getSampleToday(now) };
   const firstRunAt = dayjs(dayPlans[0].date).toDate();
-  let appData = createSampleWorkplaces(tiers, { ...context, now: firstRunAt });
+  let appData = createSampleWorkplaces({ profiles, tiers }, { ...context, now: firstRunAt });
 
   const dayPlansByMonth = groupBy(
     dayPlans.map((plan) => ({ ...plan, workplaceId: getWorkplaceId(appData, plan.profile) })),

@@ -1,7 +1,7 @@
 // A profile holds a sample workplace's settings and the distributions of its records. Weights follow
 // the order of the template's courses and of CUSTOMER_TYPES.
 
-/** Daily pay, with every kind of salon rule and some shifts past midnight. */
+/** Daily pay, with many salon rules and some shifts past midnight. */
 export const HINOKI_PROFILE = {
   name: 'Salon Hinoki',
   template: 'mensEsthetic',
@@ -47,5 +47,3 @@ export const MIDORI_PROFILE = {
   adjustmentProbability: 0,
   cardProbability: 0,
 };
-
-export const SALON_PROFILES = [HINOKI_PROFILE, MIDORI_PROFILE];
