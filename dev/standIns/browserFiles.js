@@ -1,10 +1,10 @@
-const MIME_TYPE_BY_FILE_TYPE = { json: 'application/json', csv: 'text/csv' };
+const MIME_TYPE_BY_FILE_TYPE = { json: 'application/json', csv: 'text/csv', txt: 'text/plain' };
 
 const objectUrls = [];
 
-async function shareTextFile({ fileName, text, fileType }) {
+async function shareFile({ fileName, fileType, content }) {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: MIME_TYPE_BY_FILE_TYPE[fileType] }));
+  link.href = URL.createObjectURL(new Blob([content], { type: MIME_TYPE_BY_FILE_TYPE[fileType] }));
   link.download = fileName;
   link.click();
   objectUrls.push(link.href);
@@ -31,4 +31,4 @@ async function clearCache() {
   objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
 }
 
-export const browserFiles = { shareTextFile, pickFile, clearCache };
+export const browserFiles = { shareFile, pickFile, clearCache };

@@ -18,9 +18,9 @@ export function useFileSharing() {
   }
 
   return {
-    shareTextFile: ({ fileName, fileType, createText }) =>
+    shareFile: ({ fileName, fileType, createContent }) =>
       runShareTask(async () =>
-        files.shareTextFile({ fileName, fileType, text: await createText() }),
+        files.shareFile({ fileName, fileType, content: await createContent() }),
       ),
     sharePdf: ({ fileName, createHtml }) =>
       runShareTask(() => pdf.sharePdf({ fileName, html: createHtml() })),

@@ -21,15 +21,15 @@ export function createOverlayStore() {
     touchBlock: null,
 
     actions: {
-      /** Takes the props of Dialog. Resolves to true when the user confirms. */
+      /** Takes the props of Dialog. Resolves to true or the chosen value, or to false if cancelled. */
       showDialog(options) {
         get().dialog?.resolve(false);
         get().actions.blockTouches();
         return new Promise((resolve) => set({ dialog: addId({ ...options, resolve }) }));
       },
 
-      closeDialog(isConfirmed) {
-        get().dialog?.resolve(isConfirmed);
+      closeDialog(result) {
+        get().dialog?.resolve(result);
         get().actions.blockTouches();
         set({ dialog: null });
       },

@@ -9,7 +9,7 @@ export function createFakeFiles() {
     setPickedFile(file) {
       pickedFile = file;
     },
-    async shareTextFile(file) {
+    async shareFile(file) {
       files.sharedFiles.push(file);
     },
     async pickFile() {

@@ -176,7 +176,7 @@ test('a backup brings back the records of a deleted workplace', async () => {
   await deleteWorkplace('Salon Hinoki');
   expect((await loadStoredAppData(services)).treatments).toHaveLength(1);
 
-  await pickBackupFile(services, services.files.sharedFiles[0].text);
+  await pickBackupFile(services, services.files.sharedFiles[0].content);
   await pressButtons('Restore');
 
   expect(await loadStoredAppData(services)).toEqual({

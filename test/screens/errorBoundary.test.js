@@ -38,7 +38,7 @@ test('"Try again" returns to the calendar', async () => {
 test('the records can be saved as a backup', async () => {
   await pressButtons('Save a backup');
 
-  expect(JSON.parse(services.files.sharedFiles[0].text)).toEqual({
+  expect(JSON.parse(services.files.sharedFiles[0].content)).toEqual({
     ...FAULTY_APP_DATA,
     meta: { ...FAULTY_APP_DATA.meta, lastBackupAt: services.clock.getNow().toISOString() },
   });

@@ -27,9 +27,9 @@ describe('backup', () => {
   test('shares all data as a dated JSON file', async () => {
     await pressButtons('Create backup file');
 
-    const [{ fileName, text }] = services.files.sharedFiles;
+    const [{ fileName, content }] = services.files.sharedFiles;
     expect(fileName).toBe('tedori-backup-2026-10-23.json');
-    expect(JSON.parse(text)).toEqual({
+    expect(JSON.parse(content)).toEqual({
       ...appData,
       meta: { ...appData.meta, lastBackupAt: services.clock.getNow().toISOString() },
     });
@@ -49,9 +49,7 @@ describe('backup', () => {
   });
 
   test('a file that cannot be written shows an error and cannot be confirmed', async () => {
-    jest
-      .spyOn(services.files, 'shareTextFile')
-      .mockRejectedValue(new Error('No space left on device'));
+    jest.spyOn(services.files, 'shareFile').mockRejectedValue(new Error('No space left on device'));
 
     await pressButtons('Create backup file');
 
@@ -107,7 +105,7 @@ describe('CSV', () => {
   });
 
   function listExportedDates() {
-    return files.sharedFiles[0].text.match(/^[\d-]{10}/gm);
+    return files.sharedFiles[0].content.match(/^[\d-]{10}/gm);
   }
 
   test('exports this month at the active workplace', async () => {
@@ -119,7 +117,7 @@ describe('CSV', () => {
       '2026-10-23,Salon Hinoki,expense,Transport,,,,,1000',
     ].join('\r\n');
     expect(files.sharedFiles).toEqual([
-      { fileName: 'tedori-records-2026-10.csv', fileType: 'csv', text },
+      { fileName: 'tedori-records-2026-10.csv', fileType: 'csv', content: text },
     ]);
   });
 

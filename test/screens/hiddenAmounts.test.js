@@ -203,7 +203,7 @@ describe('with amounts hidden', () => {
 
     await pressButtons('Export');
 
-    expect(services.files.sharedFiles[0].text).toContain('Hot stone,11000,6900,');
+    expect(services.files.sharedFiles[0].content).toContain('Hot stone,11000,6900,');
   });
 
   test('a PDF keeps its figures', async () => {

@@ -151,7 +151,7 @@ describe('damaged storage', () => {
 
     await pressButtons('Save a copy of the damaged data');
 
-    expect(JSON.parse(files.sharedFiles[0].text)).toEqual({
+    expect(JSON.parse(files.sharedFiles[0].content)).toEqual({
       [APP_DATA_KEY]: '{"meta":',
       [PAGE_KEY]: damagedValues.get(PAGE_KEY),
     });

@@ -9,14 +9,14 @@ export function useBackupSharing() {
   const appData = useAppData();
   const today = useToday();
   const { clock } = useServices();
-  const { shareTextFile } = useFileSharing();
+  const { shareFile } = useFileSharing();
 
   return function shareBackup() {
-    return shareTextFile({
+    return shareFile({
       fileName: `tedori-backup-${today}.json`,
       fileType: 'json',
       // The file records its own time, so that restoring it does not ask for another backup.
-      createText: () => serializeBackup(markBackedUp(appData, clock.getNow())),
+      createContent: () => serializeBackup(markBackedUp(appData, clock.getNow())),
     });
   };
 }

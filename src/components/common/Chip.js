@@ -3,10 +3,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function Chip({ label, icon, isSelected, ...props }) {
+/** With `hasMenu` it ends in a caret, and shows no tick when selected. */
+export default function Chip({ label, icon, isSelected, hasMenu, ...props }) {
   const { tw } = useTheme();
   const color = isSelected ? 'accent' : 'text';
-  const visibleIcon = isSelected ? 'checkmark' : icon;
+  const visibleIcon = isSelected && !hasMenu ? 'checkmark' : icon;
   return (
     <Touchable
       aria-label={label}
@@ -20,6 +21,7 @@ export default function Chip({ label, icon, isSelected, ...props }) {
       <AppText variant={isSelected ? 'strong' : 'body'} color={color} style={tw`shrink`}>
         {label}
       </AppText>
+      {hasMenu && <Icon name="caret-down" size={12} color={color} />}
     </Touchable>
   );
 }

@@ -6,39 +6,71 @@ import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from './Amount';
 import AppText from './AppText';
 import Caption from './Caption';
+import Icon from './Icon';
 import LabelledGroup from './LabelledGroup';
+import Touchable from './Touchable';
 
 const ROLE_STYLES = {
-  item: { classes: 'py-2.5', variant: 'body', color: 'text' },
-  part: { classes: '-mt-1 pb-2 pl-4', variant: 'caption', color: 'muted' },
+  item: { classes: 'py-1.5', variant: 'body', color: 'text' },
+  part: { classes: 'py-1 pl-4', variant: 'caption', color: 'muted' },
   compact: { classes: 'py-0.5', variant: 'caption', color: 'text' },
   compactReference: { classes: 'py-0.5', variant: 'caption', color: 'muted' },
-  reference: { classes: 'py-2.5', variant: 'body', color: 'muted' },
-  subtotal: { classes: 'py-2.5', variant: 'strong', color: 'text' },
-  total: { classes: 'py-3', variant: 'title', color: 'text', amountColor: 'accent' },
+  reference: { classes: 'py-1.5', variant: 'body', color: 'muted' },
+  subtotal: { classes: 'py-1.5', variant: 'strong', color: 'text' },
+  total: { classes: 'py-1.5', variant: 'title', color: 'text', amountColor: 'accent' },
 };
 
-/** Shows one ledger line, `{ label, detail, amountYen, role }`. */
-export default function LedgerRow({ line: { label, detail, amountYen, role }, style }) {
+function getChevronName(isOpen) {
+  if (isOpen === undefined) return 'chevron-forward';
+  return isOpen ? 'chevron-up' : 'chevron-down';
+}
+
+/**
+ * Shows one ledger line, `{ label, detail, amountYen, role, onPress }`. `isOpen` is set only for a
+ * line that opens its parts.
+ */
+export default function LedgerRow({ line, isOpen, hasChevronColumn }) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
+  const { label, detail, amountYen, role, onPress } = line;
   const { classes, variant, color, amountColor = color } = ROLE_STYLES[role];
-  return (
-    <LabelledGroup
-      label={joinAccessibilityLabel(label, detail, formatSpokenYen(amountYen))}
-      style={[tw`flex-row items-center gap-3 ${classes}`, style]}
-    >
-      <View style={tw`min-w-2/5 flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
+  const accessibilityLabel = joinAccessibilityLabel(label, detail, formatSpokenYen(amountYen));
+  const rowStyle = tw`flex-row items-center gap-3 ${classes}`;
+  const chevron = onPress && <Icon name={getChevronName(isOpen)} size={16} color="muted" />;
+  const content = (
+    <>
+      <View style={tw`min-w-2/5 flex-1 flex-row flex-wrap items-center gap-x-1.5`}>
         <AppText variant={variant} color={color} style={tw`shrink`}>
           {label}
         </AppText>
         {detail && <Caption style={tw`shrink`}>{detail}</Caption>}
+        {!hasChevronColumn && chevron}
       </View>
       <Amount
         amountYen={amountYen}
         variant={variant}
         color={amountYen < 0 ? 'warning' : amountColor}
       />
-    </LabelledGroup>
+      {hasChevronColumn && <View style={tw`-ml-2 w-4`}>{chevron}</View>}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <LabelledGroup label={accessibilityLabel} style={rowStyle}>
+        {content}
+      </LabelledGroup>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      // Among plain rows, the touch target overlaps its neighbours so that the spacing stays even.
+      style={[rowStyle, !hasChevronColumn && tw`z-10 -my-[5px]`]}
+    >
+      {content}
+    </Touchable>
   );
 }

@@ -8,7 +8,7 @@ const VARIANTS = {
   field: {
     trackClasses: 'rounded-button border-border bg-surface',
     segmentClasses: 'flex-1',
-    labelClasses: 'rounded-[10px] px-1',
+    labelClasses: 'rounded-[10px] px-1 py-0.5',
     selectedFill: 'primary',
     selectedColor: 'onPrimary',
     color: 'muted',
@@ -23,8 +23,15 @@ const VARIANTS = {
   },
 };
 
-/** `labels` maps each value to its label, in display order. */
-export default function SegmentedControl({ label, labels, value, onChange, variant = 'field' }) {
+/** `labels` maps each value to its label, in display order. `captions` adds a second line. */
+export default function SegmentedControl({
+  label,
+  labels,
+  captions,
+  value,
+  onChange,
+  variant = 'field',
+}) {
   const { tw } = useTheme();
   const { trackClasses, segmentClasses, labelClasses, selectedFill, selectedColor, color } =
     VARIANTS[variant];
@@ -32,10 +39,12 @@ export default function SegmentedControl({ label, labels, value, onChange, varia
     <View role="radiogroup" aria-label={label} style={tw`flex-row border ${trackClasses}`}>
       {Object.entries(labels).map(([segmentValue, segmentLabel]) => {
         const isSelected = segmentValue === value;
+        const segmentColor = isSelected ? selectedColor : color;
         return (
           <Touchable
             key={segmentValue}
             role="radio"
+            aria-label={segmentLabel}
             aria-checked={isSelected}
             onPress={() => onChange(segmentValue)}
             style={tw`p-[3px] ${segmentClasses}`}
@@ -49,12 +58,22 @@ export default function SegmentedControl({ label, labels, value, onChange, varia
             >
               <AppText
                 variant={isSelected ? 'strong' : 'body'}
-                color={isSelected ? selectedColor : color}
+                color={segmentColor}
                 isCompact
                 style={tw`text-center`}
               >
                 {segmentLabel}
               </AppText>
+              {captions && (
+                <AppText
+                  variant="small"
+                  color={segmentColor}
+                  isCompact
+                  style={tw`pb-1 text-center`}
+                >
+                  {captions[segmentValue]}
+                </AppText>
+              )}
             </View>
           </Touchable>
         );

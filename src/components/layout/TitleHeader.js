@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { joinAccessibilityLabel } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
+import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+import Touchable from '../common/Touchable';
 import HeaderBar from './HeaderBar';
 
 const EXIT_BUTTONS = {
@@ -12,8 +15,33 @@ const EXIT_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 };
 
-/** `exit` is 'back', 'close' or null. `action` is one icon button at the end. */
-export default function TitleHeader({ title, subtitle, exit = 'back', action }) {
+function Subtitle({ text, action }) {
+  const { tw } = useTheme();
+  const caption = (
+    <Caption color="headerLabel" isCompact numberOfLines={1} style={tw`shrink text-center`}>
+      {text}
+    </Caption>
+  );
+
+  if (!action) return caption;
+  return (
+    <Touchable
+      aria-label={joinAccessibilityLabel(action.label, text)}
+      onPress={action.onPress}
+      // The touch target extends over the title.
+      style={tw`-mt-6 max-w-full flex-row items-center gap-1 self-center px-3 pt-6`}
+    >
+      {caption}
+      <Icon name="caret-down" size={11} color="headerLabel" />
+    </Touchable>
+  );
+}
+
+/**
+ * `exit` is 'back', 'close' or null. `action` is one icon button at the end. `subtitleAction`,
+ * `{ label, onPress }`, makes the subtitle a control that opens a picker.
+ */
+export default function TitleHeader({ title, subtitle, subtitleAction, exit = 'back', action }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   return (
@@ -39,11 +67,7 @@ export default function TitleHeader({ title, subtitle, exit = 'back', action }) 
         >
           {title}
         </AppText>
-        {subtitle && (
-          <Caption color="headerLabel" isCompact numberOfLines={1} style={tw`text-center`}>
-            {subtitle}
-          </Caption>
-        )}
+        {subtitle && <Subtitle text={subtitle} action={subtitleAction} />}
       </View>
       <View style={tw`w-11`}>{action}</View>
     </HeaderBar>

@@ -11,6 +11,7 @@ import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import IconTile from '../common/IconTile';
 import LabelledInput from '../forms/LabelledInput';
+import DialogChoices from './DialogChoices';
 import ScaleInView from './ScaleInView';
 
 /** Ignores the differences that keyboards introduce: width, case, curly quotes and outer spaces. */
@@ -20,7 +21,8 @@ function normalizeTypedText(text) {
 
 /**
  * Without a `confirmLabel` the dialog only informs. `isCancelDefault` makes cancelling the prominent
- * choice. `confirmationText` must be typed before the dialog confirms.
+ * choice. `confirmationText` must be typed before the dialog confirms. With `choices` (see
+ * DialogChoices), confirming passes the selected value to `onClose` instead of true.
  */
 export default function Dialog({
   icon,
@@ -29,6 +31,8 @@ export default function Dialog({
   title,
   message,
   content,
+  choices,
+  initialValue = choices?.[0].value,
   confirmLabel,
   cancelLabel = confirmLabel ? 'Cancel' : 'OK',
   isCancelDefault = !confirmLabel,
@@ -36,6 +40,7 @@ export default function Dialog({
   onClose,
 }) {
   const { tw } = useTheme();
+  const [selectedValue, setSelectedValue] = useState(initialValue);
   const [typedText, setTypedText] = useState('');
   const [errorMessage, setErrorMessage] = useState();
   const cancelDialog = () => onClose(false);
@@ -53,7 +58,7 @@ export default function Dialog({
     ) {
       setErrorMessage('That does not match.');
     } else {
-      onClose(true);
+      onClose(choices ? selectedValue : true);
     }
   }
 
@@ -82,12 +87,20 @@ export default function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`gap-3 px-5 pt-5`}
           >
-            <IconTile icon={icon} tone={tone} size={52} />
+            {icon && <IconTile icon={icon} tone={tone} size={52} />}
             <AppText role="heading" variant="subheading">
               {title}
             </AppText>
-            <AppText color="muted">{message}</AppText>
+            {message && <AppText color="muted">{message}</AppText>}
             {content && <View style={tw`rounded-card bg-page px-3.5`}>{content}</View>}
+            {choices && (
+              <DialogChoices
+                label={title}
+                choices={choices}
+                value={selectedValue}
+                onChange={setSelectedValue}
+              />
+            )}
           </ScrollView>
           <View style={tw`gap-3 px-5 pb-5 pt-4`}>
             {confirmationText && (

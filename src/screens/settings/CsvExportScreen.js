@@ -21,7 +21,7 @@ import { formatQuantity, joinCaption } from '../../utils/formatText';
 export default function CsvExportScreen() {
   const { tw } = useTheme();
   const appData = useAppData();
-  const { shareTextFile } = useFileSharing();
+  const { shareFile } = useFileSharing();
   const { showToast } = useOverlays();
   const { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker } =
     useScopeSelection(appData);
@@ -34,10 +34,10 @@ export default function CsvExportScreen() {
       showToast({ message: EMPTY_PERIOD_MESSAGE, isError: true });
       return;
     }
-    shareTextFile({
+    shareFile({
       fileName: `tedori-records-${scope.period}.csv`,
       fileType: 'csv',
-      createText: () => buildRecordsCsv(appData, scope),
+      createContent: () => buildRecordsCsv(appData, scope),
     });
   }
 

@@ -29,7 +29,7 @@ export default function RecoveryScreen() {
   const { loadStoredState, dumpStoredValues, resetAppData } = useActions();
   const { showDialog, showToast } = useOverlays();
   const { restoreFromFile, restoreFromDailyCopy } = useRestore();
-  const { shareTextFile } = useFileSharing();
+  const { shareFile } = useFileSharing();
   const runBusyTask = useBusyTask();
 
   async function retryLoad() {
@@ -42,10 +42,10 @@ export default function RecoveryScreen() {
   }
 
   function shareDamagedData() {
-    shareTextFile({
+    shareFile({
       fileName: `tedori-damaged-data-${today}.json`,
       fileType: 'json',
-      createText: async () => JSON.stringify(await dumpStoredValues()),
+      createContent: async () => JSON.stringify(await dumpStoredValues()),
     });
   }
 

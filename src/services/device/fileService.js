@@ -6,14 +6,18 @@ import { clearCache, prepareExportFile } from './cacheFiles';
 
 const SHARE_OPTIONS_BY_FILE_TYPE = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 
-/** Resolves when the share sheet closes, whether the user shared the file or cancelled. */
-async function shareTextFile({ fileName, text, fileType }) {
+/**
+ * `content` is a Uint8Array, or a string to write as UTF-8. Resolves when the share sheet closes,
+ * whether the user shared the file or cancelled.
+ */
+async function shareFile({ fileName, fileType, content }) {
   const file = prepareExportFile(fileName);
   // Written as bytes so that no native string conversion can drop a leading BOM.
-  file.write(new TextEncoder().encode(text));
+  file.write(typeof content === 'string' ? new TextEncoder().encode(content) : content);
   await shareAsync(file.uri, SHARE_OPTIONS_BY_FILE_TYPE[fileType]);
 }
 
@@ -27,4 +31,4 @@ async function pickFile() {
   return { sizeBytes: file.size, readText: () => file.text() };
 }
 
-export const fileService = { shareTextFile, pickFile, clearCache };
+export const fileService = { shareFile, pickFile, clearCache };

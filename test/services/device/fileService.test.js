@@ -8,9 +8,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function shareFile(overrides) {
-  await fileService.shareTextFile({
+  await fileService.shareFile({
     fileName: 'backup.json',
-    text: '{}',
+    content: '{}',
     fileType: 'json',
     ...overrides,
   });
@@ -25,16 +25,22 @@ function createCacheFile(directoryName, text = 'text') {
   return file;
 }
 
-describe('shareTextFile', () => {
+describe('shareFile', () => {
   test('writes UTF-8 and keeps the BOM', async () => {
-    const { file } = await shareFile({ text: '\uFEFF円' });
+    const { file } = await shareFile({ content: '\uFEFF円' });
 
     expect([...(await file.bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xe5, 0x86, 0x86]);
   });
 
+  test('writes bytes unchanged', async () => {
+    const { file } = await shareFile({ content: Uint8Array.of(0x89, 0x7e) });
+
+    expect([...(await file.bytes())]).toEqual([0x89, 0x7e]);
+  });
+
   test('replaces a file of the same name', async () => {
-    await shareFile({ text: 'first version' });
-    const { file } = await shareFile({ text: 'second' });
+    await shareFile({ content: 'first version' });
+    const { file } = await shareFile({ content: 'second' });
 
     expect(await file.text()).toBe('second');
   });
