@@ -5,6 +5,7 @@ import {
   createPreferencesRepository,
   DEFAULT_PREFERENCES,
 } from '../services/storage/preferencesRepository';
+import { createCalendarActions } from './calendarActions';
 import { createEditActions } from './editActions';
 import { createLoadActions } from './loadActions';
 import { createLockActions } from './lockActions';
@@ -41,10 +42,13 @@ export function createAppStore(services) {
       isInBackground: false,
       // Drives "today" on screen. Edits read the clock itself.
       now: services.clock.getNow(),
+      // The month that the calendar shows, or null while it follows today.
+      calendarMonth: null,
 
       actions: {
         ...createLoadActions(dependencies),
         ...createEditActions({ ...dependencies, commitAppData }),
+        ...createCalendarActions({ ...dependencies, commitAppData, updatePreferences }),
         ...createRestoreActions(dependencies),
         ...createLockActions({ ...dependencies, updatePreferences }),
         updatePreferences,

@@ -7,6 +7,7 @@ import TodayBar from '../../components/calendar/TodayBar';
 import WorkplaceSwitcher from '../../components/calendar/WorkplaceSwitcher';
 import AmountVisibilityButton from '../../components/common/AmountVisibilityButton';
 import EmptyCard from '../../components/common/EmptyCard';
+import IconButton from '../../components/common/IconButton';
 import ListCard from '../../components/common/ListCard';
 import ListRow from '../../components/common/ListRow';
 import HeaderBar from '../../components/layout/HeaderBar';
@@ -38,7 +39,15 @@ export default function CalendarScreen({ navigation }) {
   const header = (
     <HeaderBar style={tw`pr-1.5`}>
       <WorkplaceSwitcher workplace={workplace} />
-      <AmountVisibilityButton />
+      <View style={tw`flex-row`}>
+        <IconButton
+          icon="search-outline"
+          label="Search records"
+          color="onPrimary"
+          onPress={() => navigation.navigate('Records')}
+        />
+        <AmountVisibilityButton />
+      </View>
     </HeaderBar>
   );
 

@@ -8,6 +8,7 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   areAmountsHidden: z.boolean().default(false),
   isAppLockEnabled: z.boolean().default(false),
+  shouldShowAllWorkplaces: z.boolean().default(true),
   backupReminderDismissedDate: z.iso.date().optional(),
 });
 

@@ -13,12 +13,18 @@ test('resolves to the defaults when nothing is stored', async () => {
     theme: 'system',
     areAmountsHidden: false,
     isAppLockEnabled: false,
+    shouldShowAllWorkplaces: true,
   });
 });
 
 test('loads the saved preferences', async () => {
   const storage = createMemoryStorage();
-  const preferences = { theme: 'dark', areAmountsHidden: true, isAppLockEnabled: true };
+  const preferences = {
+    theme: 'dark',
+    areAmountsHidden: true,
+    isAppLockEnabled: true,
+    shouldShowAllWorkplaces: false,
+  };
 
   await createPreferencesRepository(storage).writePreferences(preferences);
 

@@ -1,0 +1,18 @@
+import { activateWorkplace } from '../domain/edits/workplaces';
+
+/** Changes what the calendar shows. That is no edit, so a pending Undo stays. */
+export function createCalendarActions({ set, get, commitAppData, updatePreferences }) {
+  return {
+    /** `calendarMonth: null` follows today. */
+    setCalendarMonth: (calendarMonth) => set({ calendarMonth }),
+
+    /** Selects an unarchived workplace, or all of them with `workplaceId: null`. */
+    selectWorkplace(workplaceId) {
+      const { appData, undoAppData } = get();
+      updatePreferences({ shouldShowAllWorkplaces: workplaceId === null });
+      if (workplaceId === null || workplaceId === appData.meta.activeWorkplaceId) return;
+      commitAppData(activateWorkplace(appData, workplaceId));
+      set({ undoAppData });
+    },
+  };
+}
