@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { installGlobalErrorHandler } from '../src/services/device/globalErrorHandler';
+import { setUpBrowser } from './browser/setUpBrowser';
 import { createBrowserStandIns } from './standIns/createBrowserStandIns';
 import { createRecordingErrorReporter } from './standIns/createRecordingErrorReporter';
 
@@ -10,6 +11,7 @@ export function setUpDevServices() {
   const services = { ...createDeviceServices(), errorReporter: createRecordingErrorReporter() };
 
   if (Platform.OS === 'web') {
+    setUpBrowser();
     Object.assign(services, createBrowserStandIns());
   } else {
     installGlobalErrorHandler(services.errorReporter);

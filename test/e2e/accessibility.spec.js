@@ -7,6 +7,8 @@ import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+// A phone scrolls a view for a keyboard or a screen reader without a tabindex attribute.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 // Contrast cannot be measured while a dialog fades in.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -22,7 +24,9 @@ function registerTest(name, { getAppOptions, runSteps, expectsError }) {
     await openApp(page, getAppOptions());
     await runSteps(page);
 
-    const lightViolations = await findViolations(new AxeBuilder({ page }).withTags(WCAG_TAGS));
+    const lightViolations = await findViolations(
+      new AxeBuilder({ page }).withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES),
+    );
     await page.emulateMedia({ colorScheme: 'dark' });
     const darkViolations = await findViolations(
       new AxeBuilder({ page }).withRules('color-contrast'),

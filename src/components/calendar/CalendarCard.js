@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 
 import { offsetPeriod } from '../../domain/dates';
 import { calculateTotalsByDate } from '../../domain/pay/totals';
@@ -13,26 +12,12 @@ import SwipePager from './SwipePager';
 export default function CalendarCard({ scope, today, onMonthChange }) {
   const navigation = useNavigation();
   const appData = useAppData();
-  const isEndingSwipeRef = useRef(false);
   const { period: month, workplaceId } = scope;
   const totalsByDate = calculateTotalsByDate(appData, scope);
   const maxTakeHomeYen = Math.max(
     ...[...totalsByDate.values()].map((totals) => totals.takeHomeYen),
   );
   const payoutChecks = new Map(listDayChecks(appData, scope).map((check) => [check.date, check]));
-
-  // A cell follows the swipe, so the release that ends it can also arrive as a press on that cell.
-  function swipeMonth(offset) {
-    isEndingSwipeRef.current = true;
-    setTimeout(() => {
-      isEndingSwipeRef.current = false;
-    });
-    onMonthChange(offsetPeriod(month, offset));
-  }
-
-  function openDay(date) {
-    if (!isEndingSwipeRef.current) navigation.navigate('DayDetail', { workplaceId, date });
-  }
 
   function renderDate(date, weekendColor) {
     return (
@@ -43,14 +28,14 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
         takeHomeYen={totalsByDate.get(date)?.takeHomeYen}
         maxTakeHomeYen={maxTakeHomeYen}
         payoutCheck={payoutChecks.get(date)}
-        onPress={() => openDay(date)}
+        onPress={() => navigation.navigate('DayDetail', { workplaceId, date })}
       />
     );
   }
 
   return (
     <PeriodCard period={month} today={today} onChange={onMonthChange}>
-      <SwipePager onPageChange={swipeMonth}>
+      <SwipePager onPageChange={(offset) => onMonthChange(offsetPeriod(month, offset))}>
         <MonthGrid month={month} renderDate={renderDate} />
       </SwipePager>
     </PeriodCard>

@@ -35,8 +35,8 @@ export default function SwipePager({ onPageChange, children }) {
     });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} style={tw`overflow-hidden`}>
+    <GestureDetector gesture={panGesture}>
+      <View testID="swipe-pager-area" collapsable={false} style={tw`overflow-hidden`}>
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>

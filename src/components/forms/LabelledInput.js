@@ -53,12 +53,7 @@ export default function LabelledInput({
           cursorColor={colors.accent}
           autoComplete="off"
           returnKeyType="done"
-          // The border shows focus, so the input draws no outline of its own.
-          style={[
-            TEXT_VARIANTS.input.style,
-            tw`min-h-11 min-w-0 flex-1 p-0 text-text`,
-            { outlineStyle: 'solid', outlineWidth: 0 },
-          ]}
+          style={[TEXT_VARIANTS.input.style, tw`min-h-11 min-w-0 flex-1 p-0 text-text`]}
           onFocus={() => setIsFocused(true)}
           onBlur={endEditing}
           {...inputProps}

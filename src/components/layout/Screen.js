@@ -42,7 +42,6 @@ export default function Screen({
         ) : (
           <KeyboardAwareScrollView
             key={scrollResetKey}
-            tabIndex={0}
             bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow`}

@@ -50,7 +50,7 @@ export default function MenuItemRow({
           color="muted"
           size={26}
           onPressIn={onDragStart}
-          style={[tw`w-14 self-stretch`, { touchAction: 'none' }]}
+          style={tw`w-14 self-stretch`}
           {...moveActionProps}
         />
       </Card>

@@ -83,7 +83,6 @@ export default function Dialog({
           style={tw`max-h-full w-full max-w-100 rounded-sheet bg-surface`}
         >
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`gap-3 px-5 pt-5`}
           >

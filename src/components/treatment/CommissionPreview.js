@@ -32,7 +32,6 @@ export default function CommissionPreview({ onSave }) {
     <>
       {!isKeyboardVisible && (
         <ScrollView
-          tabIndex={0}
           persistentScrollbar
           style={[
             tw`border-b border-border`,
