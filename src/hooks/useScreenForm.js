@@ -13,8 +13,8 @@ import { useServices } from './useServices';
  * however often Save is tapped. Pass the result to FormScreen or ScreenFormProvider.
  *
  * `getSchema(values)` returns the zod schema of the fields that are visible for `values`.
- * `onSave(parsedValues)` stores them and navigates away. `exitForm()` goes back without asking,
- * for a form whose record was just deleted.
+ * `onSave(parsedValues)` stores them and navigates away, or returns false when the user cancels the
+ * save. `exitForm()` goes back without asking, for a form whose record was just deleted.
  */
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   const navigation = useNavigation();
@@ -44,8 +44,8 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
     isFinishedRef.current = true;
     Keyboard.dismiss();
     try {
-      await onSave(values);
-      haptics.playSaveFeedback();
+      isFinishedRef.current = (await onSave(values)) !== false;
+      if (isFinishedRef.current) haptics.playSaveFeedback();
     } catch (error) {
       isFinishedRef.current = false;
       errorReporter.reportError(error);

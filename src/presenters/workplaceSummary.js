@@ -1,24 +1,47 @@
 import { TEMPLATE_ICONS } from '../constants/icons';
+import { listActiveMenuItems } from '../domain/edits/menu';
+import { getPayScheme } from '../domain/pay/payScheme';
 import { joinCaption } from '../utils/formatText';
-import { PAY_METHOD_LABELS } from './labels';
+
+export const PAY_SCHEME_LABELS = {
+  share: 'Share of sales',
+  mixed: 'Share of sales',
+  fixed: 'Fixed pay',
+  hourly: 'Hourly',
+};
+
+function formatRange(values, formatValue) {
+  const bounds = new Set([Math.min(...values), Math.max(...values)]);
+  return [...bounds].map(formatValue).join('–');
+}
 
 /** '50%', or '50–60%' when the rate depends on the customer type. */
 export function formatRateRange({ rateFreePct, rateNominatedPct, rateRegularPct }) {
-  const minPct = Math.min(rateFreePct, rateNominatedPct, rateRegularPct);
-  const maxPct = Math.max(rateFreePct, rateNominatedPct, rateRegularPct);
-  return minPct === maxPct ? `${minPct}%` : `${minPct}–${maxPct}%`;
+  return `${formatRange([rateFreePct, rateNominatedPct, rateRegularPct], String)}%`;
+}
+
+/** '¥2,230', or '¥1,120–¥3,350' when `courses` have more than one amount. */
+export function formatFixedPayRange(courses, formatYen) {
+  const amountsYen = courses.flatMap((course) => Object.values(course.fixedPayYen));
+  return formatRange(amountsYen, formatYen);
+}
+
+/** 'Share of sales · 50–60%', 'Fixed pay · ¥1,120–¥3,350' or 'Hourly · ¥2,400'. */
+export function formatPaySummary(appData, workplace, formatYen) {
+  const courses = listActiveMenuItems(appData, 'courses', workplace.id);
+  const payScheme = getPayScheme(workplace, courses);
+  const label = PAY_SCHEME_LABELS[payScheme];
+  if (payScheme === 'hourly') return joinCaption(label, formatYen(workplace.hourlyRateYen));
+  if (payScheme === 'fixed') return joinCaption(label, formatFixedPayRange(courses, formatYen));
+  return joinCaption(label, formatRateRange(workplace));
 }
 
 /** Returns the ListRow props that present a workplace. */
-export function getWorkplaceRowProps(workplace, formatYen) {
-  const rateText =
-    workplace.payMethod === 'hourly'
-      ? formatYen(workplace.hourlyRateYen)
-      : formatRateRange(workplace);
+export function getWorkplaceRowProps(appData, workplace, formatYen) {
   return {
     icon: TEMPLATE_ICONS[workplace.template],
     title: workplace.name,
-    caption: joinCaption(PAY_METHOD_LABELS[workplace.payMethod], rateText),
+    caption: formatPaySummary(appData, workplace, formatYen),
     ...(workplace.archived && { tone: 'neutral', badge: { label: 'Archived', tone: 'neutral' } }),
   };
 }

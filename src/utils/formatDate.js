@@ -15,6 +15,11 @@ export function formatSpokenDate(date) {
   return formatPeriodAs(date, 'dddd D MMMM');
 }
 
+/** '23 October' */
+export function formatDayAndMonth(date) {
+  return formatPeriodAs(date, 'D MMMM');
+}
+
 /** 'Fri, 23 Oct' */
 export function formatAbbreviatedDate(date) {
   return formatPeriodAs(date, 'ddd, D MMM');

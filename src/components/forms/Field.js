@@ -10,7 +10,7 @@ export default function Field({ label, labelVariant = 'label', hint, errorMessag
   const { tw } = useTheme();
   return (
     <View style={tw`gap-1.5`}>
-      <AppText variant={labelVariant}>{label}</AppText>
+      {label && <AppText variant={labelVariant}>{label}</AppText>}
       {children}
       {errorMessage ? <FieldError message={errorMessage} /> : hint && <Caption>{hint}</Caption>}
     </View>

@@ -51,7 +51,7 @@ const MINUTES_FORMAT = {
 const COUNT_FORMAT = {
   unitPattern: /\s*[本回]$/,
   noun: 'a number',
-  blankMessage: 'Enter a number of nominations.',
+  blankMessage: 'Enter a number.',
   syntaxMessage: 'Use digits only, like 10.',
   commaMessage: 'Leave out the comma.',
   decimalMessage: 'Enter a whole number.',

@@ -22,7 +22,8 @@ function normalizeTypedText(text) {
 /**
  * Without a `confirmLabel` the dialog only informs. `isCancelDefault` makes cancelling the prominent
  * choice. `confirmationText` must be typed before the dialog confirms. With `choices` (see
- * DialogChoices), confirming passes the selected value to `onClose` instead of true.
+ * DialogChoices), confirming passes the selected value to `onClose` instead of true. `dangerAction`,
+ * a `{ label, value }`, is a third button that passes its value.
  */
 export default function Dialog({
   icon,
@@ -37,6 +38,7 @@ export default function Dialog({
   cancelLabel = confirmLabel ? 'Cancel' : 'OK',
   isCancelDefault = !confirmLabel,
   confirmationText,
+  dangerAction,
   onClose,
 }) {
   const { tw } = useTheme();
@@ -115,6 +117,14 @@ export default function Dialog({
               {secondaryButton && <Button variant="outline" {...secondaryButton} />}
               <Button variant={isDestructive ? 'danger' : 'primary'} {...primaryButton} />
             </ButtonRow>
+            {dangerAction && (
+              <Button
+                variant="dangerText"
+                label={dangerAction.label}
+                style={tw`-mb-2`}
+                onPress={() => onClose(dangerAction.value)}
+              />
+            )}
           </View>
         </ScaleInView>
       </SafeAreaView>

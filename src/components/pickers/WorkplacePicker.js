@@ -1,3 +1,4 @@
+import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { getWorkplaceRowProps } from '../../presenters/workplaceSummary';
 import AddRow from '../common/AddRow';
@@ -6,6 +7,7 @@ import RadioRow from '../common/RadioRow';
 
 /** With `hasAllChoice` the first row picks null, for every workplace. `onAdd` adds a last row. */
 export default function WorkplacePicker({ workplaces, value, hasAllChoice, onPick, onAdd }) {
+  const appData = useAppData();
   const { formatYen } = useYenFormatter();
   return (
     <DividedList>
@@ -21,7 +23,7 @@ export default function WorkplacePicker({ workplaces, value, hasAllChoice, onPic
       {workplaces.map((workplace) => (
         <RadioRow
           key={workplace.id}
-          {...getWorkplaceRowProps(workplace, formatYen)}
+          {...getWorkplaceRowProps(appData, workplace, formatYen)}
           isSelected={workplace.id === value}
           onPress={() => onPick(workplace.id)}
         />

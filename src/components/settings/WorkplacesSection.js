@@ -22,7 +22,7 @@ export default function WorkplacesSection() {
             badge={
               workplace.id === appData.meta.activeWorkplaceId ? { label: 'Active' } : undefined
             }
-            {...getWorkplaceRowProps(workplace, formatYen)}
+            {...getWorkplaceRowProps(appData, workplace, formatYen)}
             onPress={() => navigation.navigate('WorkplaceEditor', { workplaceId: workplace.id })}
           />
         ))}

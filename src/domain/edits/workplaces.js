@@ -26,6 +26,7 @@ export function countWorkplaceRecords(appData, workplaceId) {
   return {
     treatmentCount: appData.treatments.filter(isAtWorkplace).length,
     expenseCount: appData.expenses.filter(isAtWorkplace).length,
+    payItemCount: (appData.payItems ?? []).filter(isAtWorkplace).length,
   };
 }
 
