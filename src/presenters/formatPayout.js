@@ -1,41 +1,58 @@
-import { formatQuantity } from '../utils/formatText';
+// `formatYen` is injected throughout, so that screens can hide amounts.
+import { formatAbbreviatedDate } from '../utils/formatDate';
+import { formatQuantity, joinCaption } from '../utils/formatText';
+
+const MATCH_DESCRIPTION = { status: 'match', text: 'Matches your records' };
 
 function formatMoreOrLess(amountYen, formatYen) {
   return `${formatYen(Math.abs(amountYen))} ${amountYen < 0 ? 'less' : 'more'}`;
 }
 
-/** States a payout difference in words. `formatYen` is injected so that screens can hide it. */
-export function formatPayoutDifference(differenceYen, formatYen) {
-  if (differenceYen === 0) return 'Matches your records';
-  return `Paid ${formatMoreOrLess(differenceYen, formatYen)} than your records`;
+/** '12 of 14 days', for a month's check. */
+export function formatCheckedDays({ dayChecks, uncheckedDates }) {
+  const dayCount = dayChecks.length + uncheckedDates.length;
+  return `${dayChecks.length} of ${formatQuantity(dayCount, 'day')}`;
 }
 
-/** '12 of 14 days checked' */
-export function formatCheckedDays({ checkedDayCount, dayCount }) {
-  return `${checkedDayCount} of ${formatQuantity(dayCount, 'day')} checked`;
+function describeDifference(payoutCheck, formatYen) {
+  const { expectedYen, receivedYen, differenceYen, addedByTiersYen } = payoutCheck;
+  if (differenceYen === -addedByTiersYen) {
+    const text = `${formatYen(addedByTiersYen)} added by steps is still owed`;
+    return { status: 'partialMatch', text };
+  }
+  const text =
+    expectedYen < 0 && receivedYen <= 0
+      ? `You paid the salon ${formatMoreOrLess(-differenceYen, formatYen)} than your records`
+      : `Paid ${formatMoreOrLess(differenceYen, formatYen)} than your records`;
+  return { status: 'mismatch', text };
 }
 
-/**
- * Returns `{ status, text }` for a result of checkPayout or comparePayout. A sum can match while days
- * differ, have changed or are unchecked, and the text must not hide that.
- */
+/** The days of a month can sum to a match while some differ or are unchecked. */
+function describeSumOfDays(payoutCheck) {
+  const mismatchCount = payoutCheck.dayChecks.filter((check) => check.differenceYen !== 0).length;
+  if (mismatchCount > 1) {
+    return { status: 'mismatch', text: `The sum matches, but ${mismatchCount} days differ` };
+  }
+  if (payoutCheck.uncheckedDates.length > 0) {
+    const text = `Matches so far: ${formatCheckedDays(payoutCheck)} checked`;
+    return { status: 'partialMatch', text };
+  }
+  return MATCH_DESCRIPTION;
+}
+
+/** Returns `{ status, text }` for a result of checkPayout or an entry of listDayChecks. */
 export function describePayoutCheck(payoutCheck, formatYen) {
-  const { differenceYen, mismatchedDayCount, changedSincePayoutYen } = payoutCheck;
-  if (differenceYen !== 0 && payoutCheck.expectedYen < 0 && payoutCheck.receivedYen <= 0) {
-    const excessText = formatMoreOrLess(-differenceYen, formatYen);
-    return { status: 'mismatch', text: `You paid the salon ${excessText} than your records` };
-  }
-  const differenceText = formatPayoutDifference(differenceYen, formatYen);
-  if (differenceYen !== 0) return { status: 'mismatch', text: differenceText };
-  if (mismatchedDayCount > 0) {
-    return { status: 'mismatch', text: `The sum matches, but ${mismatchedDayCount} days differ` };
-  }
-  if (changedSincePayoutYen) {
-    const changeText = formatMoreOrLess(changedSincePayoutYen, formatYen);
-    return { status: 'partialMatch', text: `Matched when paid; ${changeText} is due now` };
-  }
-  if (payoutCheck.checkedDayCount < payoutCheck.dayCount) {
-    return { status: 'partialMatch', text: `Matches so far: ${formatCheckedDays(payoutCheck)}` };
-  }
-  return { status: 'match', text: differenceText };
+  const { date, differenceYen, addedByTiersYen, monthPayout } = payoutCheck;
+  if (differenceYen !== 0) return describeDifference(payoutCheck, formatYen);
+  if (monthPayout) return MATCH_DESCRIPTION;
+  if (!date) return describeSumOfDays(payoutCheck);
+  if (addedByTiersYen === 0) return MATCH_DESCRIPTION;
+  const text = `Settled at a lower step. Steps add ${formatYen(addedByTiersYen)} to the month.`;
+  return { status: 'match', text };
+}
+
+/** Names the daily-paid `dates` that a month's payout would be compared with. */
+export function describeUncheckedDates(dates) {
+  const dateList = joinCaption(...dates.map(formatAbbreviatedDate));
+  return `${formatQuantity(dates.length, 'day')} not settled yet, and counted as unpaid: ${dateList}`;
 }

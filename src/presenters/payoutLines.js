@@ -1,30 +1,71 @@
 // Ledger lines for the payout check of a day or a month at one workplace.
-import { getPeriodUnit } from '../domain/dates';
-import { calculateTotals } from '../domain/pay/totals';
-import { calculateCashSettlement, checkPayout } from '../domain/reports/payoutCheck';
+import {
+  calculateCashSettlement,
+  calculatePayoutBalance,
+  checkPayout,
+} from '../domain/reports/payoutCheck';
 import { formatCheckedDays } from './formatPayout';
-import { createTotalLine } from './ledger';
+import { TOTAL_LABELS } from './labels';
+import { hasAmount } from './ledger';
 
-export function listPayoutLines(appData, scope) {
-  const dueLine = createTotalLine(calculateTotals(appData, scope), 'expectedPayoutYen');
-  const payoutCheck = checkPayout(appData, scope);
-  if (!payoutCheck) return [dueLine];
+export const PAYOUT_LABELS = {
+  received: 'Received',
+  difference: 'Difference',
+  addedByTiers: 'Added by steps',
+  uncheckedDays: 'Other days',
+  monthPayout: 'Paid for the month',
+};
 
-  const { basis, expectedYen, receivedYen, differenceYen, changedSincePayoutYen } = payoutCheck;
-  const isSumOfDays = basis === 'days' && getPeriodUnit(scope.period) === 'month';
-  const hasChanged = changedSincePayoutYen !== 0;
+function createDueLine(dueYen, role) {
+  return { label: TOTAL_LABELS.expectedPayoutYen, amountYen: dueYen, role };
+}
+
+/** Explains the difference of a month that has payouts by day, unless those days are all of it. */
+function listDifferenceParts(payoutCheck) {
+  const { dayChecks, dayDifferenceYen, addedByTiersYen, uncheckedDueYen, monthPayout } =
+    payoutCheck;
+  if (dayChecks.length === 0 || (addedByTiersYen === 0 && !monthPayout)) return [];
   return [
-    dueLine,
-    hasChanged && { label: 'Changed since payout', amountYen: changedSincePayoutYen, role: 'part' },
-    (isSumOfDays || hasChanged) && {
-      label: 'Due when paid',
-      detail: isSumOfDays ? formatCheckedDays(payoutCheck) : undefined,
-      amountYen: expectedYen,
-      role: 'item',
-    },
-    { label: 'Received', amountYen: receivedYen, role: 'item' },
-    { label: 'Difference', amountYen: differenceYen, role: 'subtotal' },
-  ].filter(Boolean);
+    { label: 'Checked days', amountYen: dayDifferenceYen },
+    { label: PAYOUT_LABELS.addedByTiers, amountYen: 0 - addedByTiersYen },
+    { label: PAYOUT_LABELS.uncheckedDays, amountYen: 0 - uncheckedDueYen },
+    { label: PAYOUT_LABELS.monthPayout, amountYen: monthPayout?.receivedYen ?? 0 },
+  ]
+    .filter(hasAmount)
+    .map((line) => ({ ...line, role: 'part' }));
+}
+
+/** `scope` is a month. */
+export function listPayoutLines(appData, scope) {
+  const { dueYen } = calculatePayoutBalance(appData, scope);
+  const payoutCheck = checkPayout(appData, scope);
+  if (!payoutCheck) return [createDueLine(dueYen, 'item')];
+
+  const { expectedYen, receivedYen, differenceYen } = payoutCheck;
+  const checkedDaysLine = {
+    label: 'Due for checked days',
+    detail: formatCheckedDays(payoutCheck),
+    amountYen: expectedYen,
+    role: 'item',
+  };
+  return [
+    ...(expectedYen === dueYen
+      ? [createDueLine(dueYen, 'item')]
+      : [createDueLine(dueYen, 'reference'), checkedDaysLine]),
+    { label: PAYOUT_LABELS.received, amountYen: receivedYen, role: 'item' },
+    { label: PAYOUT_LABELS.difference, amountYen: differenceYen, role: 'subtotal' },
+    ...listDifferenceParts(payoutCheck),
+  ];
+}
+
+/** Returns what a payout is compared with, for a result of calculatePayoutBalance. */
+export function listBalanceLines({ dueYen, receivedByDayYen, balanceYen }) {
+  if (receivedByDayYen === 0) return [createDueLine(dueYen, 'total')];
+  return [
+    createDueLine(dueYen, 'item'),
+    { label: 'Received by day', amountYen: 0 - receivedByDayYen, role: 'item' },
+    { label: 'Still due', amountYen: balanceYen, role: 'total' },
+  ];
 }
 
 /** Subtracts the smaller of the cash and the pay from the larger, so the result is never negative. */

@@ -1,13 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getPeriodUnit } from '../../domain/dates';
 import { findPayout } from '../../domain/edits/payouts';
-import { calculateTotals } from '../../domain/pay/totals';
-import { isPayoutPeriod } from '../../domain/reports/payoutCheck';
+import { calculatePayoutBalance, isPayoutPeriod } from '../../domain/reports/payoutCheck';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
-import Caption from '../common/Caption';
+
+const BUTTON_PROPS = {
+  day: {
+    form: { label: 'Another amount' },
+    confirm: { label: 'Settled', icon: 'checkmark' },
+  },
+  month: { form: { label: 'Enter amount' }, confirm: { label: 'Same as expected' } },
+};
 
 /** Enters or edits what was received for `scope`, a day or a month at one workplace. */
 export default function PayoutButtons({ scope }) {
@@ -15,31 +23,37 @@ export default function PayoutButtons({ scope }) {
   const appData = useAppData();
   const { savePayout } = useActions();
   const { blockTouches, showToast } = useOverlays();
+  const { haptics } = useServices();
   const openPayoutForm = () => navigation.navigate('PayoutForm', scope);
 
   function saveExpectedPayout() {
-    savePayout({ ...scope, receivedYen: calculateTotals(appData, scope).expectedPayoutYen });
+    const { balanceYen, uncheckedDailyDates } = calculatePayoutBalance(appData, scope);
+    // The balance includes those days, and only the form names them.
+    if (uncheckedDailyDates.length > 0) {
+      openPayoutForm();
+      return;
+    }
+    savePayout({ ...scope, receivedYen: balanceYen });
     blockTouches();
+    haptics.playSaveFeedback();
     showToast({ message: 'Payout checked', canUndo: true });
   }
 
+  const renderFormButton = (props) => (
+    <Button variant="outline" onPress={openPayoutForm} {...props} />
+  );
+
   if (findPayout(appData, scope)) {
-    return (
-      <Button
-        variant="outline"
-        icon="create-outline"
-        label="Edit amount received"
-        onPress={openPayoutForm}
-      />
-    );
+    return renderFormButton({ icon: 'create-outline', label: 'Edit amount received' });
   }
   if (!isPayoutPeriod(appData, scope)) {
-    return <Caption>Under daily pay, open a day on the calendar to check its payout.</Caption>;
+    return renderFormButton({ label: 'Enter a payment for the month' });
   }
+  const { form, confirm } = BUTTON_PROPS[getPeriodUnit(scope.period)];
   return (
     <ButtonRow>
-      <Button variant="outline" label="Enter amount" onPress={openPayoutForm} />
-      <Button label="Same as expected" onPress={saveExpectedPayout} />
+      {renderFormButton(form)}
+      <Button {...confirm} onPress={saveExpectedPayout} />
     </ButtonRow>
   );
 }

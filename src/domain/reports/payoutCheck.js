@@ -1,5 +1,5 @@
 // Compares what was received with what is due now. `scope` is one workplace and a day or a month.
-import { sumBy } from '../../utils/arrays';
+import { sortBy, sumBy } from '../../utils/arrays';
 import { getMonth, getPeriodUnit } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { findPayout } from '../edits/payouts';
@@ -65,7 +65,9 @@ export function listDayChecks(appData, scope) {
   );
   if (payouts.length === 0) return [];
   const daysByDate = new Map(listDays(appData, scope).map((day) => [day.date, day]));
-  return payouts.map((payout) => checkDay(appData, daysByDate.get(payout.period), payout));
+  return sortBy(payouts, (payout) => payout.period).map((payout) =>
+    checkDay(appData, daysByDate.get(payout.period), payout),
+  );
 }
 
 /** Returns true for an entry of listDays that the salon pays or charges something for. */
@@ -73,43 +75,89 @@ export function isPayableDay(day) {
   return isWorkedDay(day) || day.payItems.length > 0;
 }
 
-function checkMonth(appData, scope) {
-  const monthPayout = findPayout(appData, scope);
-  const dayChecks = listPayPeriodScopes(appData, scope)
+function listPayPeriodDayChecks(appData, scope) {
+  return listPayPeriodScopes(appData, scope)
     .flatMap((monthScope) => listDayChecks(appData, monthScope))
     .filter(
       ({ date }) => getPayMonth(appData, { workplaceId: scope.workplaceId, date }) === scope.period,
     );
+}
+
+function listUncheckedDays(appData, scope, dayChecks) {
+  const checkedDates = new Set(dayChecks.map((check) => check.date));
+  return listPayPeriodDays(appData, scope).filter(
+    (day) => isPayableDay(day) && !checkedDates.has(day.date),
+  );
+}
+
+function checkMonth(appData, scope, monthPayout) {
+  const dayChecks = listPayPeriodDayChecks(appData, scope);
   if (!monthPayout && dayChecks.length === 0) return null;
 
+  const checkedDueYen = sumBy(dayChecks, (check) => check.expectedYen);
   const expectedYen = monthPayout
     ? calculatePayPeriodTotals(appData, scope).expectedPayoutYen
-    : sumBy(dayChecks, (check) => check.expectedYen);
+    : checkedDueYen;
   const receivedYen =
     sumBy(dayChecks, (check) => check.receivedYen) + (monthPayout?.receivedYen ?? 0);
-  const checkedDates = new Set(dayChecks.map((check) => check.date));
   return {
     expectedYen,
     receivedYen,
-    addedByTiersYen: sumBy(dayChecks, (check) => check.addedByTiersYen),
     differenceYen: receivedYen - expectedYen,
+    dayDifferenceYen: sumBy(dayChecks, (check) => check.differenceYen),
+    addedByTiersYen: sumBy(dayChecks, (check) => check.addedByTiersYen),
+    uncheckedDueYen: expectedYen - checkedDueYen,
     monthPayout,
     dayChecks,
-    uncheckedDates: listPayPeriodDays(appData, scope)
-      .filter((day) => isPayableDay(day) && !checkedDates.has(day.date))
-      .map((day) => day.date),
+    uncheckedDates: listUncheckedDays(appData, scope, dayChecks).map((day) => day.date),
   };
 }
 
+/** Returns what checkPayout would, with `payout` stored for `scope`. It may be undefined. */
+function comparePayout(appData, scope, payout) {
+  if (getPeriodUnit(scope.period) === 'month') return checkMonth(appData, scope, payout);
+  return payout ? checkDay(appData, listDays(appData, scope)[0], payout) : null;
+}
+
 /**
- * Returns null when no payout was entered. A day's check is an entry of listDayChecks. A month's covers
- * its pay period, and adds `{ monthPayout, dayChecks, uncheckedDates }`. With a `monthPayout`, which
- * adds to those of its days, it compares the whole period, and otherwise the checked days only. Its
- * `differenceYen` includes what tiers added to settled days, since that is still owed.
+ * Returns null when no payout was entered. A day's check is like an entry of listDayChecks. A month's
+ * covers its pay period. With a `monthPayout`, which adds to those of its `dayChecks`, it compares the
+ * whole period, and otherwise the checked days only. Its `differenceYen` equals `dayDifferenceYen` −
+ * `addedByTiersYen` − `uncheckedDueYen` + the `monthPayout`.
  */
 export function checkPayout(appData, scope) {
-  if (getPeriodUnit(scope.period) === 'month') return checkMonth(appData, scope);
-  return listDayChecks(appData, scope)[0] ?? null;
+  return comparePayout(appData, scope, findPayout(appData, scope));
+}
+
+/** Returns the check that saving `receivedYen` for `scope` would give. */
+export function previewPayout(appData, scope, receivedYen) {
+  return comparePayout(appData, scope, { ...scope, receivedYen });
+}
+
+function getPayCycle(appData, day) {
+  return getPayTermsForDate(appData, day).payCycle;
+}
+
+/**
+ * Returns the `balanceYen` that the payout of `scope` itself should be: `dueYen`, less a month's
+ * `receivedByDayYen`. It includes the pay of `uncheckedDailyDates`, which were paid daily.
+ */
+export function calculatePayoutBalance(appData, scope) {
+  if (getPeriodUnit(scope.period) === 'day') {
+    const dueYen = calculateTotals(appData, scope).expectedPayoutYen;
+    return { dueYen, receivedByDayYen: 0, balanceYen: dueYen, uncheckedDailyDates: [] };
+  }
+  const dayChecks = listPayPeriodDayChecks(appData, scope);
+  const dueYen = calculatePayPeriodTotals(appData, scope).expectedPayoutYen;
+  const receivedByDayYen = sumBy(dayChecks, (check) => check.receivedYen);
+  return {
+    dueYen,
+    receivedByDayYen,
+    balanceYen: dueYen - receivedByDayYen,
+    uncheckedDailyDates: listUncheckedDays(appData, scope, dayChecks)
+      .filter((day) => getPayCycle(appData, day) === 'daily')
+      .map((day) => day.date),
+  };
 }
 
 /** A positive `cashSettlementYen` is handed to the salon; a negative one is owed by the salon. */
@@ -126,7 +174,5 @@ export function isPayoutPeriod(appData, scope) {
   const isDay = getPeriodUnit(scope.period) === 'day';
   const days = isDay ? listDays(appData, scope) : listPayPeriodDays(appData, scope);
   const payCycle = isDay ? 'daily' : 'monthly';
-  return days.some(
-    (day) => isPayableDay(day) && getPayTermsForDate(appData, day).payCycle === payCycle,
-  );
+  return days.some((day) => isPayableDay(day) && getPayCycle(appData, day) === payCycle);
 }

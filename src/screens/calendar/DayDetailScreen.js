@@ -25,9 +25,10 @@ import { formatLongDate } from '../../utils/formatDate';
 import { joinCaption } from '../../utils/formatText';
 
 export default function DayDetailScreen({ navigation, route }) {
-  const { workplaceId, date } = route.params;
+  const { date } = route.params;
   const { tw } = useTheme();
   const appData = useAppData();
+  const workplaceId = route.params.workplaceId ?? appData.meta.activeWorkplaceId;
   const workplace = useWorkplace(workplaceId);
   const isOtherYear = getYear(date) !== getYear(useToday(workplace));
   const canAddRecords = useAppStore((state) => date <= getMaxRecordDate(state.now));
