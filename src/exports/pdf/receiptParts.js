@@ -18,13 +18,14 @@ function renderBadge({ text, isWarning }) {
   return `<p class="badge${isWarning ? ' warning' : ''}">${renderText(text)}</p>`;
 }
 
-/** Returns the card with a document's main amount. `badge` is optional: `{ text, isWarning }`. */
-export function renderHeadline({ label, amountYen, badge }) {
+/** Returns the card with a document's main amount. `note` and `badge`, `{ text, isWarning }`, are optional. */
+export function renderHeadline({ label, amountYen, note, badge }) {
   return `
 <div class="headline">
   ${renderCaption(label)}
   <p class="amount">${formatYen(amountYen)}</p>
   ${badge ? renderBadge(badge) : ''}
+  ${note ? renderNote(note) : ''}
 </div>`;
 }
 
