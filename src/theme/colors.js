@@ -26,6 +26,7 @@ export const lightColors = {
 
   warning: '#8A5A0B',
   warningFill: '#FBEFD5',
+  highlight: '#FCEABB',
   info: '#2A62A3',
   infoFill: '#E4EEF9',
   danger: '#C62828',
@@ -66,6 +67,7 @@ export const darkColors = {
 
   warning: '#E8C879',
   warningFill: '#3A2F16',
+  highlight: '#4D3D16',
   info: '#8FBCF2',
   infoFill: '#1B2B40',
   danger: '#FF8A80',

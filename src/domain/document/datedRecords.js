@@ -12,7 +12,7 @@ function getCollection(appData, collectionName) {
   return appData[collectionName] ?? NO_RECORDS;
 }
 
-function getRecordPeriod(record) {
+export function getRecordPeriod(record) {
   return record.date ?? record.period;
 }
 
@@ -73,12 +73,14 @@ export function listRecordMonths(appData, collectionName) {
   return [...monthIndex.keys()].filter((month) => monthIndex.get(month).length > 0).sort();
 }
 
-/**
- * Returns records oldest first, after any that have no createdAt. The id breaks ties, since array
- * order has no meaning.
- */
+/** Returns a sort key for the order of entry. The id breaks ties, since array order has no meaning. */
+export function getCreationKey(record) {
+  return `${record.createdAt ?? ''} ${record.id}`;
+}
+
+/** Returns records oldest first, after any that have no createdAt. */
 export function sortByCreation(records) {
-  return sortBy(records, (record) => `${record.createdAt ?? ''} ${record.id}`);
+  return sortBy(records, getCreationKey);
 }
 
 function applyChangeToArray(records, { before, after }) {

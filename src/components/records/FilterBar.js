@@ -1,0 +1,74 @@
+import { ScrollView } from 'react-native';
+
+import { listWorkplaces } from '../../domain/edits/workplaces';
+import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
+import { usePickerSheet } from '../../hooks/usePickerSheet';
+import { useTheme } from '../../hooks/useTheme';
+import { formatKindFilter, formatPeriodFilter } from '../../presenters/recordFilters';
+import FilterChip from '../common/FilterChip';
+import WorkplacePicker from '../pickers/WorkplacePicker';
+import KindFilterPicker from './KindFilterPicker';
+import PeriodFilterPicker from './PeriodFilterPicker';
+
+export default function FilterBar({ filter, onChange }) {
+  const { tw } = useTheme();
+  const openPicker = usePickerSheet();
+  const today = useToday();
+  const workplaces = listWorkplaces(useAppData());
+  const workplace = useWorkplace(filter.workplaceId);
+
+  function openPeriodPicker() {
+    openPicker('Period', PeriodFilterPicker, {
+      value: filter.period,
+      today,
+      onPick: (period) => onChange({ ...filter, period }),
+    });
+  }
+
+  function openKindPicker() {
+    openPicker('Kind of record', KindFilterPicker, {
+      value: filter,
+      onPick: ({ kind, category }) => onChange({ ...filter, kind, category }),
+    });
+  }
+
+  function openWorkplacePicker() {
+    openPicker('Workplace', WorkplacePicker, {
+      workplaces,
+      value: filter.workplaceId ?? null,
+      hasAllChoice: true,
+      onPick: (workplaceId) => onChange({ ...filter, workplaceId }),
+    });
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={tw`shrink-0 grow-0`}
+      contentContainerStyle={tw`items-center gap-2 px-4 pb-2 pt-3`}
+    >
+      <FilterChip
+        label="Period"
+        value={formatPeriodFilter(filter.period)}
+        isActive={Boolean(filter.period)}
+        onPress={openPeriodPicker}
+      />
+      <FilterChip
+        label="Kind"
+        value={formatKindFilter(filter)}
+        isActive={Boolean(filter.kind || filter.category)}
+        onPress={openKindPicker}
+      />
+      {workplaces.length > 1 && (
+        <FilterChip
+          label="Workplace"
+          value={workplace?.name ?? 'All workplaces'}
+          isActive={Boolean(workplace)}
+          onPress={openWorkplacePicker}
+        />
+      )}
+    </ScrollView>
+  );
+}

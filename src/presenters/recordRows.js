@@ -1,0 +1,81 @@
+import { isAmountMatch } from '../domain/reports/recordSearch';
+import { splitByMatches, splitCharacters } from '../domain/reports/searchText';
+import { joinCaption } from '../utils/formatText';
+import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
+import { PAY_ITEM_KIND_LABELS, TOTAL_LABELS } from './labels';
+
+/** The characters that an excerpt keeps on each side of a match. */
+const CONTEXT_LENGTH = 10;
+
+function describeDayRule({ totalName }) {
+  return { title: TOTAL_LABELS[totalName], details: [] };
+}
+
+function describePayItem({ kind, memo }) {
+  return { title: PAY_ITEM_KIND_LABELS[kind], details: [memo] };
+}
+
+/** For each entry type, returns the words of a record. A row shows them, and a search finds them. */
+const RECORD_DESCRIBERS = {
+  treatment: ({ courseNameSnap, note, optionSnap }) => ({
+    title: courseNameSnap,
+    details: [note, ...optionSnap.map((option) => option.name)],
+  }),
+  supplement: describeDayRule,
+  otherIncome: describePayItem,
+  expense: ({ category, memo, payee }) => ({
+    title: EXPENSE_CATEGORY_DETAILS[category].label,
+    details: [memo, payee],
+  }),
+  dayFee: describeDayRule,
+  salonCharge: describePayItem,
+  payout: ({ receivedYen }) => ({
+    title: 'Payout',
+    details: [receivedYen < 0 ? 'Paid to the salon' : 'Received'],
+  }),
+  shift: ({ startTime, endTime }) => ({
+    title: 'Shift',
+    details: [startTime ? `${startTime}–${endTime}` : 'Worked'],
+  }),
+};
+
+export function getEntrySearchText({ type, record }) {
+  const { title, details } = RECORD_DESCRIBERS[type](record);
+  return [title, ...details].join(' ');
+}
+
+/** Shortens the long stretches between matches, so that every match of a long note is in view. */
+function createExcerpt(segments) {
+  if (segments.length === 1) return segments;
+  return segments.map((segment, index) => {
+    const characters = splitCharacters(segment.text);
+    if (segment.isMatch || characters.length <= 2 * CONTEXT_LENGTH) return segment;
+    const head = index > 0 ? characters.slice(0, CONTEXT_LENGTH) : [];
+    const tail = index < segments.length - 1 ? characters.slice(-CONTEXT_LENGTH) : [];
+    return { ...segment, text: [...head, '…', ...tail].join('') };
+  });
+}
+
+/** A treatment's sales appear only when they are the reason that it was found. */
+function formatGross({ type, record, amountYen, grossYen }, { isGrossMatch, formatYen }) {
+  if (grossYen === Math.abs(amountYen)) return null;
+  if (type === 'expense') return `${record.businessUsePct}% of ${formatYen(grossYen)}`;
+  return isGrossMatch ? `Sales ${formatYen(grossYen)}` : null;
+}
+
+/** Returns the text of an entry's row, whole and as segments that mark the matches of `terms`. */
+export function describeEntry(entry, { terms, formatYen }) {
+  const { title, details } = RECORD_DESCRIBERS[entry.type](entry.record);
+  const words = terms.map((term) => term.word);
+  const isGrossMatch = terms.some((term) => isAmountMatch(term, entry.grossYen));
+  const grossText = formatGross(entry, { isGrossMatch, formatYen });
+  const caption = joinCaption(grossText, ...details).replace(/\s+/g, ' ');
+  const captionWords = isGrossMatch ? [...words, formatYen(entry.grossYen)] : words;
+  return {
+    title,
+    caption,
+    titleSegments: splitByMatches(title, words),
+    captionSegments: createExcerpt(splitByMatches(caption, captionWords)),
+    isAmountMatch: terms.some((term) => isAmountMatch(term, entry.amountYen)),
+  };
+}
