@@ -25,9 +25,10 @@ export function getDayOfMonth(date) {
   return Number(date.slice(8));
 }
 
-/** Returns 0 for Sunday to 6 for Saturday. */
+/** Returns 0 for Sunday to 6 for Saturday. A year's report calls it for each day, so it avoids dayjs. */
 export function getWeekdayIndex(date) {
-  return dayjs(date).day();
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day).getDay();
 }
 
 export function getFirstDate(month) {

@@ -4,6 +4,7 @@ import { useAppStore } from '../hooks/useAppStore';
 import { useOverlays } from '../hooks/useOverlays';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
 import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
+import GoalFormScreen from '../screens/calendar/GoalFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
 import RecalculateScreen from '../screens/reports/RecalculateScreen';
@@ -30,6 +31,7 @@ const MAIN_SCREENS = {
   TreatmentForm: TreatmentFormScreen,
   ExpenseForm: ExpenseFormScreen,
   PayoutForm: PayoutFormScreen,
+  GoalForm: GoalFormScreen,
   Recalculate: RecalculateScreen,
   Statement: StatementScreen,
   TaxSummary: TaxSummaryScreen,

@@ -22,6 +22,7 @@ const RECORD_LABELS = {
   attendances: 'Worked day',
   payouts: 'Payout',
   payItems: 'Pay item',
+  goals: 'Goal',
 };
 
 /** The first pattern that matches a field name gives its label. */
@@ -36,6 +37,7 @@ const FIELD_LABELS = [
   [/^tiers$/, 'step'],
   [/^minMonthlyNominations$/, 'number of nominations'],
   [/^startTime$/, 'start time'],
+  [/^startMonth$/, 'month'],
   [/^(note|memo)$/, 'note'],
   [/^(date|period)$/, 'date'],
   [/At$/, 'time of entry'],

@@ -1,6 +1,7 @@
 import { createEmptyAppData } from '../domain/document/appData';
 import { deleteAttendance, saveAttendance } from '../domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../domain/edits/expenses';
+import { saveGoal } from '../domain/edits/goals';
 import {
   addMenuItem,
   deleteMenuItem,
@@ -55,6 +56,7 @@ export function createEditActions({ get, services, commitAppData }) {
     deletePayItem: createAction(deletePayItem, UNDOABLE),
     savePayout: createAction(savePayout, UNDOABLE),
     deletePayout: createAction(deletePayout, UNDOABLE),
+    saveGoal: createAction(saveGoal, UNDOABLE),
 
     addWorkplace: createAction(addWorkplace),
     updateWorkplace: createAction(updateWorkplace),

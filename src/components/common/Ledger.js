@@ -16,7 +16,7 @@ function ExpandableRow({ line, ...rowProps }) {
         {...rowProps}
       />
       {isOpen &&
-        line.parts.map((part, index) => (
+        (line.parts ?? line.listParts()).map((part, index) => (
           <LedgerRow key={index} line={{ ...part, role: 'part' }} {...rowProps} />
         ))}
     </>
@@ -25,14 +25,15 @@ function ExpandableRow({ line, ...rowProps }) {
 
 /**
  * Shows ledger lines, with a rule above each sum. A line with `onPress` is a control, and a line
- * with `parts` opens them on a tap. `hasChevronColumn` suits a ledger that is mostly controls.
+ * with `parts` opens them on a tap; `listParts()` computes them only then. `hasChevronColumn`
+ * suits a ledger that is mostly controls.
  */
 export default function Ledger({ lines, ruleColor = 'border', hasChevronColumn }) {
   const { tw } = useTheme();
   return (
     <View style={tw`py-2`}>
       {lines.map((line, index) => {
-        const Row = line.parts?.length > 0 ? ExpandableRow : LedgerRow;
+        const Row = line.parts?.length > 0 || line.listParts ? ExpandableRow : LedgerRow;
         const hasRule = index > 0 && SUM_ROLES.includes(line.role);
         return (
           <Fragment key={index}>

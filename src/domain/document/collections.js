@@ -3,6 +3,7 @@ import {
   attendanceSchema,
   courseSchema,
   expenseSchema,
+  goalSchema,
   nominationTierSchema,
   optionSchema,
   payItemSchema,
@@ -52,6 +53,7 @@ export const COLLECTIONS = {
   },
   payouts: { schema: payoutSchema, isDated: true, isOptional: true, uniqueFieldNames: ['period'] },
   payItems: { schema: payItemSchema, isDated: true, isOptional: true },
+  goals: { schema: goalSchema, isOptional: true, uniqueFieldNames: ['startMonth'] },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

@@ -143,3 +143,10 @@ export const payoutSchema = z.object({
   // May exceed MAX_YEN, and is negative when it was paid to the salon.
   receivedYen: z.int(),
 });
+
+export const goalSchema = z.object({
+  id: idSchema,
+  startMonth: monthSchema,
+  // null ends the previous goal.
+  takeHomeYen: positiveYenSchema.nullable(),
+});
