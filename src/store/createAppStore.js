@@ -21,7 +21,8 @@ export function createAppStore(services) {
 
   return createStore((set, get) => {
     const dependencies = { set, get, services, repository, preferencesRepository };
-    const { commitAppData, updatePreferences, retrySave } = createPersistence(dependencies);
+    const { commitAppData, updateAppData, updatePreferences, retrySave } =
+      createPersistence(dependencies);
 
     return {
       // 'loading', or a status of repository.loadAppData. appData is null unless it is 'loaded'.
@@ -29,6 +30,9 @@ export function createAppStore(services) {
       appData: null,
       // The document before the last edit, while that edit can be undone.
       undoAppData: null,
+      // The edits since launch, and how many of them storage has committed.
+      editCount: 0,
+      savedEditCount: 0,
       preferences: DEFAULT_PREFERENCES,
       hasAppDataSaveError: false,
       hasPreferencesSaveError: false,
@@ -48,7 +52,7 @@ export function createAppStore(services) {
       actions: {
         ...createLoadActions(dependencies),
         ...createEditActions({ ...dependencies, commitAppData }),
-        ...createCalendarActions({ ...dependencies, commitAppData, updatePreferences }),
+        ...createCalendarActions({ ...dependencies, updateAppData, updatePreferences }),
         ...createRestoreActions(dependencies),
         ...createLockActions({ ...dependencies, updatePreferences }),
         updatePreferences,

@@ -1,41 +1,59 @@
+const SAVE_TIMEOUT_MS = 3000;
+
 /** Changes state at once and stores it afterwards. A failed write keeps the state and sets a flag. */
 export function createPersistence({ set, get, services, repository, preferencesRepository }) {
-  async function trackSave(savePromise, errorFlagName) {
-    try {
-      await savePromise;
-      set({ [errorFlagName]: false });
-    } catch (error) {
-      set({ [errorFlagName]: true });
-      services.errorReporter.reportError(error);
-    }
+  /** The flag is set when `write` rejects or times out, and cleared when its latest call resolves. */
+  function createTrackedSave(errorFlagName, write) {
+    let latestPromise;
+    return async () => {
+      const timeoutId = setTimeout(() => set({ [errorFlagName]: true }), SAVE_TIMEOUT_MS);
+      const promise = write();
+      latestPromise = promise;
+      try {
+        await promise;
+        if (promise === latestPromise) set({ [errorFlagName]: false });
+      } catch (error) {
+        set({ [errorFlagName]: true });
+        services.errorReporter.reportError(error);
+      } finally {
+        clearTimeout(timeoutId);
+      }
+    };
   }
 
-  function saveAppData() {
-    return trackSave(repository.saveAppData(get().appData), 'hasAppDataSaveError');
-  }
+  const saveAppData = createTrackedSave('hasAppDataSaveError', async () => {
+    const { appData, editCount } = get();
+    await repository.saveAppData(appData);
+    set({ savedEditCount: editCount });
+  });
 
-  function writePreferences() {
-    return trackSave(
-      preferencesRepository.writePreferences(get().preferences),
-      'hasPreferencesSaveError',
-    );
-  }
+  const savePreferences = createTrackedSave('hasPreferencesSaveError', () =>
+    preferencesRepository.writePreferences(get().preferences),
+  );
 
   return {
+    /** Applies an edit, which ends the Undo of the previous one. */
     commitAppData(appData, { isUndoable = false } = {}) {
-      set({ status: 'loaded', appData, undoAppData: isUndoable ? get().appData : null });
+      const undoAppData = isUndoable ? get().appData : null;
+      set({ status: 'loaded', appData, undoAppData, editCount: get().editCount + 1 });
+      saveAppData();
+    },
+
+    /** Applies a change that is no edit, so a pending Undo stays. */
+    updateAppData(appData) {
+      set({ appData });
       saveAppData();
     },
 
     updatePreferences(fields) {
       set({ preferences: { ...get().preferences, ...fields } });
-      writePreferences();
+      savePreferences();
     },
 
     async retrySave() {
       // During a restore, a retry would queue the old document behind the restored one.
       if (get().hasAppDataSaveError && !get().isRestoring) await saveAppData();
-      if (get().hasPreferencesSaveError) await writePreferences();
+      if (get().hasPreferencesSaveError) await savePreferences();
     },
   };
 }

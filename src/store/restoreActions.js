@@ -31,6 +31,7 @@ export function createRestoreActions({ set, get, services, repository }) {
           replacedAt,
           restoredFileAppData: isFromFile ? appData : null,
           undoAppData: null,
+          savedEditCount: get().editCount,
           hasAppDataSaveError: false,
         });
       } finally {

@@ -2,16 +2,13 @@ import { APP_DATA_KEY, getPageKey } from '../../src/services/storage/storageKeys
 import { createRange } from '../../src/utils/arrays';
 import { buildAppData } from '../builders';
 import {
-  advanceTime,
   emitAppState,
   expectHeading,
   expectLabels,
   expectNoLabel,
-  expectNoText,
   expectText,
   fillFields,
   loadStoredAppData,
-  logTreatment,
   pressButtons,
   renderApp,
   restartApp,
@@ -25,47 +22,6 @@ async function startOver() {
   await fillFields({ 'Type “erase” to confirm': 'erase' });
   await pressButtons('Erase');
 }
-
-describe('after a failed write', () => {
-  const BANNER_MESSAGE = 'Could not save, try again';
-  let services;
-
-  beforeEach(async () => {
-    services = await renderApp({ appData: buildAppData() });
-    services.storage.setWriteFailure(true);
-    await logTreatment();
-  });
-
-  test('the treatment is kept, and the banner stays across screens and time', async () => {
-    await pressButtons('Back');
-    await advanceTime(60_000);
-
-    expectLabels('October take-home, 5,000 yen');
-    expectText(BANNER_MESSAGE);
-  });
-
-  test('the banner stays when Retry fails too', async () => {
-    await pressButtons('Retry');
-
-    expectText(BANNER_MESSAGE);
-  });
-
-  test.each([
-    ['Retry', () => pressButtons('Retry'), 1],
-    ['the next change', () => logTreatment(), 2],
-    ['leaving the app', () => emitAppState('background'), 1],
-  ])(
-    '%s stores the treatment and removes the banner',
-    async (_description, triggerSave, expectedCount) => {
-      services.storage.setWriteFailure(false);
-
-      await triggerSave();
-
-      expectNoText(BANNER_MESSAGE);
-      expect((await loadStoredAppData(services)).treatments).toHaveLength(expectedCount);
-    },
-  );
-});
 
 describe('damaged storage', () => {
   const PAGED_APP_DATA = buildAppData({

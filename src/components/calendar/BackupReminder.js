@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { shouldShowBackupReminder } from '../../domain/reports/backupReminder';
 import { useActions, useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import { formatLastBackup } from '../../presenters/backupCaptions';
 import Card from '../common/Card';
@@ -16,7 +17,13 @@ export default function BackupReminder() {
   const today = useToday();
   const dismissedDate = useAppStore((state) => state.preferences.backupReminderDismissedDate);
   const { updatePreferences } = useActions();
+  const { blockTouches } = useOverlays();
   if (!shouldShowBackupReminder(appData, { today, dismissedDate })) return null;
+
+  function dismissReminder() {
+    blockTouches();
+    updatePreferences({ backupReminderDismissedDate: today });
+  }
 
   return (
     <Card style={tw`flex-row items-center gap-0 py-0 pr-1`}>
@@ -34,7 +41,7 @@ export default function BackupReminder() {
         icon="close"
         label="Dismiss backup reminder"
         color="muted"
-        onPress={() => updatePreferences({ backupReminderDismissedDate: today })}
+        onPress={dismissReminder}
       />
     </Card>
   );

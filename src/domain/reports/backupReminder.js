@@ -8,9 +8,14 @@ export function markBackedUp(appData, now) {
   return { ...appData, meta: { ...appData.meta, lastBackupAt: now.toISOString() } };
 }
 
+/** Returns null without a `date`, and for one after `today`, which a wrong clock has recorded. */
+function countDaysSince(date, today) {
+  return date && date <= today ? countDaysBetween(date, today) : null;
+}
+
 /** Returns null when there has been no backup. */
 export function countDaysSinceBackup({ meta: { lastBackupAt } }, today) {
-  return lastBackupAt ? countDaysBetween(getLocalDate(lastBackupAt), today) : null;
+  return countDaysSince(lastBackupAt && getLocalDate(lastBackupAt), today);
 }
 
 function findFirstRecordDate(appData) {
@@ -28,12 +33,13 @@ export function isBackupOverdue(appData, today) {
 
   // A back-dated record is no older than the first workplace.
   const [setupTimestamp] = appData.workplaces.map((workplace) => workplace.createdAt).sort();
-  const startDates = [firstRecordDate, getLocalDate(appData.meta.lastBackupAt ?? setupTimestamp)];
-  return startDates.every((date) => countDaysBetween(date, today) >= REMINDER_INTERVAL_DAYS);
+  const dayCount =
+    countDaysSinceBackup(appData, today) ?? countDaysBetween(getLocalDate(setupTimestamp), today);
+  return Math.min(dayCount, countDaysBetween(firstRecordDate, today)) >= REMINDER_INTERVAL_DAYS;
 }
 
 /** A dismissed reminder returns after DISMISSAL_DAYS. */
 export function shouldShowBackupReminder(appData, { today, dismissedDate }) {
-  const isDismissed = dismissedDate && countDaysBetween(dismissedDate, today) < DISMISSAL_DAYS;
+  const isDismissed = (countDaysSince(dismissedDate, today) ?? Infinity) < DISMISSAL_DAYS;
   return !isDismissed && isBackupOverdue(appData, today);
 }

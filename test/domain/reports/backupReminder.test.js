@@ -57,3 +57,21 @@ test.each([
     );
   },
 );
+
+describe('after the clock was a year ahead', () => {
+  const futureAppData = markBackedUp(appData, new Date(2027, 9, 23, 12));
+
+  test('the backup counts as none', () => {
+    expect(countDaysSinceBackup(futureAppData, '2026-10-23')).toBeNull();
+  });
+
+  test('a backup is overdue', () => {
+    expect(isBackupOverdue(futureAppData, '2026-10-23')).toBe(true);
+  });
+
+  test('the dismissal counts as none', () => {
+    const dates = { today: '2026-10-23', dismissedDate: '2027-10-23' };
+
+    expect(shouldShowBackupReminder(appData, dates)).toBe(true);
+  });
+});
