@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { clearCache, prepareExportFile } from './cacheFiles';
+
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const SHARE_OPTIONS_BY_FILE_TYPE = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
@@ -21,14 +24,28 @@ async function shareFile({ fileName, fileType, content }) {
   await shareAsync(file.uri, SHARE_OPTIONS_BY_FILE_TYPE[fileType]);
 }
 
-/** Resolves to null when cancelled. On iOS, readText can reject when the file is not text. */
+/** Rejects only when the file cannot be read. Bytes that are not text read as U+FFFD. */
+async function readText(file) {
+  try {
+    return await file.text();
+  } catch {
+    // iOS also rejects text() for a file that it cannot decode, such as an image.
+    await file.bytes();
+    return REPLACEMENT_CHARACTER;
+  }
+}
+
+/** Resolves to null when cancelled. `sizeBytes` is 0 when an Android provider reports no size. */
 async function pickFile() {
-  const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  // In Expo Go, Android's copy is outside the readable cache, so its content:// URI is read instead.
+  const result = await getDocumentAsync({
+    type: '*/*',
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   if (result.canceled) return null;
 
-  // The cache copy is a file:// URI with a known size; a content:// provider may report none.
   const file = new File(result.assets[0].uri);
-  return { sizeBytes: file.size, readText: () => file.text() };
+  return { sizeBytes: file.size, readText: () => readText(file) };
 }
 
 export const fileService = { shareFile, pickFile, clearCache };

@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -13,11 +12,19 @@ const MARGINS_POINTS = {
   left: PAGE_MARGIN_POINTS,
 };
 
+const PRINT_OPTIONS = {
+  ...A4_SIZE_POINTS,
+  margins: MARGINS_POINTS,
+  // Android's WebView otherwise follows the system font size, and tables overflow the page.
+  textZoom: 100,
+  // The printed file has a random name, and in Expo Go on Android it is outside the readable cache.
+  base64: true,
+};
+
 async function sharePdf({ fileName, html }) {
-  const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: MARGINS_POINTS });
-  // expo-print gives its output a random name, which the recipient would see.
+  const { base64 } = await printToFileAsync({ html, ...PRINT_OPTIONS });
   const file = prepareExportFile(fileName);
-  await new File(uri).move(file, { overwrite: true });
+  file.write(base64, { encoding: 'base64' });
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 

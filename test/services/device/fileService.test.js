@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { fileService } from '../../../src/services/device/fileService';
 
@@ -56,15 +57,20 @@ describe('shareFile', () => {
 });
 
 describe('pickFile', () => {
+  // As DocumentPickerModule.kt in Expo Go: Android's cache copy is where the app cannot read it.
   beforeEach(() => {
-    const { uri } = createCacheFile('DocumentPicker', '手取り');
-    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, size: null }] });
+    const readableUri = createCacheFile('DocumentPicker', '手取り').uri;
+    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+      const isUnreadable = Platform.OS === 'android' && copyToCacheDirectory;
+      const uri = isUnreadable ? 'file:///host/cache/DocumentPicker/file.txt' : readableUri;
+      return { canceled: false, assets: [{ uri }] };
+    });
   });
 
   test('accepts every file type', async () => {
     await fileService.pickFile();
 
-    expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: true });
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }));
   });
 
   test('resolves to null when cancelled', async () => {
@@ -73,7 +79,7 @@ describe('pickFile', () => {
     expect(await fileService.pickFile()).toBeNull();
   });
 
-  test('measures a file whose provider reports no size', async () => {
+  test('measures the picked file', async () => {
     expect((await fileService.pickFile()).sizeBytes).toBe(9);
   });
 
@@ -81,6 +87,20 @@ describe('pickFile', () => {
     const pickedFile = await fileService.pickFile();
 
     expect(await pickedFile.readText()).toBe('手取り');
+  });
+
+  test('reads a file that cannot be decoded as U+FFFD', async () => {
+    const pickedFile = await fileService.pickFile();
+    jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('Unknown text encoding'));
+
+    expect(await pickedFile.readText()).toBe('\uFFFD');
+  });
+
+  test('rejects for a file that cannot be read', async () => {
+    const pickedFile = await fileService.pickFile();
+    await fileService.clearCache();
+
+    await expect(pickedFile.readText()).rejects.toThrow();
   });
 });
 
