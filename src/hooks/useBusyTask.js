@@ -10,10 +10,11 @@ function waitForPaint() {
  * It resolves to the task's result; if the task throws, it shows `errorMessage` and resolves to null.
  */
 export function useBusyTask() {
-  const { setBusyLabel, showToast } = useOverlays();
+  const { hideErrorToast, setBusyLabel, showToast } = useOverlays();
   const { errorReporter } = useServices();
 
   return async function runBusyTask({ label, errorMessage }, task) {
+    hideErrorToast();
     setBusyLabel(label);
     try {
       // The task may block the JavaScript thread, so the indicator is painted first.

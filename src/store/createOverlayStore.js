@@ -34,7 +34,7 @@ export function createOverlayStore() {
         set({ dialog: null });
       },
 
-      /** Takes `{ title, renderContent(closeSheet) }`. */
+      /** Takes `{ title, renderContent(closeSheet), hasOwnGestures }`. */
       openSheet: (options) => set({ sheet: addId(options), isSheetOpen: true }),
 
       closeSheet() {
@@ -49,9 +49,21 @@ export function createOverlayStore() {
       /** Takes `{ message, amountYen, detail, canUndo, isError }`; only `message` is required. */
       showToast: (options) => set({ toast: addId(options) }),
       hideToast: () => set({ toast: null }),
+
+      /** Call it when an action is tried again, so that its earlier failure does not stay on screen. */
+      hideErrorToast() {
+        if (get().toast?.isError) set({ toast: null });
+      },
+
       setContentBottom: (contentBottom) => set({ contentBottom }),
 
       setBusyLabel: (busyLabel) => set({ busyLabel }),
+
+      /** Removes the dialog, the sheet and the toast, after one of them failed to render. */
+      dismissOverlays() {
+        get().dialog?.resolve(false);
+        set({ dialog: null, sheet: null, isSheetOpen: false, toast: null });
+      },
 
       /** Call it when a tap puts another control under the finger. TouchBlocker ends the block. */
       blockTouches: () => set({ touchBlock: addId({}) }),

@@ -1,6 +1,14 @@
 const LOCK_TIMEOUT_MS = 60_000;
 
-/** The app lock. Each authenticating action resolves to 'success', 'failed' or 'unavailable'. */
+/** A phone with no passcode cannot authenticate anyone, so 'unavailable' also grants access. */
+function isAccessGranted(result) {
+  return result === 'success' || result === 'unavailable';
+}
+
+/**
+ * The app lock. Each authenticating action resolves to 'success', 'failed', 'unavailable', or 'error'
+ * when the authentication service throws.
+ */
 export function createLockActions({ set, get, services, updatePreferences }) {
   let isAuthenticating = false;
   let hasTimedOutDuringPrompt = false;
@@ -24,11 +32,11 @@ export function createLockActions({ set, get, services, updatePreferences }) {
     hasTimedOutDuringPrompt = false;
     const result = await services.authentication.authenticate(promptMessage).catch((error) => {
       services.errorReporter.reportError(error);
-      return 'failed';
+      return 'error';
     });
     isAuthenticating = false;
 
-    if (result !== 'failed') {
+    if (isAccessGranted(result)) {
       restartTimeout();
     } else if (hasTimedOutDuringPrompt) {
       set({ isLocked: true });
@@ -53,16 +61,15 @@ export function createLockActions({ set, get, services, updatePreferences }) {
       }
     },
 
-    /** A phone with no passcode cannot authenticate anyone, so 'unavailable' also unlocks. */
     async unlockApp() {
       const result = await authenticateOwner('Unlock Tedori');
-      if (result !== 'failed') set({ isLocked: false });
+      if (isAccessGranted(result)) set({ isLocked: false });
       return result;
     },
 
     async setAppLockEnabled(isEnabled) {
       const result = await authenticateOwner(isEnabled ? 'Turn on app lock' : 'Turn off app lock');
-      const isAllowed = isEnabled ? result === 'success' : result !== 'failed';
+      const isAllowed = isEnabled ? result === 'success' : isAccessGranted(result);
       if (isAllowed) updatePreferences({ isAppLockEnabled: isEnabled });
       return result;
     },

@@ -83,6 +83,43 @@ describe('the setting', () => {
   });
 });
 
+describe('when the authentication service throws', () => {
+  const ERROR_MESSAGE = 'Could not check that it is you, try again';
+
+  function rejectNextPrompt({ authentication }) {
+    jest.spyOn(authentication, 'authenticate').mockRejectedValueOnce(new Error('No activity'));
+  }
+
+  test('the lock screen stays and says so', async () => {
+    const services = await renderWithLock(true);
+    rejectNextPrompt(services);
+
+    await restartApp(services);
+
+    expectHeading(LOCK_TITLE);
+    expectText(ERROR_MESSAGE);
+  });
+
+  test('the setting says so', async () => {
+    rejectNextPrompt(await renderWithLock(false));
+    await openTab('Settings');
+
+    await toggleSwitch(/^App lock/);
+
+    expectText(ERROR_MESSAGE);
+  });
+
+  test('the message goes when the next try succeeds', async () => {
+    rejectNextPrompt(await renderWithLock(false));
+    await openTab('Settings');
+    await toggleSwitch(/^App lock/);
+
+    await toggleSwitch(/^App lock/);
+
+    expectNoText(ERROR_MESSAGE);
+  });
+});
+
 describe('with the lock on and authentication failing', () => {
   let services;
 

@@ -36,8 +36,11 @@ function Handle() {
   return <View style={tw`mt-2 h-1 w-10 self-center rounded-full bg-border`} />;
 }
 
-/** `onClose` asks for `isOpen` to become false; `onExited` follows the exit animation. */
-export default function Sheet({ title, isOpen, onClose, onExited, children }) {
+/**
+ * `onClose` asks for `isOpen` to become false; `onExited` follows the exit animation. With
+ * `hasOwnGestures`, a drag on the content, such as a picker's wheel, does not move the sheet.
+ */
+export default function Sheet({ title, hasOwnGestures, isOpen, onClose, onExited, children }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
@@ -71,6 +74,7 @@ export default function Sheet({ title, isOpen, onClose, onExited, children }) {
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={!hasOwnGestures}
         topInset={insets.top + TOP_MARGIN}
         backdropComponent={Backdrop}
         backgroundComponent={Background}

@@ -10,6 +10,7 @@ export default function SheetHost() {
     <Sheet
       key={sheet.id}
       title={sheet.title}
+      hasOwnGestures={sheet.hasOwnGestures}
       isOpen={isOpen}
       onClose={closeSheet}
       onExited={() => removeSheet(sheet.id)}

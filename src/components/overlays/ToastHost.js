@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlays, useOverlayStore } from '../../hooks/useOverlays';
@@ -15,11 +15,15 @@ export default function ToastHost() {
   if (!toast) return null;
 
   // A status screen reports no content edge, and its buttons fill the bottom.
-  const position =
-    contentBottom === null ? { top: insets.top } : { bottom: frame.height - contentBottom };
+  const isAtTop = contentBottom === null;
+  const position = isAtTop ? { top: insets.top } : { bottom: frame.height - contentBottom };
   return (
-    <View style={[tw`absolute inset-x-4 my-2.5`, position]}>
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      offset={{ opened: insets.bottom }}
+      style={[tw`absolute inset-x-4 my-2.5`, position]}
+    >
       <Toast key={toast.id} {...toast} onHide={hideToast} />
-    </View>
+    </KeyboardStickyView>
   );
 }

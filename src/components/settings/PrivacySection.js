@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
-import { NO_PASSCODE_MESSAGE } from '../../presenters/messages';
+import { AUTHENTICATION_ERROR_MESSAGE, NO_PASSCODE_MESSAGE } from '../../presenters/messages';
 import ListCard from '../common/ListCard';
 import Section from '../common/Section';
 import SegmentedControl from '../common/SegmentedControl';
@@ -15,11 +15,14 @@ export default function PrivacySection() {
   const { tw } = useTheme();
   const preferences = useAppStore((state) => state.preferences);
   const { setAppLockEnabled, updatePreferences } = useActions();
-  const { showToast } = useOverlays();
+  const { hideErrorToast, showToast } = useOverlays();
 
   async function changeAppLock(isEnabled) {
+    hideErrorToast();
     const result = await setAppLockEnabled(isEnabled);
-    if (isEnabled && result === 'unavailable') {
+    if (result === 'error') {
+      showToast({ message: AUTHENTICATION_ERROR_MESSAGE, isError: true });
+    } else if (isEnabled && result === 'unavailable') {
       showToast({ message: NO_PASSCODE_MESSAGE, isError: true });
     }
   }
