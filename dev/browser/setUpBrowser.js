@@ -1,5 +1,6 @@
 // Metro ignores a stylesheet when it bundles for a phone.
 import './preview.css';
+import { keepAmountsFitted } from './fitAmounts';
 
 const MAX_CLICK_DISTANCE = 12;
 
@@ -20,7 +21,19 @@ function cancelClicksAfterDrags() {
   window.addEventListener('click', cancelClick, { capture: true });
 }
 
+/** Dimensions reads visualViewport, which in a desktop window is wider than the app's column. */
+function reportColumnWidth() {
+  const root = document.getElementById('root');
+  const { visualViewport } = window;
+  Object.defineProperty(visualViewport, 'width', {
+    get: () => root.clientWidth / visualViewport.scale,
+  });
+  visualViewport.dispatchEvent(new Event('resize'));
+}
+
 /** Makes the page look like a phone's screen and answer touches as one does. */
 export function setUpBrowser() {
+  reportColumnWidth();
+  keepAmountsFitted();
   cancelClicksAfterDrags();
 }

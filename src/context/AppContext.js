@@ -2,7 +2,6 @@ import { createContext, useState } from 'react';
 
 import { createAppStore } from '../store/createAppStore';
 import { createOverlayStore } from '../store/createOverlayStore';
-import { AppDataProvider } from './AppDataContext';
 
 export const AppContext = createContext(null);
 
@@ -13,9 +12,5 @@ export function AppProvider({ services, children }) {
     appStore: createAppStore(services),
     overlayStore: createOverlayStore(),
   }));
-  return (
-    <AppContext value={value}>
-      <AppDataProvider appStore={value.appStore}>{children}</AppDataProvider>
-    </AppContext>
-  );
+  return <AppContext value={value}>{children}</AppContext>;
 }

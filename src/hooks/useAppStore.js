@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { AppContext } from '../context/AppContext';
-import { AppDataContext } from '../context/AppDataContext';
+import { ScreenDataContext } from '../context/ScreenDataContext';
 import { getBusinessDate } from '../domain/dates';
 import { findById } from '../utils/arrays';
 
@@ -11,11 +11,13 @@ export function useAppStore(selector) {
 }
 
 export function useActions() {
-  return useAppStore((state) => state.actions);
+  return useContext(AppContext).appStore.getState().actions;
 }
 
+/** Returns the document. In a hidden screen, that is the one that the screen last showed. */
 export function useAppData() {
-  return useContext(AppDataContext);
+  const screenAppData = useContext(ScreenDataContext);
+  return useAppStore((state) => screenAppData ?? state.appData);
 }
 
 export function useWorkplace(workplaceId) {

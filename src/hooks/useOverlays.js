@@ -9,5 +9,5 @@ export function useOverlayStore(selector) {
 
 /** Returns the actions that show dialogs, sheets and toasts. */
 export function useOverlays() {
-  return useOverlayStore((state) => state.actions);
+  return useContext(AppContext).overlayStore.getState().actions;
 }

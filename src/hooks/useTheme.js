@@ -2,7 +2,7 @@ import { useContext } from 'react';
 
 import { ThemeContext } from '../context/ThemeContext';
 
-/** Returns `{ tw, colors, isDark }`. */
+/** Returns `{ tw, colors, textColorStyles, isDark }`. */
 export function useTheme() {
   return useContext(ThemeContext);
 }

@@ -1,3 +1,6 @@
+import { useContext } from 'react';
+
+import { AmountVisibilityContext } from '../context/AmountVisibilityContext';
 import {
   formatCompactYen,
   formatSignedYen,
@@ -5,7 +8,6 @@ import {
   formatYen,
   formatYenDigits,
 } from '../utils/formatYen';
-import { useAppStore } from './useAppStore';
 
 const MASK = '••••';
 
@@ -30,6 +32,6 @@ const HIDDEN_FORMATTER = {
 
 /** Every amount on screen is formatted through this hook, so hiding amounts happens only here. */
 export function useYenFormatter() {
-  const areAmountsHidden = useAppStore((state) => state.preferences.areAmountsHidden);
+  const areAmountsHidden = useContext(AmountVisibilityContext);
   return areAmountsHidden ? HIDDEN_FORMATTER : VISIBLE_FORMATTER;
 }

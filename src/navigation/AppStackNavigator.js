@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ScreenDataProvider } from '../context/ScreenDataContext';
 import { useAppStore } from '../hooks/useAppStore';
 import { useOverlays } from '../hooks/useOverlays';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
@@ -54,12 +55,18 @@ function selectScreens({ status, dailyCopyWrittenAt }) {
   return status === 'empty' && !dailyCopyWrittenAt ? FIRST_RUN_SCREENS : RECOVERY_SCREENS;
 }
 
+/** Each tab has a provider of its own. */
+function renderScreenLayout(props) {
+  return props.route.name === 'Tabs' ? props.children : <ScreenDataProvider {...props} />;
+}
+
 /** No screen is a native modal, because on iOS one would cover the overlays and the lock screen. */
 export default function AppStackNavigator() {
   const screens = useAppStore(selectScreens);
   const { blockTouches } = useOverlays();
   return (
     <Stack.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       screenListeners={{ focus: blockTouches }}
     >

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { DeferredAppDataProvider } from '../context/AppDataContext';
+import { ScreenDataProvider } from '../context/ScreenDataContext';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TabBar from './TabBar';
@@ -16,7 +16,7 @@ export default function MainTabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <DeferredAppDataProvider>{children}</DeferredAppDataProvider>}
+      screenLayout={(props) => <ScreenDataProvider {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />

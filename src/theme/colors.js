@@ -5,6 +5,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   border: '#E0E0E0',
   track: '#EEF0EE',
+  switchTrack: '#8A948D',
   text: '#1A1A1A',
   muted: '#5F6B63',
 
@@ -52,6 +53,7 @@ export const darkColors = {
   surface: '#1E1E1E',
   border: '#333333',
   track: '#2C2C2C',
+  switchTrack: '#6B6B6B',
   text: '#F5F5F5',
   muted: '#B0B0B0',
 

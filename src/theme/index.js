@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { create } from 'twrnc';
 
 import { darkColors, lightColors } from './colors';
@@ -16,7 +17,10 @@ export const TONES = {
 
 function createTheme(colors, isDark) {
   const tw = create({ theme: { colors, extend: { borderRadius: BORDER_RADII } } });
-  return { tw, colors, isDark };
+  const textColorStyles = StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+  );
+  return { tw, colors, textColorStyles, isDark };
 }
 
 export const lightTheme = createTheme(lightColors, false);

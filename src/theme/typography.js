@@ -1,5 +1,6 @@
 import { Tinos_400Regular } from '@expo-google-fonts/tinos/400Regular';
 import { Tinos_700Bold } from '@expo-google-fonts/tinos/700Bold';
+import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = { Tinos_400Regular, Tinos_700Bold };
 
@@ -7,9 +8,20 @@ export const FONT_ASSETS = { Tinos_400Regular, Tinos_700Bold };
 const REGULAR = 'Tinos_400Regular';
 const BOLD = 'Tinos_700Bold';
 
-/** `maxScale` caps the system font scale, so that text that starts large stays on the screen. */
+const NATURAL_LINE_HEIGHT_EM = 1.15;
+
+/**
+ * `maxScale` caps the system font scale, so that text that starts large stays on the screen.
+ * `fittedStyle` is for adjustsFontSizeToFit, which can collapse text that has a lineHeight to its
+ * minimum size, so it reaches the same height with padding.
+ */
 function createVariant(fontFamily, fontSize, lineHeight, maxScale = 2) {
-  return { style: { fontFamily, fontSize, lineHeight }, maxScale };
+  const paddingVertical = lineHeight && (lineHeight - fontSize * NATURAL_LINE_HEIGHT_EM) / 2;
+  const styles = StyleSheet.create({
+    style: { fontFamily, fontSize, lineHeight },
+    fittedStyle: { fontFamily, fontSize, paddingVertical, maxWidth: '100%', flexShrink: 1 },
+  });
+  return { ...styles, maxScale };
 }
 
 export const TEXT_VARIANTS = {
@@ -29,12 +41,3 @@ export const TEXT_VARIANTS = {
 
 /** The font scale cap for fixed bars and grids, which cannot grow without hiding the content. */
 export const COMPACT_MAX_SCALE = 1.3;
-
-// Advance widths of Tinos, in em. Digits and ¥ share the default.
-const DIGIT_WIDTH_EM = 0.5;
-const GLYPH_WIDTHS_EM = { ',': 0.25, '•': 0.35, '−': 0.57, '+': 0.57 };
-
-/** Returns the width of a formatted amount in em. */
-export function measureAmountEm(text) {
-  return [...text].reduce((width, glyph) => width + (GLYPH_WIDTHS_EM[glyph] ?? DIGIT_WIDTH_EM), 0);
-}

@@ -25,6 +25,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// Testing Library recognises only iOS's native switch, whose state is in `value`.
+jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
+  __esModule: true,
+  default: ({ on, ...props }) =>
+    require('react').createElement('RCTSwitch', { ...props, value: on }),
+}));
+
 // On Android, importing datetimepicker throws unless these native modules are registered.
 const { NativeModules } = require('react-native');
 

@@ -5,12 +5,12 @@ import { COMPACT_MAX_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 
 /** `color` is a colour role. `isCompact` limits font scaling, for text in a fixed bar or grid. */
 export default function AppText({ variant = 'body', color = 'text', isCompact, style, ...props }) {
-  const { colors } = useTheme();
+  const { textColorStyles } = useTheme();
   const { style: variantStyle, maxScale } = TEXT_VARIANTS[variant];
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_SCALE : maxScale}
-      style={[variantStyle, { color: colors[color] }, style]}
+      style={[variantStyle, textColorStyles[color], style]}
       {...props}
     />
   );

@@ -1,9 +1,23 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 
-/** A decorative icon. The control around it carries the accessibility label. */
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });
+
+/**
+ * A decorative icon. The control around it carries the accessibility label. App loads the font, so
+ * the glyph needs none of the Ionicons component's loading state.
+ */
 export default function Icon({ name, size = 20, color = 'accent' }) {
-  const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  const { textColorStyles } = useTheme();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, textColorStyles[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
+  );
 }

@@ -1,28 +1,40 @@
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { joinAccessibilityLabel } from '../../utils/formatText';
 import ListRow from './ListRow';
 
-/** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export default function SwitchRow({ isOn, onChange, ...props }) {
-  const { tw } = useTheme();
-  const indicator = (
-    <View
-      style={tw.style(
-        'h-8 w-13 justify-center rounded-full border-2',
-        isOn ? 'items-end border-primary bg-primary px-0.5' : 'border-muted bg-track px-1.5',
-      )}
-    >
-      <View style={tw.style('rounded-full', isOn ? 'h-6 w-6 bg-onPrimary' : 'h-4 w-4 bg-muted')} />
-    </View>
-  );
+// The row's text extends the touch target. For a screen reader, the switch is the only control.
+const TOUCH_ONLY_PROPS = {
+  accessible: false,
+  focusable: false,
+  role: undefined,
+  'aria-label': undefined,
+};
+
+export default function SwitchRow({ isOn, onChange, ...rowProps }) {
+  const { tw, colors } = useTheme();
   return (
-    <ListRow
-      role="switch"
-      aria-checked={isOn}
-      trailing={indicator}
-      onPress={() => onChange(!isOn)}
-      {...props}
-    />
+    <View style={tw`flex-row items-center gap-3`}>
+      <View style={tw`flex-1`}>
+        <ListRow
+          trailing={null}
+          onPress={() => onChange(!isOn)}
+          {...TOUCH_ONLY_PROPS}
+          {...rowProps}
+        />
+      </View>
+      <Switch
+        testID="switch"
+        accessibilityLabel={joinAccessibilityLabel(rowProps.title, rowProps.caption)}
+        value={isOn}
+        trackColor={{ true: colors.primary, false: colors.switchTrack }}
+        thumbColor={colors.onPrimary}
+        ios_backgroundColor={colors.switchTrack}
+        // On iOS the default is alignSelf: 'flex-start'.
+        style={tw`self-center`}
+        onValueChange={onChange}
+      />
+    </View>
   );
 }

@@ -1,16 +1,21 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+const styles = StyleSheet.create({
+  target: { minHeight: 44 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
 
 /** The base of every control: a button by default, at least 44 points high, dimmed when pressed. */
 export default function Touchable({ style, disabled, ...props }) {
-  const { tw } = useTheme();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       style={({ pressed }) => [
-        tw.style('min-h-11', pressed && 'opacity-60', disabled && 'opacity-40'),
+        styles.target,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
         style,
       ]}
       {...props}

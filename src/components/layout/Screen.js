@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
-import { View } from 'react-native';
+import { useFormContext } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +14,8 @@ const FOCUSED_FIELD_CLEARANCE = 56;
 
 /**
  * The frame of every screen: a fixed `header`, scrolling `hero` and `children`, and a `footer` that
- * stays above the keyboard and the home indicator. With `hasOwnScrolling`, `children` fill the body.
- * A new `scrollResetKey` returns to the top.
+ * stays above the home indicator and, inside a form, above the keyboard. With `hasOwnScrolling`,
+ * `children` fill the body. A new `scrollResetKey` returns to the top.
  */
 export default function Screen({
   header,
@@ -33,30 +34,37 @@ export default function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
+  // The views that follow the keyboard set up many worklets, so only a form mounts them.
+  const isForm = useFormContext() !== null;
+  const Body = isForm ? KeyboardAwareScrollView : ScrollView;
+  const bodyProps = isForm && { bottomOffset: footerHeight + FOCUSED_FIELD_CLEARANCE };
+  const Footer = isForm ? KeyboardStickyView : View;
+  const footerProps = isForm && {
+    offset: { opened: bottomInset },
+    // Opaque, because the keyboard lifts it over the content.
+    style: tw`bg-${background}`,
+    onLayout: (event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset),
+  };
+
   return (
     <View style={tw`flex-1 bg-${background}`}>
       {header}
-      <View style={tw`flex-1`} onLayout={anchorToast}>
+      <View testID="screen-body" style={tw`flex-1`} onLayout={anchorToast}>
         {hasOwnScrolling ? (
           children
         ) : (
-          <KeyboardAwareScrollView
+          <Body
             key={scrollResetKey}
-            bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow`}
+            {...bodyProps}
           >
             {hero}
             <View style={tw`grow gap-3 p-4`}>{children}</View>
-          </KeyboardAwareScrollView>
+          </Body>
         )}
       </View>
-      <KeyboardStickyView
-        offset={{ opened: bottomInset }}
-        // Opaque, because the keyboard lifts it over the content.
-        style={tw`bg-${background}`}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
-      >
+      <Footer {...footerProps}>
         <SaveErrorBanner />
         <View
           style={[
@@ -66,7 +74,7 @@ export default function Screen({
         >
           {footer && <View style={tw`gap-2 px-4 py-2.5`}>{footer}</View>}
         </View>
-      </KeyboardStickyView>
+      </Footer>
     </View>
   );
 }

@@ -19,8 +19,10 @@ export function selectRadio(name) {
   return pressControl('radio', name);
 }
 
-export function toggleSwitch(name) {
-  return pressControl('switch', name);
+export async function toggleSwitch(name) {
+  const control = screen.getByRole('switch', { name });
+  fireEvent(control, 'valueChange', !control.props.value);
+  await advanceTime();
 }
 
 export function toggleCheckbox(name) {
