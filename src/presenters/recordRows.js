@@ -41,7 +41,7 @@ const RECORD_DESCRIBERS = {
 
 export function getEntrySearchText({ type, record }) {
   const { title, details } = RECORD_DESCRIBERS[type](record);
-  return [title, ...details].join(' ');
+  return `${title} ${details.join(' ')}`;
 }
 
 /** Shortens the long stretches between matches, so that every match of a long note is in view. */

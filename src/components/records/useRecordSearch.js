@@ -6,12 +6,12 @@ import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { getEntrySearchText } from '../../presenters/recordRows';
 
 /**
- * Returns the result of searchRecords with the `filter`, `query` and `terms` that it is for. These
- * are deferred, so that the screen, a chip or a typed character appears before the list follows.
+ * Returns the result of searchRecords with the `filter`, `query` and `terms` that it is for. Its
+ * inputs are deferred, so that a screen, a chip or a typed character appears before the list follows.
  * The result is null on the first render.
  */
 export function useRecordSearch(latestFilter, latestQuery) {
-  const appData = useAppData();
+  const appData = useDeferredValue(useAppData());
   const { areAmountsHidden } = useYenFormatter();
   const filter = useDeferredValue(latestFilter, null);
   const query = useDeferredValue(latestQuery.trim());

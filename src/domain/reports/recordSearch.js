@@ -5,6 +5,14 @@ import { normalizeSearchText } from './searchText';
 // Matches a normalised word such as 8800, 8,800, ¥8800, 8800円 or −¥8,800.
 const AMOUNT_PATTERN = /^[-−]?¥?([1-9][\d,]*)円?$/;
 
+/** A yen sign that is typed apart from its digits, or before them, is not a word of its own. */
+function splitWords(query) {
+  return normalizeSearchText(query)
+    .replace(/(\d)\s+円/g, '$1円')
+    .split(/\s+/)
+    .filter((word) => word !== '' && word !== '¥');
+}
+
 function parseAmount(word) {
   const digits = word.match(AMOUNT_PATTERN)?.[1];
   return digits ? Number(digits.replaceAll(',', '')) : null;
@@ -15,8 +23,7 @@ function parseAmount(word) {
  * reads as an amount. With `areAmountsHidden` it is always null, because a match would reveal it.
  */
 export function parseQuery(query, { areAmountsHidden = false } = {}) {
-  const words = new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean));
-  return [...words].map((word) => ({
+  return splitWords(query).map((word) => ({
     word,
     amountYen: areAmountsHidden ? null : parseAmount(word),
   }));
