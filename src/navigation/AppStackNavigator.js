@@ -7,6 +7,7 @@ import DayDetailScreen from '../screens/calendar/DayDetailScreen';
 import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
 import GoalFormScreen from '../screens/calendar/GoalFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
+import RecordsScreen from '../screens/calendar/RecordsScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
 import RecalculateScreen from '../screens/reports/RecalculateScreen';
 import StatementScreen from '../screens/reports/StatementScreen';
@@ -33,6 +34,7 @@ const MAIN_SCREENS = {
   ExpenseForm: ExpenseFormScreen,
   PayoutForm: PayoutFormScreen,
   GoalForm: GoalFormScreen,
+  Records: RecordsScreen,
   Recalculate: RecalculateScreen,
   Statement: StatementScreen,
   TaxSummary: TaxSummaryScreen,
