@@ -1,14 +1,14 @@
-import Papa from 'papaparse';
-
 import { sortByCreation } from '../domain/document/datedRecords';
-import { calculateDayPay } from '../domain/pay/dayRules';
+import { calculateBusinessAmount } from '../domain/pay/businessUse';
 import { listDays } from '../domain/pay/days';
 import { getRecordPayTerms } from '../domain/pay/payTerms';
 import { calculateSales } from '../domain/pay/sales';
+import { sumDays, SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { toShiftMinutes } from '../domain/times';
 import { EXPENSE_CATEGORY_DETAILS } from '../presenters/expenseCategories';
 import { CUSTOMER_TYPE_LABELS } from '../presenters/labels';
-import { findById, sortBy } from '../utils/arrays';
+import { concatBy, findById, sortBy } from '../utils/arrays';
+import { formatCsv } from './csv';
 
 const COLUMNS = [
   'date',
@@ -22,9 +22,8 @@ const COLUMNS = [
   'expense',
 ];
 
-// Spreadsheets run a cell that starts with one of these; Japanese Excel takes the full-width forms
-// too. Papa's default pattern misses a cell that holds a line break.
-const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
+// Other pay is left out because each pay item has a row of its own.
+const RULE_INCOME_NAMES = SUPPLEMENT_NAMES.filter((name) => name !== 'otherIncomeYen');
 
 function createTreatmentRow(appData, treatment, workplace) {
   return {
@@ -38,18 +37,29 @@ function createTreatmentRow(appData, treatment, workplace) {
   };
 }
 
-function createDayRuleRows(day) {
-  if (!day.payTerms) return [];
-  const { guaranteeYen, allowanceYen, salonFeeYen } = calculateDayPay(day);
-  return [
-    guaranteeYen > 0 && { type: 'guarantee', commission: guaranteeYen },
-    allowanceYen > 0 && { type: 'allowance', commission: allowanceYen },
-    salonFeeYen > 0 && { type: 'salon fee', expense: salonFeeYen },
-  ].filter(Boolean);
+/** A rule's row type is its total's name without the unit: 'guaranteeYen' → 'guarantee'. */
+function createDayRuleRows(appData, day) {
+  const totals = sumDays(appData, [day]);
+  const incomeRows = RULE_INCOME_NAMES.filter((name) => totals[name] !== 0).map((name) => ({
+    type: name.replace(/Yen$/, ''),
+    commission: totals[name],
+  }));
+  const feeRows = totals.dayFeeYen > 0 ? [{ type: 'salon fee', expense: totals.dayFeeYen }] : [];
+  return [...incomeRows, ...feeRows];
 }
 
-function createExpenseRow({ category, amountYen }) {
-  return { type: 'expense', course: EXPENSE_CATEGORY_DETAILS[category].label, expense: amountYen };
+function createPayItemRow({ kind, amountYen }) {
+  return kind === 'otherIncome'
+    ? { type: 'other pay', commission: amountYen }
+    : { type: 'salon charge', expense: amountYen };
+}
+
+function createExpenseRow(expense) {
+  return {
+    type: 'expense',
+    course: EXPENSE_CATEGORY_DETAILS[expense.category].label,
+    expense: calculateBusinessAmount(expense),
+  };
 }
 
 function createDayRows(appData, day) {
@@ -58,10 +68,16 @@ function createDayRows(appData, day) {
     ...sortByCreation(day.treatments).map((treatment) =>
       createTreatmentRow(appData, treatment, workplace),
     ),
-    ...createDayRuleRows(day),
+    ...createDayRuleRows(appData, day),
+    ...sortByCreation(day.payItems).map(createPayItemRow),
     ...sortByCreation(day.expenses).map(createExpenseRow),
   ];
   return rows.map((row) => ({ date: day.date, workplace: workplace.name, ...row }));
+}
+
+/** Returns false when `scope` has no records, or only attendances that paid nothing. */
+export function hasCsvRows(appData, scope) {
+  return listDays(appData, scope).some((day) => createDayRows(appData, day).length > 0);
 }
 
 /**
@@ -69,16 +85,12 @@ function createDayRows(appData, day) {
  * time order; those without a time come last in their date.
  */
 export function buildRecordsCsv(appData, { period, workplaceId }) {
-  const rows = listDays(appData, { period, workplaceId }).flatMap((day) =>
+  const rows = concatBy(listDays(appData, { period, workplaceId }), (day) =>
     createDayRows(appData, day),
   );
   if (rows.length === 0) return null;
 
   const rowsByTime = sortBy(rows, (row) => row.shiftMinutes ?? Infinity);
   const rowsByDate = sortBy(rowsByTime, (row) => row.date);
-  const text = Papa.unparse(rowsByDate, {
-    columns: COLUMNS,
-    escapeFormulae: FORMULA_PREFIX_PATTERN,
-  });
-  return Papa.BYTE_ORDER_MARK + text;
+  return formatCsv(COLUMNS, rowsByDate);
 }

@@ -81,6 +81,26 @@ describe('rows', () => {
     ]);
   });
 
+  test('an expense has only the part that was used for work', () => {
+    const csv = buildOctoberCsv({ expenses: [{ amountYen: 8000, businessUsePct: 40 }] });
+    expect(listColumn(csv, 'expense')).toEqual(['3200']);
+  });
+
+  test('each pay item has a row', () => {
+    const payItems = [{ amountYen: 20000 }, { kind: 'salonCharge', amountYen: 3000 }];
+    expect(listRecordLines(buildOctoberCsv({ payItems }))).toEqual([
+      '2026-10-23,Salon Hinoki,other pay,,,,,20000,',
+      '2026-10-23,Salon Hinoki,salon charge,,,,,,3000',
+    ]);
+  });
+
+  test('rounding down is a negative number, not text', () => {
+    const workplace = { rateFreePct: 52.5, payCycle: 'daily', roundingUnitYen: 1000 };
+    expect(listRecordLines(buildOctoberCsv({ workplace, treatments: [{}] })).slice(1)).toEqual([
+      '2026-10-23,Salon Hinoki,rounding,,,,,-250,',
+    ]);
+  });
+
   test('are ordered by date, then by shift time, with expenses last', () => {
     const csv = buildOctoberCsv({
       workplace: { dayCutoffHour: 6 },
