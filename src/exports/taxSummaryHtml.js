@@ -5,7 +5,7 @@ import { renderDocument } from './pdf/renderDocument';
 /** Returns the tax summary of `year` (YYYY), over every workplace, as HTML for an A4 PDF. */
 export function buildTaxSummaryHtml(appData, year) {
   const { netIncome, sections } = buildTaxSummary(appData, year);
-  const [incomeHtml, withholdingHtml, expensesHtml, monthsHtml] = sections.map(renderLedgerSection);
+  const [incomeHtml, expensesHtml, withholdingHtml, monthsHtml] = sections.map(renderLedgerSection);
   // Workplace names need the full width. The other two sections share it, to fit on one page.
   const bodyHtml = `
 ${renderHeadline(netIncome)}

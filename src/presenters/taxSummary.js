@@ -1,70 +1,72 @@
-import { listWorkplaces } from '../domain/edits/workplaces';
-import { calculateTotals } from '../domain/pay/totals';
-import { sumExpensesByCategory } from '../domain/reports/breakdowns';
-import { listSubperiodTotals } from '../domain/reports/report';
-import { sumBy } from '../utils/arrays';
+import { calculateTaxFigures } from '../domain/reports/taxFigures';
 import { formatMonthName } from '../utils/formatDate';
+import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
 
 export const TAX_SUMMARY_NOTICE =
   'These figures come from your own records, for every workplace. Tedori calculates no tax and gives no tax advice.';
 
-/** Returns a section whose `items` are followed by their total. */
-function createSection({ title, items, note }) {
-  const totalYen = sumBy(items, (item) => item.amountYen);
-  const lines = [
+const SALON_FEE_NOTE = 'Salons call their fee 雑費. Here it is part of Fees 支払手数料.';
+
+/** Returns `items` as ledger lines, followed by their total. */
+function listLines(items, totalYen) {
+  return [
     ...items.map((item) => ({ ...item, role: 'item' })),
     { label: 'Total', amountYen: totalYen, role: 'subtotal' },
   ];
-  return { title, lines, note };
 }
 
-function listExpenseAccounts(appData, scope, salonFeeYen) {
-  const categories = sumExpensesByCategory(appData, scope);
-  const getAmount = (category) => categories.find(({ key }) => key === category)?.amountYen ?? 0;
-  return [
-    { label: 'Transport', detail: '旅費交通費', amountYen: getAmount('transport') },
-    { label: 'Supplies', detail: '消耗品費', amountYen: getAmount('supplies') },
-    { label: 'Clothing', detail: '衣装費', amountYen: getAmount('clothing') },
-    { label: 'Salon fees', detail: '支払手数料', amountYen: salonFeeYen },
-    { label: 'Other', detail: '雑費', amountYen: getAmount('other') },
-  ];
-}
-
-/** Returns the figures that a filer copies for `year`. A return covers every workplace. */
-export function buildTaxSummary(appData, year) {
-  const scope = { period: year, workplaceId: null };
-  const totals = calculateTotals(appData, scope);
-  const workplaces = listWorkplaces(appData).map(({ id, name }) => ({
-    name,
-    totals: calculateTotals(appData, { period: year, workplaceId: id }),
+function createIncomeSection({ year, payers, incomeYen }) {
+  const items = payers.map((payer) => ({
+    label: payer.name,
+    amountYen: payer.incomeYen,
+    recordFilter: { period: year, workplaceId: payer.workplaceId, kind: 'income' },
   }));
-  // The form asks for the tax withheld by each payer, so one that withheld nothing is listed too.
-  const listByWorkplace = (totalName) =>
-    workplaces
-      .filter((workplace) => workplace.totals.incomeYen > 0)
-      .map((workplace) => ({ label: workplace.name, amountYen: workplace.totals[totalName] }));
+  return { title: 'Income 収入金額', lines: listLines(items, incomeYen) };
+}
 
-  const sections = [
-    { title: 'Income 収入金額', items: listByWorkplace('incomeYen') },
-    { title: 'Tax withheld 源泉徴収税額', items: listByWorkplace('withholdingYen') },
-    {
-      title: 'Expenses 必要経費',
-      items: listExpenseAccounts(appData, scope, totals.salonFeeYen),
-      note: 'Salons call their fee 雑費. Here it is under 支払手数料, apart from your other expenses.',
-    },
-    {
-      title: 'Income by month 月別収入金額',
-      items: listSubperiodTotals(appData, scope).map((month) => ({
-        label: formatMonthName(month.period),
-        amountYen: month.totals.incomeYen,
-      })),
-    },
-  ];
+function createExpenseSection({ year, accounts, accountsYen, salonFeeYen }) {
+  const items = accounts.map(({ category, amountYen }) => ({
+    label: EXPENSE_CATEGORY_DETAILS[category].label,
+    detail: EXPENSE_CATEGORY_DETAILS[category].account,
+    amountYen,
+    recordFilter: { period: year, workplaceId: null, category },
+  }));
   return {
-    netIncome: {
-      label: 'Income less expenses 差引金額',
-      amountYen: totals.incomeYen - totals.salonFeeYen - totals.expensesYen,
-    },
-    sections: sections.map(createSection),
+    title: 'Expenses 必要経費',
+    lines: listLines(items, accountsYen),
+    note: salonFeeYen > 0 ? SALON_FEE_NOTE : undefined,
+  };
+}
+
+/** The form asks for the tax withheld by each payer, so one that withheld nothing is listed too. */
+function createWithholdingSection({ payers, withholdingYen }) {
+  const items = payers.map((payer) => ({ label: payer.name, amountYen: payer.withholdingYen }));
+  return { title: 'Tax withheld 源泉徴収税額', lines: listLines(items, withholdingYen) };
+}
+
+function createMonthSection({ months, incomeYen }) {
+  const items = months.map((month) => ({
+    label: formatMonthName(month.period),
+    amountYen: month.incomeYen,
+    recordFilter: { period: month.period, workplaceId: null, kind: 'income' },
+  }));
+  return { title: 'Income by month 月別収入金額', lines: listLines(items, incomeYen) };
+}
+
+/**
+ * Returns the tax `figures` of `year` with their headline and ledger `sections`. A line's
+ * `recordFilter` selects the records that add up to it.
+ */
+export function buildTaxSummary(appData, year) {
+  const figures = calculateTaxFigures(appData, year);
+  return {
+    figures,
+    netIncome: { label: 'Income less expenses 差引金額', amountYen: figures.netIncomeYen },
+    sections: [
+      createIncomeSection(figures),
+      createExpenseSection(figures),
+      createWithholdingSection(figures),
+      createMonthSection(figures),
+    ],
   };
 }

@@ -8,6 +8,7 @@ import {
   reorderMenuItems,
   updateMenuItem,
 } from '../domain/edits/menu';
+import { saveMonthTotals } from '../domain/edits/monthTotals';
 import { deletePayItem, savePayItem } from '../domain/edits/payItems';
 import { deletePayout, savePayout } from '../domain/edits/payouts';
 import { previewPaySettings, savePaySettings } from '../domain/edits/paySettings';
@@ -54,6 +55,7 @@ export function createEditActions({ get, services, commitAppData }) {
     deleteAttendance: createAction(deleteAttendance),
     savePayItem: createAction(savePayItem, UNDOABLE),
     deletePayItem: createAction(deletePayItem, UNDOABLE),
+    saveMonthTotals: createAction(saveMonthTotals, UNDOABLE),
     savePayout: createAction(savePayout, UNDOABLE),
     deletePayout: createAction(deletePayout, UNDOABLE),
     saveGoal: createAction(saveGoal, UNDOABLE),

@@ -26,7 +26,7 @@ test('lists income and then tax withheld, for each workplace and in total', () =
 });
 
 test('lists salon fees under their account, with the name that salons use', () => {
-  expect(listTableRows(html)).toContainEqual(['Salon fees 支払手数料', '¥19,443']);
+  expect(listTableRows(html)).toContainEqual(['Fees 支払手数料', '¥19,443']);
   expect(html).toContain('Salons call their fee 雑費.');
 });
 

@@ -16,9 +16,9 @@ function renderSheet({ title, bodyHtml }, { periodLabel, notice }) {
  * Returns a self-contained A4 document. Each of `sheets` is `{ title, bodyHtml }`, ends with `notice`,
  * and moves to a new page when it does not fit on the current one.
  */
-export function renderDocument({ periodLabel, notice, sheets }) {
+export function renderDocument({ language = 'en', periodLabel, notice, sheets }) {
   return `<!DOCTYPE html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -67,5 +67,15 @@ footer { break-before: avoid; }
 .grid th:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
 .grid thead tr, .grid tbody tr:last-child { border-bottom: 1pt solid ${colors.gold}; }
 .grid thead th { color: ${colors.warning}; vertical-align: bottom; }
-.grid tfoot { display: table-row-group; }
+.grid tfoot, .book tfoot { display: table-row-group; }
+.book { table-layout: fixed; font-size: 8pt; }
+.book th, .book td { padding: 1.5pt 5pt 1.5pt 0; text-align: left; white-space: normal; overflow-wrap: anywhere; }
+.book th { color: ${colors.warning}; }
+.book th:nth-child(1), .book th:nth-child(3) { width: 50pt; }
+.book th:nth-child(2) { width: 26pt; }
+.book th:nth-child(4) { width: 92pt; }
+.book tr > :nth-last-child(-n + 2) { width: 52pt; padding-right: 0; text-align: right; }
+.book thead tr, .book tbody tr:last-child { border-bottom: 1pt solid ${colors.gold}; }
+.book tfoot { break-before: avoid; break-inside: avoid; }
+.book tfoot tr:first-child { font-weight: bold; }
 `;

@@ -134,6 +134,7 @@ export const payItemSchema = z.object({
   amountYen: positiveYenSchema,
   withholdingYen: yenSchema,
   memo: noteSchema,
+  isMonthTotal: z.boolean().optional(),
   createdAt: timestampSchema,
 });
 
