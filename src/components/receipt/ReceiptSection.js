@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import Caption from '../common/Caption';
 import Ledger from '../common/Ledger';
 
-export default function ReceiptSection({ section: { title, lines, note } }) {
+export default function ReceiptSection({ section: { title, lines, note, hasChevronColumn } }) {
   const { tw } = useTheme();
   return (
     <View>
@@ -13,10 +13,8 @@ export default function ReceiptSection({ section: { title, lines, note } }) {
           {title}
         </Caption>
       </View>
-      <View style={tw`border-b border-statementRule`}>
-        <Ledger lines={lines} ruleColor="statementRule" />
-      </View>
-      {note && <Caption style={tw`pt-2`}>{note}</Caption>}
+      <Ledger lines={lines} ruleColor="statementRule" hasChevronColumn={hasChevronColumn} />
+      {note && <Caption>{note}</Caption>}
     </View>
   );
 }

@@ -10,6 +10,7 @@ const preferencesSchema = z.object({
   isAppLockEnabled: z.boolean().default(false),
   shouldShowAllWorkplaces: z.boolean().default(true),
   backupReminderDismissedDate: z.iso.date().optional(),
+  filingCardDismissedYear: z.string().optional(),
 });
 
 export const DEFAULT_PREFERENCES = preferencesSchema.parse({});

@@ -1,0 +1,20 @@
+import { listTaxYears } from '../../domain/reports/taxYears';
+import { useAppData, useToday } from '../../hooks/useAppStore';
+import DividedList from '../common/DividedList';
+import RadioRow from '../common/RadioRow';
+
+export default function YearPicker({ value, onPick }) {
+  const years = listTaxYears(useAppData(), useToday());
+  return (
+    <DividedList>
+      {years.map((year) => (
+        <RadioRow
+          key={year}
+          title={year}
+          isSelected={year === value}
+          onPress={() => onPick(year)}
+        />
+      ))}
+    </DividedList>
+  );
+}
