@@ -1,8 +1,8 @@
 import BrowserTimeInput from './BrowserTimeInput';
 
-export function pickTimeInBrowser({ time, onPick, openSheet }) {
+export function pickTimeInBrowser({ title, time, onPick, openSheet }) {
   openSheet({
-    title: 'Start time',
+    title,
     renderContent: (closeSheet) => (
       <BrowserTimeInput
         initialTime={time}

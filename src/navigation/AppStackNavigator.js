@@ -6,6 +6,7 @@ import { useOverlays } from '../hooks/useOverlays';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
 import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
 import GoalFormScreen from '../screens/calendar/GoalFormScreen';
+import PayItemFormScreen from '../screens/calendar/PayItemFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import RecordsScreen from '../screens/calendar/RecordsScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
@@ -32,6 +33,7 @@ const MAIN_SCREENS = {
   DayDetail: DayDetailScreen,
   TreatmentForm: TreatmentFormScreen,
   ExpenseForm: ExpenseFormScreen,
+  PayItemForm: PayItemFormScreen,
   PayoutForm: PayoutFormScreen,
   GoalForm: GoalFormScreen,
   Records: RecordsScreen,

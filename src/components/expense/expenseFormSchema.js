@@ -2,15 +2,27 @@ import { z } from 'zod';
 
 import { EXPENSE_CATEGORIES } from '../../domain/document/enums';
 import { idSchema } from '../../domain/document/schemas/fieldSchemas';
-import { createRecordDateInput, noteInput, positiveYenInput } from '../forms/inputSchemas';
+import { DEFAULT_BUSINESS_USE_PCT } from '../../domain/pay/businessUse';
+import {
+  createRecordDateInput,
+  noteInput,
+  optionalPercentInput,
+  payeeInput,
+  positiveYenInput,
+} from '../forms/inputSchemas';
+
+export const expenseAmountsSchema = z.object({
+  amountYen: positiveYenInput,
+  businessUsePct: optionalPercentInput.transform((pct) => pct ?? DEFAULT_BUSINESS_USE_PCT),
+});
 
 export function createExpenseFormSchema({ now, storedDate }) {
-  return z.object({
+  return expenseAmountsSchema.extend({
     id: idSchema.optional(),
     workplaceId: idSchema,
     date: createRecordDateInput({ now, storedDate }),
-    amountYen: positiveYenInput,
     category: z.enum(EXPENSE_CATEGORIES),
+    payee: payeeInput,
     memo: noteInput,
   });
 }

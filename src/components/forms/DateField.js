@@ -9,7 +9,7 @@ import PickerField from './PickerField';
 import { useFormField } from './useFormField';
 
 /** The form also has a `workplaceId`. With `isMonthFixed`, the date stays within its month. */
-export default function DateField({ name = 'date', label = 'Date', hint, isMonthFixed }) {
+export default function DateField({ name = 'date', label = 'Date', isMonthFixed, ...props }) {
   const { value, setValue, errorMessage } = useFormField(name);
   const openPicker = usePickerSheet();
   const today = useToday(useWorkplace(useWatch({ name: 'workplaceId' })));
@@ -17,13 +17,13 @@ export default function DateField({ name = 'date', label = 'Date', hint, isMonth
   return (
     <PickerField
       label={label}
-      hint={hint}
       icon="calendar-outline"
       valueText={isThisYear ? formatAbbreviatedDate(value) : formatDateWithYear(value)}
       errorMessage={errorMessage}
       onPress={() =>
         openPicker(label, DatePicker, { value, today, isMonthFixed, onPick: setValue })
       }
+      {...props}
     />
   );
 }

@@ -5,9 +5,10 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import Field from './Field';
 
-/** Looks like a text input, shows `valueText`, and opens a picker. */
+/** Looks like a text input, shows `valueText`, and opens a picker. A hidden label is still spoken. */
 export default function PickerField({
   label,
+  isLabelHidden,
   valueText,
   icon = 'chevron-down',
   hint,
@@ -16,7 +17,7 @@ export default function PickerField({
 }) {
   const { tw } = useTheme();
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field label={isLabelHidden ? undefined : label} hint={hint} errorMessage={errorMessage}>
       <Touchable
         aria-label={joinAccessibilityLabel(label, valueText)}
         onPress={onPress}

@@ -1,7 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { createContext } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 
 import { useOverlays } from '../../hooks/useOverlays';
+
+/** Holds the `submitForm` of the enclosing form. */
+export const SubmitFormContext = createContext(null);
 
 const DISCARD_DIALOG = {
   icon: 'create-outline',
@@ -24,10 +28,12 @@ function DiscardGuard({ canExit }) {
 
 /** Provides a result of useScreenForm to its fields, and asks before edits are discarded. */
 export default function ScreenFormProvider({ screenForm, children }) {
+  // Without formState the context never changes, so a field renders only for its own subscriptions.
+  const { formState, ...formMethods } = screenForm.form;
   return (
-    <FormProvider {...screenForm.form}>
+    <FormProvider {...formMethods}>
       <DiscardGuard canExit={screenForm.canExit} />
-      {children}
+      <SubmitFormContext value={screenForm.submitForm}>{children}</SubmitFormContext>
     </FormProvider>
   );
 }

@@ -4,8 +4,8 @@ import PickerField from './PickerField';
 import { pickPlatformTime } from './pickPlatformTime';
 import { useFormField } from './useFormField';
 
-export default function TimeField({ name, label }) {
-  const { value, setValue } = useFormField(name);
+export default function TimeField({ name, label, ...props }) {
+  const { value, setValue, errorMessage } = useFormField(name);
   // An entry point may hand in another picker.
   const { pickTime = pickPlatformTime } = useServices();
   const { openSheet } = useOverlays();
@@ -14,7 +14,9 @@ export default function TimeField({ name, label }) {
       label={label}
       icon="time-outline"
       valueText={value}
-      onPress={() => pickTime({ time: value, onPick: setValue, openSheet })}
+      errorMessage={errorMessage}
+      onPress={() => pickTime({ title: label, time: value, onPick: setValue, openSheet })}
+      {...props}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
   nameSchema,
   noteSchema,
   optionIdsSchema,
+  payeeSchema,
   percentSchema,
   positiveYenSchema,
   tierMinimumSchema,
@@ -20,6 +21,9 @@ import { formatInteger } from '../../utils/formatText';
 // Number() alone would also accept '1e3', '0x10' and 'Infinity'.
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 const THOUSANDS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+
+// Separators, controls, lone marks, fillers such as U+200B and U+3164, and the blank braille cell.
+const INVISIBLE_TEXT_PATTERN = /^[\p{Z}\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
 
 // A format without a decimalMessage accepts decimals.
 const YEN_FORMAT = {
@@ -116,7 +120,15 @@ function describeTextIssue({ code, maximum }) {
   return code === 'too_big' ? `Use ${maximum} characters or fewer.` : 'Enter a name.';
 }
 
-export const nameInput = z.string().trim().pipe(addMessages(nameSchema, describeTextIssue));
+export const nameInput = z
+  .string()
+  .trim()
+  .pipe(addMessages(nameSchema, describeTextIssue))
+  .refine(
+    (name) => !INVISIBLE_TEXT_PATTERN.test(name),
+    'This name has only invisible characters. Enter one that shows.',
+  );
+export const payeeInput = z.string().trim().pipe(addMessages(payeeSchema, describeTextIssue));
 export const noteInput = z.string().trim().pipe(addMessages(noteSchema, describeTextIssue));
 
 export const dateInput = addMessages(dateSchema, () => 'Choose a date that exists.');

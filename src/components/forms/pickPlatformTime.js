@@ -8,7 +8,7 @@ import TimeSpinner from './TimeSpinner';
 const REFERENCE_DATE = '2024-01-10';
 
 /** Opens the platform's picker at `time` (HH:mm). Calls onPick only when the user confirms. */
-export function pickPlatformTime({ time, onPick, openSheet }) {
+export function pickPlatformTime({ title, time, onPick, openSheet }) {
   const initialDate = dayjs(`${REFERENCE_DATE}T${time}`).toDate();
   const confirmDate = (date) => onPick(dayjs(date).format('HH:mm'));
 
@@ -23,7 +23,7 @@ export function pickPlatformTime({ time, onPick, openSheet }) {
   }
 
   openSheet({
-    title: 'Start time',
+    title,
     renderContent: (closeSheet) => (
       <TimeSpinner
         initialDate={initialDate}

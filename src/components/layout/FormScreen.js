@@ -1,30 +1,20 @@
-import Button from '../common/Button';
-import IconButton from '../common/IconButton';
+import FormHeader from '../forms/FormHeader';
+import SaveButton from '../forms/SaveButton';
 import ScreenFormProvider from '../forms/ScreenFormProvider';
 import Screen from './Screen';
-import TitleHeader from './TitleHeader';
 
-/** `screenForm` is the result of useScreenForm. `deleteAction` is `{ label, onPress }`. */
+/** `screenForm` is the result of useScreenForm. Without a `header`, other props go to FormHeader. */
 export default function FormScreen({
   screenForm,
-  title,
-  subtitle,
-  deleteAction,
-  saveLabel = 'Save',
-  footer = <Button label={saveLabel} onPress={screenForm.submitForm} />,
-  scrollResetKey,
+  header,
+  saveLabel,
+  footer = <SaveButton label={saveLabel} />,
   children,
+  ...headerProps
 }) {
-  const action = deleteAction && (
-    <IconButton icon="trash-outline" color="onPrimary" {...deleteAction} />
-  );
   return (
     <ScreenFormProvider screenForm={screenForm}>
-      <Screen
-        header={<TitleHeader title={title} subtitle={subtitle} exit="close" action={action} />}
-        footer={footer}
-        scrollResetKey={scrollResetKey}
-      >
+      <Screen header={header ?? <FormHeader {...headerProps} />} footer={footer}>
         {children}
       </Screen>
     </ScreenFormProvider>

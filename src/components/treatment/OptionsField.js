@@ -1,17 +1,15 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
 import { useTruncatedList } from '../../hooks/useTruncatedList';
 import Button from '../common/Button';
 import Chip from '../common/Chip';
+import ChipGroup from '../forms/ChipGroup';
 import Field from '../forms/Field';
 import { useFormField } from '../forms/useFormField';
 
 const COLLAPSED_OPTION_COUNT = 8;
 
 export default function OptionsField({ options }) {
-  const { tw } = useTheme();
   const { value: optionIds, setValue, validateField, errorMessage } = useFormField('optionIds');
   const [initialOptionIds] = useState(optionIds);
   const { visibleItems, isTruncated, showAll } = useTruncatedList(
@@ -28,7 +26,7 @@ export default function OptionsField({ options }) {
 
   return (
     <Field label="Options" errorMessage={errorMessage}>
-      <View style={tw`flex-row flex-wrap gap-2`}>
+      <ChipGroup>
         {visibleItems.map(({ id, name }) => (
           <Chip
             key={id}
@@ -39,7 +37,7 @@ export default function OptionsField({ options }) {
             onPress={() => toggleOption(id)}
           />
         ))}
-      </View>
+      </ChipGroup>
       {isTruncated && (
         <Button variant="text" label={`Show all ${options.length} options`} onPress={showAll} />
       )}

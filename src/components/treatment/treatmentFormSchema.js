@@ -10,6 +10,7 @@ import {
   extensionMinutesInput,
   noteInput,
   optionIdsInput,
+  positiveYenInput,
   timeInput,
   yenOrZeroInput,
 } from '../forms/inputSchemas';
@@ -24,10 +25,12 @@ const treatmentFieldsSchema = z.object({
   optionIds: optionIdsInput,
   extensionMinutes: extensionMinutesInput,
   paymentMethod: z.enum(CUSTOMER_PAYMENT_METHODS),
+  cardSalesYen: yenOrZeroInput.catch(0),
   note: noteInput,
   discountYen: yenOrZeroInput,
   adjustmentKind: z.enum(['bonus', 'penalty']),
   adjustmentAmountYen: yenOrZeroInput,
+  shouldUseCurrentTerms: z.boolean().optional(),
 });
 
 function toTreatmentDraft({ adjustmentKind, adjustmentAmountYen, ...fields }) {
@@ -38,17 +41,21 @@ function toTreatmentDraft({ adjustmentKind, adjustmentAmountYen, ...fields }) {
 
 /** For the live preview, in which a number that does not parse yet counts as 0. */
 export const treatmentPreviewSchema = treatmentFieldsSchema
+  .omit({ note: true })
   .extend({
     extensionMinutes: extensionMinutesInput.catch(0),
-    note: noteInput.catch(''),
     discountYen: yenOrZeroInput.catch(0),
     adjustmentAmountYen: yenOrZeroInput.catch(0),
   })
   .transform(toTreatmentDraft);
 
-export function createTreatmentFormSchema({ appData, now, storedDate }) {
+/** `cardSalesYen` is validated only for the `paymentMethod` that shows it. */
+export function createTreatmentFormSchema({ appData, now, storedDate, paymentMethod }) {
   return treatmentFieldsSchema
-    .extend({ date: createRecordDateInput({ now, storedDate }) })
+    .extend({
+      date: createRecordDateInput({ now, storedDate }),
+      ...(paymentMethod === 'split' && { cardSalesYen: positiveYenInput }),
+    })
     .transform((values, context) => {
       const draft = toTreatmentDraft(values);
       const { treatment, commission } = calculateDraft(appData, draft);
@@ -56,6 +63,9 @@ export function createTreatmentFormSchema({ appData, now, storedDate }) {
         context.addIssue({ code: 'custom', path: [name], message });
       if (draft.discountYen > treatment.coursePriceSnap) {
         addIssue('discountYen', 'A discount cannot be more than the course price.');
+      }
+      if (paymentMethod === 'split' && draft.cardSalesYen > commission.salesYen) {
+        addIssue('cardSalesYen', 'The card part cannot be more than what the customer pays.');
       }
       // A lost tier can leave a stored penalty too large, which must not block other edits.
       const stored = findStoredTreatment(appData, draft);

@@ -1,14 +1,17 @@
 // Guesses, from the therapist's own history, that make logging a treatment quick.
 import { groupBy, sortBy } from '../../utils/arrays';
+import { getBusinessDate } from '../dates';
 import { listRecordMonths, selectRecords, sortByCreation } from '../document/datedRecords';
+import { MAX_MINUTES } from '../document/limits';
 import { listActiveMenuItems } from '../edits/menu';
 import { getTreatmentMinutes } from '../pay/commission';
 import { getDay } from '../pay/days';
-import { getLastShiftMinute, toShiftMinutes, toClockTime } from '../times';
+import { getLastShiftMinute, MINUTES_PER_HOUR, toShiftMinutes, toClockTime } from '../times';
 
 const INITIAL_START_TIME = '12:00';
+const START_TIME_STEP_MINUTES = 15;
 const FREQUENCY_SAMPLE_SIZE = 100;
-const MAX_COMBINATION_COUNT = 4;
+const MAX_COMBINATION_COUNT = 3;
 
 /** Reads whole months, latest first, until at least `minCount` treatments satisfy `isMatch`. */
 function collectRecentTreatments(appData, { workplaceId, isMatch, minCount }) {
@@ -48,18 +51,35 @@ function findPreviousShiftStartTime(appData, { workplaceId, date }) {
   return getDay(appData, { date: lastWorkedDate, workplaceId }).treatments[0].startTime;
 }
 
+/** Returns `now` rounded down if `date` is today at `workplace`, or else INITIAL_START_TIME. */
+function getInitialStartTime(workplace, date, now) {
+  if (date !== getBusinessDate(now, workplace)) return INITIAL_START_TIME;
+  const minutes = now.getHours() * MINUTES_PER_HOUR + now.getMinutes();
+  return toClockTime(minutes - (minutes % START_TIME_STEP_MINUTES));
+}
+
 /**
- * Returns the end of the day's last treatment, at most the last minute of the business day. For the
- * day's first treatment, returns the start of the last worked day's first.
+ * Returns the end of the day's last treatment, at most the last minute of the night. For the day's
+ * first treatment, returns the start of the last worked day's first, if there is such a day.
  */
-export function suggestStartTime(appData, workplace, date) {
+export function suggestStartTime(appData, workplace, date, now) {
   const dayScope = { workplaceId: workplace.id, date };
   const lastTreatment = getDay(appData, dayScope).treatments.at(-1);
-  if (!lastTreatment) return findPreviousShiftStartTime(appData, dayScope) ?? INITIAL_START_TIME;
+  if (!lastTreatment) {
+    return (
+      findPreviousShiftStartTime(appData, dayScope) ?? getInitialStartTime(workplace, date, now)
+    );
+  }
 
   const endMinutes =
     toShiftMinutes(lastTreatment.startTime, workplace) + getTreatmentMinutes(lastTreatment);
   return toClockTime(Math.min(endMinutes, getLastShiftMinute(workplace)));
+}
+
+/** Returns one and two extension units in minutes, and three if they fit in an hour. */
+export function suggestExtensionMinutes(unitMinutes) {
+  const unitCounts = 3 * unitMinutes <= MINUTES_PER_HOUR ? [1, 2, 3] : [1, 2];
+  return unitCounts.map((count) => count * unitMinutes).filter((minutes) => minutes <= MAX_MINUTES);
 }
 
 function getCombinationKey({ courseId, customerType, optionIds }) {

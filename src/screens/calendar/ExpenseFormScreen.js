@@ -1,72 +1,71 @@
-import { useWatch } from 'react-hook-form';
-
+import BusinessUseField from '../../components/expense/BusinessUseField';
+import CategoryField from '../../components/expense/CategoryField';
 import { createExpenseFormSchema } from '../../components/expense/expenseFormSchema';
-import ChoiceField from '../../components/forms/ChoiceField';
+import PayeeField from '../../components/expense/PayeeField';
 import DateField from '../../components/forms/DateField';
+import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
-import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
-import FormScreen from '../../components/layout/FormScreen';
-import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
-import { useActions, useWorkplace } from '../../hooks/useAppStore';
+import { DEFAULT_BUSINESS_USE_PCT } from '../../domain/pay/businessUse';
+import { useActions } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useScreenForm } from '../../hooks/useScreenForm';
 import { useServices } from '../../hooks/useServices';
 import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
 import { formatLongDate } from '../../utils/formatDate';
 import { toInputText } from '../../utils/formatText';
 
-const CATEGORY_CHOICES = Object.entries(EXPENSE_CATEGORY_DETAILS).map(
-  ([value, { label, icon }]) => ({ value, title: label, icon }),
-);
-
-function toFormValues({ amountYen, ...fields }) {
-  return { category: 'transport', memo: '', ...fields, amountYen: toInputText(amountYen) };
+function toFormValues({ amountYen, businessUsePct, ...fields }) {
+  return {
+    category: 'transport',
+    payee: '',
+    memo: '',
+    ...fields,
+    amountYen: toInputText(amountYen),
+    businessUsePct: toInputText(businessUsePct, DEFAULT_BUSINESS_USE_PCT),
+  };
 }
 
 /** Takes `{ expenseId }` to edit, or `{ workplaceId, date }` to add. */
-export default function ExpenseFormScreen({ navigation, route }) {
+export default function ExpenseFormScreen({ route }) {
   const storedExpense = useInitialRecord('expenses', route.params.expenseId);
   const { clock } = useServices();
   const { saveExpense, deleteExpense } = useActions();
-  const { showDialog, showToast } = useOverlays();
-  const screenForm = useScreenForm({
-    getSchema: () =>
-      createExpenseFormSchema({ now: clock.getNow(), storedDate: storedExpense?.date }),
-    getDefaultValues: () => toFormValues(storedExpense ?? route.params),
-    onSave(draft) {
-      saveExpense(draft);
-      showToast({ message: 'Expense saved', amountYen: draft.amountYen });
-      navigation.popTo('DayDetail', { workplaceId: draft.workplaceId, date: draft.date });
-    },
-  });
-  const workplace = useWorkplace(
-    useWatch({ control: screenForm.form.control, name: 'workplaceId' }),
-  );
+  const { showToast } = useOverlays();
 
-  async function confirmDeletion() {
-    const { id, category, date } = storedExpense;
-    const message = `${EXPENSE_CATEGORY_DETAILS[category].label} on ${formatLongDate(date)}.`;
-    if (!(await showDialog(createDeletionDialog('expense', message)))) return;
-    deleteExpense(id);
-    showToast({ message: 'Expense deleted', canUndo: true });
-    screenForm.exitForm();
+  function saveDraft(draft) {
+    saveExpense(draft);
+    showToast({ message: 'Expense saved', amountYen: draft.amountYen });
+  }
+
+  function createDeletion({ id, category, date }) {
+    return {
+      noun: 'expense',
+      message: `${EXPENSE_CATEGORY_DETAILS[category].label} on ${formatLongDate(date)}.`,
+      onConfirm() {
+        deleteExpense(id);
+        showToast({ message: 'Expense deleted', canUndo: true });
+      },
+    };
   }
 
   return (
-    <FormScreen
-      screenForm={screenForm}
+    <RecordForm
       title={storedExpense ? 'Edit expense' : 'New expense'}
-      subtitle={workplace.name}
-      deleteAction={storedExpense && { label: 'Delete expense', onPress: confirmDeletion }}
+      getSchema={() =>
+        createExpenseFormSchema({ now: clock.getNow(), storedDate: storedExpense?.date })
+      }
+      getDefaultValues={() => toFormValues(storedExpense ?? route.params)}
+      deletion={storedExpense && createDeletion(storedExpense)}
+      onSave={saveDraft}
     >
       <DateField />
       {!storedExpense && <YesterdayPrompt />}
       <TextField name="amountYen" label="Amount" unit="yen" autoFocus={!storedExpense} />
-      <ChoiceField name="category" label="Category" choices={CATEGORY_CHOICES} />
+      <CategoryField />
+      <PayeeField />
       <TextField name="memo" label="Memo" placeholder="Optional" />
-      <WorkplaceField />
-    </FormScreen>
+      <BusinessUseField />
+    </RecordForm>
   );
 }

@@ -1,39 +1,43 @@
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 
 import Grid from '../../components/common/Grid';
 import DateField from '../../components/forms/DateField';
-import SegmentedField from '../../components/forms/SegmentedField';
+import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
-import TimeField from '../../components/forms/TimeField';
-import WorkplaceField from '../../components/forms/WorkplaceField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
-import FormScreen from '../../components/layout/FormScreen';
-import { createDeletionDialog } from '../../components/overlays/createDeletionDialog';
 import CommissionPreview from '../../components/treatment/CommissionPreview';
-import CourseField from '../../components/treatment/CourseField';
+import MenuFields from '../../components/treatment/MenuFields';
 import MoreFields from '../../components/treatment/MoreFields';
-import OptionsField from '../../components/treatment/OptionsField';
-import { useTreatmentForm } from '../../components/treatment/useTreatmentForm';
-import { isExtensionPaid } from '../../domain/edits/treatmentDraft';
-import { useActions } from '../../hooks/useAppStore';
+import SalonRuleFields from '../../components/treatment/SalonRuleFields';
+import StartTimeField from '../../components/treatment/StartTimeField';
+import { createTreatmentFormSchema } from '../../components/treatment/treatmentFormSchema';
+import { suggestTreatment, toFormValues } from '../../components/treatment/treatmentFormValues';
+import { useWorkplaceMove } from '../../components/treatment/useWorkplaceMove';
+import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
 import { formatRecalculation } from '../../presenters/formatRecalculation';
-import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../presenters/labels';
 import { formatLongDate } from '../../utils/formatDate';
 
 /** Takes `{ treatmentId }` to edit, or `{ workplaceId, date }` to add. */
-export default function TreatmentFormScreen({ navigation, route }) {
+export default function TreatmentFormScreen({ route }) {
+  const appData = useAppData();
   const storedTreatment = useInitialRecord('treatments', route.params.treatmentId);
+  const { clock } = useServices();
+  const [openedAt] = useState(() => clock.getNow());
   const { saveTreatment, deleteTreatment } = useActions();
-  const { showDialog, showToast } = useOverlays();
-  const treatmentForm = useTreatmentForm({
-    storedTreatment,
-    initialDay: route.params,
-    onSave: saveDraft,
-  });
-  const { form, workplace, menu, payTerms } = treatmentForm;
-  const hasExtension = useWatch({ control: form.control, name: 'extensionMinutes' }) !== '';
+  const { showToast } = useOverlays();
+  const moveTreatment = useWorkplaceMove(storedTreatment);
+
+  function getSchema({ paymentMethod }) {
+    const storedDate = storedTreatment?.date;
+    return createTreatmentFormSchema({ appData, now: clock.getNow(), storedDate, paymentMethod });
+  }
+
+  function getDefaultValues() {
+    return toFormValues(storedTreatment ?? suggestTreatment(appData, route.params, openedAt));
+  }
 
   function saveDraft(draft) {
     const { treatment, recalculatedCount } = saveTreatment(draft);
@@ -42,52 +46,38 @@ export default function TreatmentFormScreen({ navigation, route }) {
       amountYen: treatment.commissionYen,
       detail: formatRecalculation(recalculatedCount),
     });
-    navigation.popTo('DayDetail', { workplaceId: draft.workplaceId, date: draft.date });
   }
 
-  async function confirmDeletion() {
-    const { id, courseNameSnap, startTime, date } = storedTreatment;
-    const message = `${courseNameSnap} at ${startTime} on ${formatLongDate(date)}.`;
-    if (!(await showDialog(createDeletionDialog('treatment', message)))) return;
-    const { recalculatedCount } = deleteTreatment(id);
-    showToast({
-      message: 'Treatment deleted',
-      detail: formatRecalculation(recalculatedCount),
-      canUndo: true,
-    });
-    treatmentForm.exitForm();
+  function createDeletion({ id, courseNameSnap, startTime, date }) {
+    return {
+      noun: 'treatment',
+      message: `${courseNameSnap} at ${startTime} on ${formatLongDate(date)}.`,
+      onConfirm() {
+        const detail = formatRecalculation(deleteTreatment(id).recalculatedCount);
+        showToast({ message: 'Treatment deleted', detail, canUndo: true });
+      },
+    };
   }
 
   return (
-    <FormScreen
-      screenForm={treatmentForm}
+    <RecordForm
       title={storedTreatment ? 'Edit treatment' : 'New treatment'}
-      subtitle={workplace.name}
-      scrollResetKey={workplace.id}
-      deleteAction={storedTreatment && { label: 'Delete treatment', onPress: confirmDeletion }}
-      footer={<CommissionPreview onSave={treatmentForm.submitForm} />}
+      getSchema={getSchema}
+      getDefaultValues={getDefaultValues}
+      deletion={storedTreatment && createDeletion(storedTreatment)}
+      footer={<CommissionPreview />}
+      onSave={saveDraft}
+      onWorkplaceChange={moveTreatment}
     >
       <Grid>
-        <DateField />
-        <TimeField name="startTime" label="Start time" />
+        <DateField isLabelHidden />
+        <StartTimeField storedTreatment={storedTreatment} openedAt={openedAt} />
       </Grid>
       {!storedTreatment && <YesterdayPrompt />}
-      <CourseField workplaceId={workplace.id} courses={menu.courses} />
-      <SegmentedField name="customerType" label="Customer" labels={CUSTOMER_TYPE_LABELS} />
-      {menu.options.length > 0 && <OptionsField options={menu.options} />}
-      {(isExtensionPaid(payTerms) || hasExtension) && (
-        <TextField name="extensionMinutes" label="Extension" unit="minutes" placeholder="0" />
-      )}
-      {payTerms.payCycle === 'daily' && (
-        <SegmentedField
-          name="paymentMethod"
-          label="Customer paid by"
-          labels={PAYMENT_METHOD_LABELS}
-        />
-      )}
+      <MenuFields storedTreatment={storedTreatment} />
+      <SalonRuleFields storedTreatment={storedTreatment} />
       <TextField name="note" label="Note" placeholder="Optional" />
-      <WorkplaceField onChange={treatmentForm.moveMenuChoices} />
       <MoreFields />
-    </FormScreen>
+    </RecordForm>
   );
 }

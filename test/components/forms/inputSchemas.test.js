@@ -162,6 +162,19 @@ describe('nameInput', () => {
     expect(getErrorMessage(nameInput, ' \u3000')).toBe('Enter a name.');
   });
 
+  test.each(['\u200B', '\u3164', '\uFFA0', '\u2800', '\u200B \u2060', '\u0007', '\uFE0F'])(
+    'rejects the invisible name %j with its cause',
+    (name) => {
+      expect(getErrorMessage(nameInput, name)).toBe(
+        'This name has only invisible characters. Enter one that shows.',
+      );
+    },
+  );
+
+  test('accepts an emoji sequence that holds a zero-width joiner', () => {
+    expect(nameInput.parse('💆\u200D♀\uFE0F')).toBe('💆\u200D♀\uFE0F');
+  });
+
   test('counts a surrogate pair as one character', () => {
     expect(nameInput.parse('𠮷'.repeat(30))).toBe('𠮷'.repeat(30));
   });

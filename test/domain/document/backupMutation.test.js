@@ -78,7 +78,12 @@ function readDate(appData, { date, workplaceId }) {
       getCurrentPayTerms(appData, workplaceId),
     ),
     suggestions.suggestCourseAndCustomer(appData, workplaceId),
-    suggestions.suggestStartTime(appData, findById(appData.workplaces, workplaceId), date),
+    suggestions.suggestStartTime(
+      appData,
+      findById(appData.workplaces, workplaceId),
+      date,
+      context.now,
+    ),
     suggestions.listFrequentCombinations(appData, { workplaceId, date }),
   ];
 }
@@ -87,7 +92,7 @@ function runReaders(appData) {
   return [
     backups.summarizeAppData(appData),
     [countDaysSinceBackup, isBackupOverdue].map((read) => read(appData, TODAY)),
-    appData.treatments.map((treatment) => previewTreatment(appData, treatment, context.now)),
+    appData.treatments.map((treatment) => previewTreatment(appData, treatment)),
     [...appData.treatments, ...appData.expenses].map((record) => readDate(appData, record)),
   ];
 }

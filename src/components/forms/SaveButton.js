@@ -1,0 +1,10 @@
+import { useContext } from 'react';
+
+import Button from '../common/Button';
+import { SubmitFormContext } from './ScreenFormProvider';
+
+/** Submits the enclosing form. Props go to Button. */
+export default function SaveButton({ label = 'Save', ...props }) {
+  const submitForm = useContext(SubmitFormContext);
+  return <Button label={label} onPress={submitForm} {...props} />;
+}

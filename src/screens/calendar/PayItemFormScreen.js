@@ -1,0 +1,80 @@
+import ChoiceField from '../../components/forms/ChoiceField';
+import DateField from '../../components/forms/DateField';
+import RecordForm from '../../components/forms/RecordForm';
+import TextField from '../../components/forms/TextField';
+import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
+import { createPayItemFormSchema } from '../../components/payItem/payItemFormSchema';
+import WithholdingField from '../../components/payItem/WithholdingField';
+import { PAY_ITEM_KINDS } from '../../domain/document/enums';
+import { useActions } from '../../hooks/useAppStore';
+import { useInitialRecord } from '../../hooks/useInitialRecord';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useServices } from '../../hooks/useServices';
+import { PAY_ITEM_KIND_LABELS } from '../../presenters/labels';
+import { formatLongDate } from '../../utils/formatDate';
+import { toInputText } from '../../utils/formatText';
+
+const KIND_CAPTIONS = {
+  otherIncome: '手当: a bonus, base wage or product sales',
+  salonCharge: '控除: a room or system fee',
+};
+
+const KIND_CHOICES = PAY_ITEM_KINDS.map((kind) => ({
+  value: kind,
+  title: PAY_ITEM_KIND_LABELS[kind],
+  caption: KIND_CAPTIONS[kind],
+}));
+
+function toFormValues({ kind = 'otherIncome', memo = '', amountYen, withholdingYen, ...fields }) {
+  return {
+    ...fields,
+    kind,
+    memo,
+    amountYen: toInputText(amountYen),
+    withholdingYen: toInputText(withholdingYen, 0),
+  };
+}
+
+/** Takes `{ payItemId }` to edit, or `{ workplaceId, date }` and an optional `kind` to add. */
+export default function PayItemFormScreen({ route }) {
+  const storedPayItem = useInitialRecord('payItems', route.params.payItemId);
+  const { clock } = useServices();
+  const { savePayItem, deletePayItem } = useActions();
+  const { showToast } = useOverlays();
+
+  function saveDraft(draft) {
+    savePayItem(draft);
+    showToast({ message: `${PAY_ITEM_KIND_LABELS[draft.kind]} saved`, amountYen: draft.amountYen });
+  }
+
+  function createDeletion({ id, kind, date }) {
+    const label = PAY_ITEM_KIND_LABELS[kind];
+    return {
+      noun: label.toLowerCase(),
+      message: `${label} on ${formatLongDate(date)}.`,
+      onConfirm() {
+        deletePayItem(id);
+        showToast({ message: `${label} deleted`, canUndo: true });
+      },
+    };
+  }
+
+  return (
+    <RecordForm
+      title={storedPayItem ? 'Edit pay or charge' : 'New pay or charge'}
+      getSchema={({ kind }) =>
+        createPayItemFormSchema({ kind, now: clock.getNow(), storedDate: storedPayItem?.date })
+      }
+      getDefaultValues={() => toFormValues(storedPayItem ?? route.params)}
+      deletion={storedPayItem && createDeletion(storedPayItem)}
+      onSave={saveDraft}
+    >
+      <ChoiceField name="kind" label="Kind" choices={KIND_CHOICES} />
+      <TextField name="amountYen" label="Amount" unit="yen" autoFocus={!storedPayItem} />
+      <WithholdingField />
+      <DateField />
+      {!storedPayItem && <YesterdayPrompt />}
+      <TextField name="memo" label="Memo" placeholder="Optional" />
+    </RecordForm>
+  );
+}
