@@ -4,6 +4,7 @@ import { CALENDAR_SCENES } from './screens/calendarScenes';
 import { DAY_SCENES } from './screens/dayScenes';
 import { RECORD_SCENES } from './screens/recordScenes';
 import { REPORT_SCENES } from './screens/reportScenes';
+import { SEARCH_SCENES } from './screens/searchScenes';
 import { SETTINGS_SCENES } from './screens/settingsScenes';
 import { TAX_SCENES } from './screens/taxScenes';
 import { TREATMENT_SCENES } from './screens/treatmentScenes';
@@ -14,6 +15,7 @@ export const SCREEN_SCENES = {
   ...DAY_SCENES,
   ...TREATMENT_SCENES,
   ...RECORD_SCENES,
+  ...SEARCH_SCENES,
   ...REPORT_SCENES,
   ...TAX_SCENES,
   ...WORKPLACE_SCENES,

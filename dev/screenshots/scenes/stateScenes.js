@@ -17,6 +17,7 @@ import {
   TODAY_CELL,
 } from '../../../test/e2e/support/routes';
 import { createTemplateAppData, createTypicalAppData } from './sceneData';
+import { SEARCH_STATE_SCENES } from './states/searchStates';
 
 const PLAIN_DAY = {
   workplace: { withholdingOn: true },
@@ -56,6 +57,7 @@ async function restoreFromSettings(page, text) {
 }
 
 export const STATE_SCENES = {
+  ...SEARCH_STATE_SCENES,
   'first-run': {
     getAppOptions: () => ({}),
     runSteps: (page) => waitForButton(page, 'Start tracking'),
