@@ -1,9 +1,5 @@
 // Ledger lines for the payout check of a day or a month at one workplace.
-import {
-  calculateCashSettlement,
-  calculatePayoutBalance,
-  checkPayout,
-} from '../domain/reports/payoutCheck';
+import { calculatePayoutBalance, checkPayout } from '../domain/reports/payoutCheck';
 import { formatCheckedDays } from './formatPayout';
 import { TOTAL_LABELS } from './labels';
 import { hasAmount } from './ledger';
@@ -65,28 +61,5 @@ export function listBalanceLines({ dueYen, receivedByDayYen, balanceYen }) {
     createDueLine(dueYen, 'item'),
     { label: 'Received by day', amountYen: 0 - receivedByDayYen, role: 'item' },
     { label: 'Still due', amountYen: balanceYen, role: 'total' },
-  ];
-}
-
-/** Subtracts the smaller of the cash and the pay from the larger, so the result is never negative. */
-export function listCashLines(appData, scope) {
-  const { cashSalesYen, cashSettlementYen } = calculateCashSettlement(appData, scope);
-  const cashLine = { label: 'Cash from customers', amountYen: cashSalesYen, role: 'item' };
-  const payYen = cashSalesYen - cashSettlementYen;
-  const payLine = {
-    label: payYen < 0 ? 'Fees beyond your pay' : 'Your pay',
-    amountYen: payYen,
-    role: 'item',
-  };
-  const isOwedBySalon = cashSettlementYen < 0;
-  const [largerLine, smallerLine] = isOwedBySalon ? [payLine, cashLine] : [cashLine, payLine];
-  return [
-    largerLine,
-    { ...smallerLine, amountYen: 0 - smallerLine.amountYen },
-    {
-      label: isOwedBySalon ? 'The salon owes you' : 'Hand to the salon',
-      amountYen: Math.abs(cashSettlementYen),
-      role: 'total',
-    },
   ];
 }

@@ -2,57 +2,52 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { listDaySummaryLines } from '../../presenters/dayLines';
 import { TOTAL_LABELS } from '../../presenters/labels';
-import { createTotalLine, listDayRuleLines } from '../../presenters/ledger';
+import { joinAccessibilityLabel } from '../../utils/formatText';
 import Caption from '../common/Caption';
+import LabelledGroup from '../common/LabelledGroup';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
+import DayStepper from './DayStepper';
+import SettlementFigure from './SettlementFigure';
 
-// In pairs, so that figures too wide for one row wrap into two rows of two.
-const FIGURE_PAIRS = [
-  { salesYen: 'Sales', commissionYen: 'Commission' },
-  { withholdingYen: 'Withheld', expensesYen: 'Expenses' },
-];
-
-export default function DayHero({ totals }) {
+/** `overview` is a result of buildDayOverview. */
+export default function DayHero({ date, overview: { totals, sections }, onDateChange }) {
   const { tw } = useTheme();
-  const { formatSignedYen } = useYenFormatter();
-  const dayRuleLines = listDayRuleLines(totals);
-
-  function renderFigure([name, label]) {
-    const { amountYen } = createTotalLine(totals, name);
-    return (
-      <HeroFigure
-        key={name}
-        variant="strong"
-        label={label}
-        amountYen={amountYen}
-        style={tw`grow`}
-      />
-    );
-  }
-
+  const { formatSpokenYen, formatYen } = useYenFormatter();
+  const settlementSections = sections.filter((section) => section.settlement);
   return (
     <Hero>
-      <HeroFigure label={TOTAL_LABELS.takeHomeYen} amountYen={totals.takeHomeYen} />
-      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-1 border-t border-headerRule pt-2.5`}>
-        {FIGURE_PAIRS.map((labels, index) => (
-          <View key={index} style={tw`grow flex-row gap-2`}>
-            {Object.entries(labels).map(renderFigure)}
+      <DayStepper date={date} onChange={onDateChange} />
+      <View style={tw`flex-row items-end gap-3`}>
+        <HeroFigure
+          label={TOTAL_LABELS.takeHomeYen}
+          amountYen={totals.takeHomeYen}
+          style={tw`flex-1`}
+        />
+        {settlementSections.length > 0 && (
+          <View style={tw`max-w-1/2 gap-1 pb-1`}>
+            {settlementSections.map(({ workplace, settlement }) => (
+              <SettlementFigure
+                key={workplace.id}
+                headline={settlement.headline}
+                workplace={sections.length > 1 ? workplace : undefined}
+              />
+            ))}
           </View>
+        )}
+      </View>
+      <View style={tw`-mt-1.5 flex-row flex-wrap gap-x-3.5`}>
+        {listDaySummaryLines(totals).map(({ label, amountYen }) => (
+          <LabelledGroup
+            key={label}
+            label={joinAccessibilityLabel(label, formatSpokenYen(amountYen))}
+          >
+            <Caption color="headerLabel" isCompact>{`${label} ${formatYen(amountYen)}`}</Caption>
+          </LabelledGroup>
         ))}
       </View>
-      {dayRuleLines.length > 0 && (
-        <View style={tw`flex-row flex-wrap gap-x-4`}>
-          {dayRuleLines.map(({ label, amountYen }) => (
-            <Caption
-              key={label}
-              color="headerLabel"
-              isCompact
-            >{`${label} ${formatSignedYen(amountYen)}`}</Caption>
-          ))}
-        </View>
-      )}
     </Hero>
   );
 }

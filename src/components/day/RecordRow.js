@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
 /**
- * A treatment or an expense. The amount wraps below a title that leaves it no room, and `children`
+ * A treatment, an expense or a pay item. The amount wraps below a title that leaves it no room, and `children`
  * follow both. `label` is read before the amount.
  */
 export default function RecordRow({ label, leading, title, amountYen, onPress, children }) {
@@ -18,7 +18,7 @@ export default function RecordRow({ label, leading, title, amountYen, onPress, c
     <Touchable
       aria-label={joinAccessibilityLabel(label, formatSpokenYen(amountYen))}
       onPress={onPress}
-      style={tw`flex-row items-center gap-3 py-3`}
+      style={tw`flex-row items-center gap-3 py-2.5`}
     >
       {leading}
       <View style={tw`flex-1 gap-0.5`}>

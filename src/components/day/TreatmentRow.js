@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { CUSTOMER_TYPE_LABELS, PAYMENT_METHOD_LABELS } from '../../presenters/labels';
+import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import { formatQuantity, joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import AppText from '../common/AppText';
-import Badge from '../common/Badge';
 import Caption from '../common/Caption';
+import CustomerTypeBadge from '../treatment/CustomerTypeBadge';
 import RecordRow from './RecordRow';
 
-const CUSTOMER_TYPE_TONES = { free: 'neutral', nominated: 'info', regular: 'warning' };
+// Cash is the usual method, and has no caption.
+const PAYMENT_CAPTIONS = { card: 'Card', split: 'Cash and card' };
 
 function formatOptionSummary(options) {
   return options.length > 1 ? formatQuantity(options.length, 'option') : options[0]?.name;
 }
 
-export default function TreatmentRow({ treatment }) {
+function TreatmentRow({ treatment }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const { startTime, courseNameSnap, customerType, extensionMinutes } = treatment;
@@ -23,7 +25,7 @@ export default function TreatmentRow({ treatment }) {
   const caption = joinCaption(
     formatOptionSummary(treatment.optionSnap),
     extensionMinutes > 0 && `+${extensionMinutes} min`,
-    treatment.paymentMethod === 'card' && PAYMENT_METHOD_LABELS.card,
+    PAYMENT_CAPTIONS[treatment.paymentMethod],
   );
   const timeTile = (
     <View style={tw`min-h-10 justify-center rounded-field bg-tintLight px-2`}>
@@ -42,10 +44,12 @@ export default function TreatmentRow({ treatment }) {
       onPress={() => navigation.navigate('TreatmentForm', { treatmentId: treatment.id })}
     >
       <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
-        <Badge label={customerLabel} tone={CUSTOMER_TYPE_TONES[customerType]} />
+        <CustomerTypeBadge customerType={customerType} />
         {caption !== '' && <Caption style={tw`shrink`}>{caption}</Caption>}
       </View>
       {treatment.note !== '' && <Caption numberOfLines={1}>{treatment.note}</Caption>}
     </RecordRow>
   );
 }
+
+export default memo(TreatmentRow);

@@ -6,6 +6,7 @@ import { calculatePayoutBalance, isPayoutPeriod } from '../../domain/reports/pay
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 
@@ -19,6 +20,7 @@ const BUTTON_PROPS = {
 
 /** Enters or edits what was received for `scope`, a day or a month at one workplace. */
 export default function PayoutButtons({ scope }) {
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const appData = useAppData();
   const { savePayout } = useActions();
@@ -36,7 +38,7 @@ export default function PayoutButtons({ scope }) {
     savePayout({ ...scope, receivedYen: balanceYen });
     blockTouches();
     haptics.playSaveFeedback();
-    showToast({ message: 'Payout checked', canUndo: true });
+    showToast({ message: 'Payout saved', canUndo: true });
   }
 
   const renderFormButton = (props) => (
@@ -53,7 +55,12 @@ export default function PayoutButtons({ scope }) {
   return (
     <ButtonRow>
       {renderFormButton(form)}
-      <Button {...confirm} onPress={saveExpectedPayout} />
+      <Button
+        variant="outline"
+        style={tw`bg-tintLight`}
+        {...confirm}
+        onPress={saveExpectedPayout}
+      />
     </ButtonRow>
   );
 }

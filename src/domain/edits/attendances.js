@@ -1,4 +1,5 @@
 import { changeRecords, selectRecords } from '../document/datedRecords';
+import { getDay } from '../pay/days';
 
 function selectAttendances(appData, { workplaceId, date }) {
   return selectRecords(appData, 'attendances', { period: date, workplaceId });
@@ -19,4 +20,15 @@ export function saveAttendance(appData, { workplaceId, date, startTime, endTime 
 export function deleteAttendance(appData, { workplaceId, date }) {
   const changes = selectAttendances(appData, { workplaceId, date }).map((before) => ({ before }));
   return changeRecords(appData, 'attendances', changes);
+}
+
+/**
+ * Removes a day's startTime and endTime. A day with no treatment stays worked where that alone earns a
+ * daily guarantee or an allowance.
+ */
+export function removeShiftHours(appData, { workplaceId, date }, context) {
+  const { treatments, payTerms } = getDay(appData, { workplaceId, date });
+  const isPaidWithoutHours = payTerms.dailyGuaranteeYen > 0 || payTerms.dailyAllowanceYen > 0;
+  const edit = treatments.length === 0 && isPaidWithoutHours ? saveAttendance : deleteAttendance;
+  return edit(appData, { workplaceId, date }, context);
 }

@@ -32,3 +32,9 @@ export function listStatementRanges(appData, { period, workplaceId }) {
   const lastDates = dates.filter((_, index) => coverage[index] && !coverage[index + 1]);
   return firstDates.map((firstDate, index) => ({ firstDate, lastDate: lastDates[index] }));
 }
+
+/** Returns the date for a pay item added to a statement: `today` if it is covered, else the last date. */
+export function suggestPayItemDate(appData, scope, today) {
+  const payMonth = getPayMonth(appData, { workplaceId: scope.workplaceId, date: today });
+  return payMonth === scope.period ? today : listStatementRanges(appData, scope).at(-1).lastDate;
+}

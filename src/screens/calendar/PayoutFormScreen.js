@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import Button from '../../components/common/Button';
+import ButtonRow from '../../components/common/ButtonRow';
 import LedgerCard from '../../components/common/LedgerCard';
 import Notice from '../../components/common/Notice';
 import FormScreen from '../../components/layout/FormScreen';
@@ -18,7 +20,7 @@ import { listBalanceLines } from '../../presenters/payoutLines';
 import { joinCaption } from '../../utils/formatText';
 
 /** Takes `{ workplaceId, period }`, where the period is a day or a month. */
-export default function PayoutFormScreen({ navigation, route: { params: scope } }) {
+export default function PayoutFormScreen({ route: { params: scope } }) {
   const appData = useAppData();
   const workplace = useWorkplace(scope.workplaceId);
   const { savePayout, deletePayout } = useActions();
@@ -32,11 +34,14 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
   const screenForm = useScreenForm({
     getSchema: () => payoutFormSchema,
     getDefaultValues: () => toPayoutFormValues(storedPayout, balance.balanceYen),
-    onSave({ receivedYen }) {
-      savePayout({ ...scope, receivedYen });
-      navigation.goBack();
-    },
+    onSave: ({ receivedYen }) => saveAndExit(receivedYen),
   });
+
+  function saveAndExit(receivedYen) {
+    savePayout({ ...scope, receivedYen });
+    showToast({ message: 'Payout saved', canUndo: true });
+    screenForm.exitForm();
+  }
 
   function removePayout() {
     deletePayout(scope);
@@ -44,9 +49,21 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
     screenForm.exitForm();
   }
 
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="outline"
+        label="Same as expected"
+        onPress={() => saveAndExit(balance.balanceYen)}
+      />
+      <Button label="Save" onPress={screenForm.submitForm} />
+    </ButtonRow>
+  );
+
   return (
     <FormScreen
       screenForm={screenForm}
+      footer={footer}
       title="Payout check"
       subtitle={joinCaption(formatPeriod(scope.period), workplace.name)}
       deleteAction={storedPayout && { label: 'Remove payout', onPress: removePayout }}

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import {
   listFrequentCombinations,
@@ -6,26 +6,20 @@ import {
 } from '../../domain/reports/treatmentSuggestions';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useRevealRecord } from '../../hooks/useRevealRecord';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { formatRecalculation } from '../../presenters/formatRecalculation';
-import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
-import { joinCaption } from '../../utils/formatText';
-import Chip from '../common/Chip';
-import Section from '../common/Section';
+import AddAgainChip from './AddAgainChip';
 
-function formatCombination({ course, customerType, options }) {
-  const optionNames = options.map((option) => option.name);
-  return joinCaption(course.name, CUSTOMER_TYPE_LABELS[customerType], ...optionNames);
-}
-
-/** Chips that log one of the most frequent treatments in one tap. */
-export default function AddAgainSection({ workplace, date }) {
+/** One row of chips, each of which logs one of the most frequent treatments in one tap. */
+export default function AddAgainChips({ workplace, date }) {
   const { tw } = useTheme();
   const appData = useAppData();
   const { saveTreatment } = useActions();
   const { blockTouches, showToast } = useOverlays();
   const { haptics } = useServices();
+  const revealRecord = useRevealRecord();
   const combinations = listFrequentCombinations(appData, { workplaceId: workplace.id, date });
   if (combinations.length === 0) return null;
 
@@ -38,6 +32,7 @@ export default function AddAgainSection({ workplace, date }) {
       customerType,
       optionIds: options.map((option) => option.id),
     });
+    revealRecord(treatment);
     blockTouches();
     haptics.playSaveFeedback();
     showToast({
@@ -49,23 +44,12 @@ export default function AddAgainSection({ workplace, date }) {
   }
 
   return (
-    <Section title="Add again">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={tw`-mx-4`}
-        contentContainerStyle={tw`items-start gap-2 px-4`}
-      >
-        {combinations.map((combination) => (
-          <Chip
-            key={combination.key}
-            icon="add"
-            label={formatCombination(combination)}
-            aria-label={`Add ${formatCombination(combination)}`}
-            onPress={() => addTreatment(combination)}
-          />
-        ))}
-      </ScrollView>
-    </Section>
+    <View role="group" aria-label="Add again" style={tw`-mx-[3px] flex-row`}>
+      {combinations.map((combination) => (
+        <View key={combination.key} style={tw`w-1/3 px-[3px]`}>
+          <AddAgainChip combination={combination} onPress={() => addTreatment(combination)} />
+        </View>
+      ))}
+    </View>
   );
 }

@@ -1,0 +1,31 @@
+import { listUnarchivedWorkplaces } from '../../domain/edits/workplaces';
+import { useAppData } from '../../hooks/useAppStore';
+import { usePickerSheet } from '../../hooks/usePickerSheet';
+import AmountVisibilityButton from '../common/AmountVisibilityButton';
+import TitleHeader from '../layout/TitleHeader';
+import WorkplacePicker from '../pickers/WorkplacePicker';
+
+/** `workplace` is the one that new records go to. With `isAllWorkplaces` it can be changed here. */
+export default function DayHeader({ workplace, isAllWorkplaces, onWorkplaceChange }) {
+  const appData = useAppData();
+  const openPicker = usePickerSheet();
+  const action = <AmountVisibilityButton />;
+  if (!isAllWorkplaces) return <TitleHeader title={workplace.name} action={action} />;
+
+  function pickWorkplace() {
+    openPicker('Add records to', WorkplacePicker, {
+      workplaces: listUnarchivedWorkplaces(appData),
+      value: workplace.id,
+      onPick: onWorkplaceChange,
+    });
+  }
+
+  return (
+    <TitleHeader
+      title="All workplaces"
+      subtitle={`Adding to ${workplace.name}`}
+      subtitleAction={{ label: 'Workplace', onPress: pickWorkplace }}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+// The figures of Day detail. `day` is a result of getDay.
+import { sumDays, SUPPLEMENT_NAMES } from '../domain/pay/totals';
+import { sumBy } from '../utils/arrays';
+import { buildDaysLedger, createTotalLine, hasAmount } from './ledger';
+
+const COST_NAMES = ['withholdingYen', 'dayFeeYen', 'salonChargeYen', 'expensesYen'];
+
+/** Returns at most one line for the totals in `names`. A sole amount keeps its own label. */
+function mergeTotals(totals, names, label) {
+  const lines = names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
+  return lines.length > 1 ? [{ label, amountYen: sumBy(lines, (line) => line.amountYen) }] : lines;
+}
+
+/** Returns sales, then the `{ label, amountYen }` that add up to take-home. */
+export function listDaySummaryLines(totals) {
+  return [
+    { label: 'Sales', amountYen: totals.salesYen },
+    createTotalLine(totals, 'commissionYen'),
+    ...mergeTotals(totals, SUPPLEMENT_NAMES, 'Extras'),
+    ...mergeTotals(totals, COST_NAMES, 'Costs'),
+  ];
+}
+
+/** Returns the ledger lines that explain every yen of the day's take-home. */
+export function listDayLedgerLines(appData, day) {
+  const totals = sumDays(appData, [day]);
+  const { earningLines, supplementLines, deductionLines } = buildDaysLedger(appData, [day], totals);
+  return [
+    createTotalLine(totals, 'salesYen', 'reference'),
+    ...earningLines,
+    ...supplementLines,
+    ...[...deductionLines, createTotalLine(totals, 'expensesYen')].filter(hasAmount),
+    createTotalLine(totals, 'takeHomeYen', 'total'),
+  ];
+}
