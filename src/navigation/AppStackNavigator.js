@@ -9,6 +9,7 @@ import GoalFormScreen from '../screens/calendar/GoalFormScreen';
 import PayItemFormScreen from '../screens/calendar/PayItemFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import RecordsScreen from '../screens/calendar/RecordsScreen';
+import ShiftFormScreen from '../screens/calendar/ShiftFormScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
 import RecalculateScreen from '../screens/reports/RecalculateScreen';
 import StatementScreen from '../screens/reports/StatementScreen';
@@ -35,6 +36,7 @@ const MAIN_SCREENS = {
   ExpenseForm: ExpenseFormScreen,
   PayItemForm: PayItemFormScreen,
   PayoutForm: PayoutFormScreen,
+  ShiftForm: ShiftFormScreen,
   GoalForm: GoalFormScreen,
   Records: RecordsScreen,
   Recalculate: RecalculateScreen,

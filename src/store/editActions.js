@@ -1,5 +1,5 @@
 import { createEmptyAppData } from '../domain/document/appData';
-import { deleteAttendance, saveAttendance } from '../domain/edits/attendances';
+import { deleteAttendance, removeShiftHours, saveAttendance } from '../domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../domain/edits/expenses';
 import { saveGoal } from '../domain/edits/goals';
 import {
@@ -52,7 +52,8 @@ export function createEditActions({ get, services, commitAppData }) {
     saveExpense: createAction(saveExpense),
     deleteExpense: createAction(deleteExpense, UNDOABLE),
     saveAttendance: createAction(saveAttendance),
-    deleteAttendance: createAction(deleteAttendance),
+    deleteAttendance: createAction(deleteAttendance, UNDOABLE),
+    removeShiftHours: createAction(removeShiftHours, UNDOABLE),
     savePayItem: createAction(savePayItem, UNDOABLE),
     deletePayItem: createAction(deletePayItem, UNDOABLE),
     saveMonthTotals: createAction(saveMonthTotals, UNDOABLE),

@@ -18,7 +18,7 @@ export default function AddAgainChips({ workplace, date }) {
   const appData = useAppData();
   const { saveTreatment } = useActions();
   const { blockTouches, showToast } = useOverlays();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const revealRecord = useRevealRecord();
   const combinations = listFrequentCombinations(appData, { workplaceId: workplace.id, date });
   if (combinations.length === 0) return null;
@@ -27,7 +27,7 @@ export default function AddAgainChips({ workplace, date }) {
     const { treatment, recalculatedCount } = saveTreatment({
       workplaceId: workplace.id,
       date,
-      startTime: suggestStartTime(appData, workplace, date),
+      startTime: suggestStartTime(appData, workplace, date, clock.getNow()),
       courseId: course.id,
       customerType,
       optionIds: options.map((option) => option.id),

@@ -13,28 +13,29 @@ import { useAppData, useAppStore, useWorkplace } from '../../hooks/useAppStore';
 import { buildDayOverview } from '../../presenters/dayOverview';
 import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
 
-/**
- * Takes `{ date, workplaceId }`. Opened with `workplaceId: null` it shows every workplace, and a
- * `workplaceId` that a form or the header sets later only selects where new records go.
- */
+/** Takes `{ date, workplaceId }`. With `workplaceId: null` it shows every workplace's records. */
 export default function DayDetailScreen({ navigation, route }) {
   const { date, workplaceId } = route.params;
   const appData = useAppData();
-  const [isAllWorkplaces] = useState(workplaceId === null);
-  const workplace = useWorkplace(workplaceId) ?? suggestWorkplace(appData, date);
+  const isAllWorkplaces = workplaceId === null;
+  const [pickedWorkplaceId, setPickedWorkplaceId] = useState(null);
+  // The workplace that new records go to.
+  const workplace =
+    useWorkplace(workplaceId ?? pickedWorkplaceId) ?? suggestWorkplace(appData, date);
   const canAddRecords = useAppStore((state) => date <= getMaxRecordDate(state.now));
   const workplaces = isAllWorkplaces ? listDayWorkplaces(appData, date, workplace.id) : [workplace];
   const overview = buildDayOverview(appData, { date, workplaces });
 
   function selectDate(nextDate) {
-    navigation.setParams({ date: nextDate, workplaceId: isAllWorkplaces ? null : workplaceId });
+    setPickedWorkplaceId(null);
+    navigation.setParams({ date: nextDate });
   }
 
   const header = (
     <DayHeader
       workplace={workplace}
       isAllWorkplaces={isAllWorkplaces}
-      onWorkplaceChange={(id) => navigation.setParams({ workplaceId: id })}
+      onWorkplaceChange={setPickedWorkplaceId}
     />
   );
 

@@ -21,7 +21,7 @@ import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import * as breakdowns from '../../../src/presenters/breakdownRows';
 import { describeIssue } from '../../../src/presenters/describeIssue';
 import { buildLedger, listTakeHomeLines } from '../../../src/presenters/ledger';
-import { listCashLines } from '../../../src/presenters/payoutLines';
+import { buildSettlement } from '../../../src/presenters/settlement';
 import { buildStatement } from '../../../src/presenters/statement';
 import { buildTaxSummary } from '../../../src/presenters/taxSummary';
 import { createAppDataRepository } from '../../../src/services/storage/appDataRepository';
@@ -67,7 +67,7 @@ function readDate(appData, { date, workplaceId }) {
   }));
   return [
     listTakeHomeLines(buildLedger(appData, day)),
-    listCashLines(appData, day),
+    buildSettlement(appData, day),
     [buildStatement, buildStatementDays].map((read) => read(appData, month)),
     [buildRecordsCsv, ...Object.values(breakdowns)].map((read) => read(appData, year)),
     buildReport(appData, { ...year, workplaceId: null }, TODAY),
