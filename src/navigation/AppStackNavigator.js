@@ -11,6 +11,8 @@ import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import RecordsScreen from '../screens/calendar/RecordsScreen';
 import ShiftFormScreen from '../screens/calendar/ShiftFormScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
+import BooksExportScreen from '../screens/reports/BooksExportScreen';
+import MonthTotalsScreen from '../screens/reports/MonthTotalsScreen';
 import RecalculateScreen from '../screens/reports/RecalculateScreen';
 import StatementScreen from '../screens/reports/StatementScreen';
 import TaxSummaryScreen from '../screens/reports/TaxSummaryScreen';
@@ -42,6 +44,8 @@ const MAIN_SCREENS = {
   Recalculate: RecalculateScreen,
   Statement: StatementScreen,
   TaxSummary: TaxSummaryScreen,
+  MonthTotals: MonthTotalsScreen,
+  BooksExport: BooksExportScreen,
   AddWorkplace: AddWorkplaceScreen,
   WorkplaceEditor: WorkplaceEditorScreen,
   CourseEditor: CourseEditorScreen,
