@@ -25,7 +25,7 @@ h2 { padding-bottom: 4pt; border-bottom: 1pt solid ${colors.gold}; color: ${colo
 header { display: flex; align-items: baseline; justify-content: space-between; margin-bottom: 10pt; }
 header p { color: ${colors.warning}; font-size: 14pt; }
 section { margin-top: 14pt; }
-footer { margin-top: 14pt; color: ${colors.muted}; font-size: 9pt; text-align: center; }
+footer { margin-top: 14pt; color: ${colors.muted}; font-size: 9pt; text-align: center; text-wrap: balance; }
 table { width: 100%; border-collapse: collapse; }
 tr { border-bottom: 0.5pt solid ${colors.statementRule}; }
 th, td { padding: 2.25pt 0; font-weight: inherit; vertical-align: baseline; }
@@ -70,6 +70,7 @@ footer { break-before: avoid; }
 .grid tfoot, .book tfoot { display: table-row-group; }
 .book { table-layout: fixed; font-size: 8pt; }
 .book th, .book td { padding: 1.5pt 5pt 1.5pt 0; text-align: left; white-space: normal; overflow-wrap: anywhere; }
+.book td:first-child { white-space: nowrap; }
 .book th { color: ${colors.warning}; }
 .book th:nth-child(1), .book th:nth-child(3) { width: 50pt; }
 .book th:nth-child(2) { width: 26pt; }
