@@ -1,6 +1,6 @@
 // `formatYen` is injected throughout, so that screens can hide amounts.
-import { formatAbbreviatedDate } from '../utils/formatDate';
-import { formatQuantity, joinCaption } from '../utils/formatText';
+import { formatDayOfMonth } from '../utils/formatDate';
+import { formatQuantity } from '../utils/formatText';
 
 const MATCH_DESCRIPTION = { status: 'match', text: 'Matches your records' };
 
@@ -53,6 +53,6 @@ export function describePayoutCheck(payoutCheck, formatYen) {
 
 /** Names the daily-paid `dates` that a month's payout would be compared with. */
 export function describeUncheckedDates(dates) {
-  const dateList = joinCaption(...dates.map(formatAbbreviatedDate));
+  const dateList = dates.map(formatDayOfMonth).join(', ');
   return `${formatQuantity(dates.length, 'day')} not settled yet, and counted as unpaid: ${dateList}`;
 }

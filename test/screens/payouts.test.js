@@ -8,160 +8,76 @@ import {
   expectNoText,
   expectText,
   fillFields,
+  getRadio,
   listTreatmentLabels,
-  openDay,
+  loadStoredAppData,
+  logTreatment,
   openTab,
   pressButtons,
   renderApp,
-  toggleSwitch,
+  renderDay,
+  selectRadio,
 } from './support';
 
-const DAILY_PAY = { payCycle: 'daily' };
-
-async function openToday(description) {
-  await renderApp({ appData: buildAppData(description) });
-  await openDay();
+/** Opens today at a workplace that pays daily. By default it has one ¥5,000 treatment, paid in cash. */
+function openDailyPaidDay({ workplace, receivedYen, ...description } = {}) {
+  return renderDay({
+    workplace: { payCycle: 'daily', ...workplace },
+    treatments: [{}],
+    payouts: receivedYen === undefined ? [] : [{ period: '2026-10-23', receivedYen }],
+    ...description,
+  });
 }
 
 async function enterPayout(text) {
-  await pressButtons('Enter amount');
+  await pressButtons('Another amount');
   await fillFields({ 'Amount received': text });
   await pressButtons('Save');
 }
 
-describe('"I worked, no customers"', () => {
-  const SWITCH_PATTERN = /^I worked, no customers/;
-  const workplace = { dailyGuaranteeYen: 8000, dailyAllowanceYen: 500, salonFeePerDayYen: 1000 };
-
-  test('earns the guarantee and the allowance, with no salon fee', async () => {
-    await openToday({ workplace });
-
-    await toggleSwitch(SWITCH_PATTERN);
-
-    expectLabels('Take-home, 8,500 yen');
-  });
-
-  test('can be turned off again', async () => {
-    await openToday({ workplace, attendances: [{}] });
-
-    await toggleSwitch(SWITCH_PATTERN);
-
-    expectLabels('Take-home, 0 yen');
-  });
-
-  test.each([
-    ['without a guarantee or an allowance', {}],
-    ['on a day with a treatment', { workplace, treatments: [{}] }],
-  ])('is not offered %s', async (_description, description) => {
-    await openToday(description);
-
-    expectNoLabel(SWITCH_PATTERN);
-  });
-});
-
-describe('under daily pay', () => {
-  const WORKED_DAY = { workplace: DAILY_PAY, treatments: [{}] };
-  const SHORT_DAY = { ...WORKED_DAY, payouts: [{ period: '2026-10-23', receivedYen: 4000 }] };
-
-  test('Day detail shows the cash to hand to the salon', async () => {
-    await openToday({
-      workplace: { ...DAILY_PAY, salonFeePerDayYen: 2000 },
+describe('Settle up', () => {
+  test('shows the cash to hand to the salon', async () => {
+    await openDailyPaidDay({
+      workplace: { salonFeePerDayYen: 2000 },
       courses: [{ priceYen: 16000 }],
       treatments: [{}, { paymentMethod: 'card' }],
     });
 
-    expectLabels('Cash from customers, 16,000 yen', 'Hand to the salon, 2,000 yen');
+    expectLabels('Cash from customers, 16,000 yen', 'You keep, 14,000 yen', 'Hand to the salon, 2,000 yen');
   });
 
-  test('Day detail shows what the salon owes after card payments', async () => {
-    await openToday({ workplace: DAILY_PAY, treatments: [{ paymentMethod: 'card' }] });
+  test('shows what the salon owes after a bill paid partly by card', async () => {
+    await openDailyPaidDay({ treatments: [{ paymentMethod: 'split', cardSalesYen: 8000 }] });
 
-    expectLabels('The salon owes you, 5,000 yen');
+    expectLabels('Cash from customers, 2,000 yen', 'The salon owes you, 3,000 yen');
   });
 
-  test('"Same as expected" checks the day in one tap', async () => {
-    await openToday(WORKED_DAY);
+  test('is absent under monthly pay', async () => {
+    await openDailyPaidDay({ workplace: { payCycle: 'monthly' } });
 
-    await pressButtons('Same as expected');
+    expectNoText(/Settle up|Hand to the salon/);
+  });
 
-    expectLabels('Received, 5,000 yen');
+  test('takes one tap', async () => {
+    await openDailyPaidDay();
+
+    await pressButtons('Settled');
+
+    expectLabels('You kept, 5,000 yen', 'Handed to the salon, 5,000 yen');
     expectText('Matches your records');
   });
 
-  test.each([
-    ['4000', 'Paid ¥1,000 less than your records'],
-    ['5500', 'Paid ¥500 more than your records'],
-  ])('a payout of %s is described in words', async (text, expectedMessage) => {
-    await openToday(WORKED_DAY);
+  test('can be undone', async () => {
+    await openDailyPaidDay();
 
-    await enterPayout(text);
+    await pressButtons('Settled', 'Undo');
 
-    expectText(expectedMessage);
+    expectLabels('Hand to the salon, 5,000 yen', 'Settled');
   });
 
-  test('the calendar marks a difference and keeps the day’s take-home', async () => {
-    await renderApp({ appData: buildAppData(SHORT_DAY) });
-
-    expectLabels('Friday 23 October, take-home 5,000 yen, Paid 1,000 yen less than your records');
-  });
-
-  test('correcting the amount removes the mark', async () => {
-    await openToday(SHORT_DAY);
-
-    await pressButtons('Edit amount received');
-    await fillFields({ 'Amount received': '5000' });
-    await pressButtons('Save', 'Back');
-
-    expectLabels('Friday 23 October, take-home 5,000 yen');
-  });
-
-  test('a payout can be removed', async () => {
-    await openToday(SHORT_DAY);
-
-    await pressButtons('Edit amount received', 'Remove payout');
-
-    expectLabels('Same as expected');
-  });
-
-  test('the Undo of an earlier toast ends when a payout is entered', async () => {
-    await openToday(WORKED_DAY);
-    await pressButtons('Add Standard 60 · Walk-in');
-
-    await enterPayout('9000');
-
-    // That Undo would remove the payout, not the treatment that its toast names.
-    expect(screen.root).not.toHaveTextContent(/Standard 60 added.*Undo/);
-  });
-
-  test('the month report compares only the checked days, and counts them', async () => {
-    await renderApp({
-      appData: buildAppData({ ...SHORT_DAY, treatments: [{ date: '2026-10-05' }, {}] }),
-    });
-
-    await openTab('Reports');
-
-    expectLabels('Due when paid, 1 of 2 days checked, 5,000 yen', 'Difference, minus 1,000 yen');
-    expectNoLabel('Same as expected');
-  });
-
-  test('a tier that is reached later does not mark a settled day as short', async () => {
-    await openToday({
-      workplace: DAILY_PAY,
-      tiers: [{ minMonthlyNominations: 2, bonusPct: 5 }],
-      treatments: [{ date: '2026-10-05', customerType: 'nominated' }],
-      payouts: [{ period: '2026-10-05', receivedYen: 6000 }],
-    });
-
-    await pressButtons('Add treatment', 'Save', 'Back');
-
-    expectLabels('Monday 5 October, take-home 6,500 yen');
-    await openTab('Reports');
-    expectLabels('Changed since payout, 500 yen', 'Difference, 0 yen');
-  });
-
-  test('a shift from 20:00 to 03:00 across a month’s end is one payout', async () => {
+  test('covers a shift from 20:00 to 03:00 across a month’s end', async () => {
     const appData = buildAppData({
-      workplace: { ...DAILY_PAY, dayCutoffHour: 5 },
+      workplace: { payCycle: 'daily', dayCutoffHour: 5 },
       treatments: [{ date: '2026-10-31', startTime: '20:00' }],
     });
     const { pickTime } = await renderApp({ appData, now: new Date(2026, 10, 1, 3, 10) });
@@ -174,49 +90,175 @@ describe('under daily pay', () => {
       '20:00, Standard 60, Walk-in, 5,000 yen',
       '02:00, Standard 60, Walk-in, 5,000 yen',
     ]);
-    expectLabels('Due from the salon, 10,000 yen');
+    expectLabels('You keep, 10,000 yen');
   });
 });
 
-describe('under monthly pay', () => {
-  beforeEach(() =>
-    renderApp({
-      appData: buildAppData({
-        workplace: { withholdingOn: true },
-        treatments: [{}, { date: '2026-10-05' }],
-        expenses: [{}],
-      }),
-    }),
-  );
+describe('another amount', () => {
+  test.each([
+    ['4000', 'Paid ¥1,000 less than your records', 'The salon owes you, 1,000 yen'],
+    ['5500', 'Paid ¥500 more than your records', 'You owe the salon, 500 yen'],
+  ])('of %s is described in words', async (text, expectedMessage, expectedHeadline) => {
+    await openDailyPaidDay();
 
-  test('Day detail has no payout check and no cash section', async () => {
-    await openDay();
+    await enterPayout(text);
 
-    expectNoText(/Payout check|Hand to the salon/);
+    expectText(expectedMessage);
+    expectLabels(expectedHeadline);
   });
 
-  test('the month report expects commission less withholding, before expenses', async () => {
-    await openTab('Reports');
+  test('is compared while it is typed', async () => {
+    await openDailyPaidDay();
+    await pressButtons('Another amount');
 
-    await pressButtons('Same as expected');
-
-    expectLabels('Received, 8,979 yen', 'Difference, 0 yen');
-  });
-
-  test('"Same as expected" can be undone', async () => {
-    await openTab('Reports');
-
-    await pressButtons('Same as expected', 'Undo');
-
-    expectNoLabel(/^Received/);
-  });
-
-  test('the calendar states the month’s difference', async () => {
-    await openTab('Reports');
-    await enterPayout('7979');
-
-    await openTab('Calendar');
+    await fillFields({ 'Amount received': '4000' });
 
     expectText('Paid ¥1,000 less than your records');
+  });
+
+  test('cannot be blank', async () => {
+    await openDailyPaidDay();
+
+    await pressButtons('Another amount', 'Save');
+
+    expectText('Enter an amount.');
+  });
+
+  test('can be corrected, which removes the calendar’s mark', async () => {
+    await openDailyPaidDay({ receivedYen: 4000 });
+
+    await pressButtons('Edit amount received', 'Same as expected', 'Back');
+
+    expectLabels('Friday 23 October, take-home 5,000 yen');
+  });
+
+  test('can be removed', async () => {
+    await openDailyPaidDay({ receivedYen: 4000 });
+
+    await pressButtons('Edit amount received', 'Remove payout');
+
+    expectLabels('Settled');
+  });
+
+  test('ends the Undo of an earlier toast', async () => {
+    await openDailyPaidDay();
+    await pressButtons('Add Standard 60 · Walk-in');
+
+    await enterPayout('9000');
+
+    // That Undo would remove the payout, not the treatment that its toast names.
+    expect(screen.root).not.toHaveTextContent(/Standard 60 added.*Undo/);
+  });
+
+  test('stays in view after the day’s last treatment is deleted', async () => {
+    await openDailyPaidDay({ treatments: [], receivedYen: 5000 });
+
+    expectText('Paid ¥5,000 more than your records');
+  });
+});
+
+describe('the direction', () => {
+  // The fee leaves −¥1,000 due.
+  const workplace = { salonFeePerDayYen: 6000 };
+
+  test('starts from the sign of what is due', async () => {
+    await openDailyPaidDay({ workplace });
+
+    await pressButtons('Another amount');
+
+    expect(getRadio('Paid to the salon')).toBeChecked();
+  });
+
+  test('stays that of what is due when a payout of 0 is edited', async () => {
+    const services = await openDailyPaidDay({ workplace, receivedYen: 0 });
+
+    await pressButtons('Edit amount received');
+    await fillFields({ 'Amount you paid the salon': '1000' });
+    await pressButtons('Save');
+
+    expect((await loadStoredAppData(services)).payouts).toMatchObject([{ receivedYen: -1000 }]);
+  });
+
+  test('can be switched', async () => {
+    await openDailyPaidDay({ workplace, receivedYen: -1000 });
+
+    await pressButtons('Edit amount received');
+    await selectRadio('Received');
+    await pressButtons('Save');
+
+    expectText('Paid ¥2,000 more than your records');
+  });
+
+  test('words too large a payment to the salon as paying more', async () => {
+    await openDailyPaidDay({ workplace, receivedYen: -1500 });
+
+    expectText('You paid the salon ¥500 more than your records');
+  });
+});
+
+describe('a forgotten ¥6,000 treatment', () => {
+  describe('after ¥14,000 was received for ¥15,000', () => {
+    beforeEach(async () => {
+      await openDailyPaidDay({ treatments: [{}, {}, {}], receivedYen: 14000 });
+      await logTreatment('Nominated');
+    });
+
+    test('leaves the day ¥7,000 short', () => {
+      expectText('Paid ¥7,000 less than your records');
+    });
+
+    test('is ¥7,000 short on the calendar', async () => {
+      await pressButtons('Back');
+
+      expectLabels('Friday 23 October, take-home 21,000 yen, Paid 7,000 yen less than your records');
+    });
+
+    test('is ¥7,000 short on the report', async () => {
+      await pressButtons('Back');
+      await openTab('Reports');
+
+      expectText(/¥7,000 less/);
+    });
+  });
+
+  test('marks a day that was paid in full', async () => {
+    await openDailyPaidDay({ treatments: [{}, {}, {}], receivedYen: 15000 });
+
+    await logTreatment('Nominated');
+    await pressButtons('Back');
+
+    expectLabels('Friday 23 October, take-home 21,000 yen, Paid 6,000 yen less than your records');
+  });
+
+  test('makes ¥12,000 received for ¥6,000 a match', async () => {
+    await openDailyPaidDay({ treatments: [{ customerType: 'nominated' }], receivedYen: 12000 });
+
+    await logTreatment('Nominated');
+
+    expectText('Matches your records');
+  });
+});
+
+describe('a tier that is reached after a day was settled', () => {
+  beforeEach(async () => {
+    await openDailyPaidDay({
+      tiers: [{ minMonthlyNominations: 2, bonusPct: 5 }],
+      treatments: [{ date: '2026-10-22', customerType: 'nominated' }],
+      payouts: [{ period: '2026-10-22', receivedYen: 6000 }],
+    });
+    await logTreatment('Nominated');
+  });
+
+  test('leaves that day settled', async () => {
+    await pressButtons('Previous day');
+
+    expectText('Settled at a lower step. Steps add ¥500 to the month.');
+    expectNoLabel(/^The salon owes you/);
+  });
+
+  test('puts no mark on the calendar', async () => {
+    await pressButtons('Back');
+
+    expectLabels('Thursday 22 October, take-home 6,500 yen');
   });
 });

@@ -4,6 +4,7 @@ import Button from '../../components/common/Button';
 import ButtonRow from '../../components/common/ButtonRow';
 import LedgerCard from '../../components/common/LedgerCard';
 import Notice from '../../components/common/Notice';
+import SaveButton from '../../components/forms/SaveButton';
 import FormScreen from '../../components/layout/FormScreen';
 import PayoutFields from '../../components/payout/PayoutFields';
 import { payoutFormSchema, toPayoutFormValues } from '../../components/payout/payoutFormSchema';
@@ -56,7 +57,7 @@ export default function PayoutFormScreen({ route: { params: scope } }) {
         label="Same as expected"
         onPress={() => saveAndExit(balance.balanceYen)}
       />
-      <Button label="Save" onPress={screenForm.submitForm} />
+      <SaveButton />
     </ButtonRow>
   );
 
