@@ -100,7 +100,12 @@ describe('Add again', () => {
   test('has at most three chips', async () => {
     await renderDay({
       options: [{}],
-      treatments: [{}, { customerType: 'nominated' }, { customerType: 'regular' }, { optionNames: ['Hot stone'] }],
+      treatments: [
+        {},
+        { customerType: 'nominated' },
+        { customerType: 'regular' },
+        { optionNames: ['Hot stone'] },
+      ],
     });
 
     expect(listLabels(/^Add .* · /)).toHaveLength(3);
@@ -129,7 +134,9 @@ describe('expenses', () => {
 
   test('show their payee and the part used for work', async () => {
     await renderDay({
-      expenses: [{ category: 'communication', amountYen: 8000, businessUsePct: 40, payee: 'ドコモ' }],
+      expenses: [
+        { category: 'communication', amountYen: 8000, businessUsePct: 40, payee: 'ドコモ' },
+      ],
     });
 
     expectLabels('Phone, ドコモ, 40% of ¥8,000 used for work, minus 3,200 yen');
@@ -200,7 +207,10 @@ describe('under All', () => {
   });
 
   test('a workplace picked in the header can take shift hours', async () => {
-    await renderAllWorkplaces({ treatments: [{}], attendances: [{ startTime: '18:00', endTime: '23:00' }] });
+    await renderAllWorkplaces({
+      treatments: [{}],
+      attendances: [{ startTime: '18:00', endTime: '23:00' }],
+    });
 
     await pickWorkplace('ほぐし処 みどり');
     await pressButtons('Add shift hours', 'Save');

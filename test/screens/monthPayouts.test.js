@@ -12,7 +12,10 @@ import {
 const TOP_UP_LABEL = 'Enter a payment for the month';
 
 function listPayouts(receivedYenByPeriod) {
-  return Object.entries(receivedYenByPeriod).map(([period, receivedYen]) => ({ period, receivedYen }));
+  return Object.entries(receivedYenByPeriod).map(([period, receivedYen]) => ({
+    period,
+    receivedYen,
+  }));
 }
 
 /** ¥5,000 is due for each of 21 and 22 October. */
@@ -126,7 +129,9 @@ describe('three ¥6,000 nominations, paid ¥6,000, ¥3,000 and ¥6,500 as the th
 
 describe('a month that changed from daily to monthly pay', () => {
   function renderChangedMonth(receivedYenByPeriod) {
-    const appData = changePaySettings(buildTwoDailyPaidDays(receivedYenByPeriod), { payCycle: 'monthly' });
+    const appData = changePaySettings(buildTwoDailyPaidDays(receivedYenByPeriod), {
+      payCycle: 'monthly',
+    });
     return renderStatement(appendRecords(appData, { treatments: [{}] }));
   }
 
@@ -149,10 +154,14 @@ describe('a month that changed from daily to monthly pay', () => {
 
 describe('with a closing day of 15', () => {
   const COVERAGE_TEXT = 'Covers 16 September to 15 October';
-  const treatments = ['2026-09-15', '2026-09-16', '2026-10-15', '2026-10-16', '2026-10-17'].map((date) => ({ date }));
+  const treatments = ['2026-09-15', '2026-09-16', '2026-10-15', '2026-10-16', '2026-10-17'].map(
+    (date) => ({ date }),
+  );
 
   function renderOctober(workplace) {
-    return renderStatement(buildAppData({ workplace: { closingDay: 15, ...workplace }, treatments }));
+    return renderStatement(
+      buildAppData({ workplace: { closingDay: 15, ...workplace }, treatments }),
+    );
   }
 
   test('the statement covers 16 September to 15 October', async () => {

@@ -43,7 +43,11 @@ describe('Settle up', () => {
       treatments: [{}, { paymentMethod: 'card' }],
     });
 
-    expectLabels('Cash from customers, 16,000 yen', 'You keep, 14,000 yen', 'Hand to the salon, 2,000 yen');
+    expectLabels(
+      'Cash from customers, 16,000 yen',
+      'You keep, 14,000 yen',
+      'Hand to the salon, 2,000 yen',
+    );
   });
 
   test('shows what the salon owes after a bill paid partly by card', async () => {
@@ -210,7 +214,9 @@ describe('a forgotten ¥6,000 treatment', () => {
     test('is ¥7,000 short on the calendar', async () => {
       await pressButtons('Back');
 
-      expectLabels('Friday 23 October, take-home 21,000 yen, Paid 7,000 yen less than your records');
+      expectLabels(
+        'Friday 23 October, take-home 21,000 yen, Paid 7,000 yen less than your records',
+      );
     });
 
     test('is ¥7,000 short on the report', async () => {

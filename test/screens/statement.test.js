@@ -54,7 +54,10 @@ describe('the statement of a month with salon rules', () => {
     await pressButtons('Share as PDF');
 
     expect(pdf.sharedPdfs).toEqual([
-      { fileName: 'tedori-statement-2026-10-サロン檜.pdf', html: expect.stringContaining('¥11,571') },
+      {
+        fileName: 'tedori-statement-2026-10-サロン檜.pdf',
+        html: expect.stringContaining('¥11,571'),
+      },
     ]);
   });
 
@@ -108,22 +111,27 @@ describe.each(REFERENCE_FIXTURES)('$name', ({ appData, cases }) => {
   const workplaces = appData.workplaces.filter((workplace) => !workplace.closingDay);
 
   describe.each(workplaces)('at $name', ({ id, name }) => {
-    const monthCases = cases.filter((entry) => entry.workplaceId === id && MONTH_NAMES[entry.period]);
+    const monthCases = cases.filter(
+      (entry) => entry.workplaceId === id && MONTH_NAMES[entry.period],
+    );
 
-    test.each(monthCases)('the statement of $period has the reference totals', async ({ period, totals }) => {
-      await renderApp({ appData });
-      await openTab('Reports');
-      await pickWorkplace(name);
-      await pressButtons(/, choose a month$/);
-      await selectRadio(`${MONTH_NAMES[period]} 2026`);
+    test.each(monthCases)(
+      'the statement of $period has the reference totals',
+      async ({ period, totals }) => {
+        await renderApp({ appData });
+        await openTab('Reports');
+        await pickWorkplace(name);
+        await pressButtons(/, choose a month$/);
+        await selectRadio(`${MONTH_NAMES[period]} 2026`);
 
-      await pressButtons(/^Pay statement/);
+        await pressButtons(/^Pay statement/);
 
-      expectLabels(
-        `Due from the salon, ${toSpokenYen(totals.takeHomeYen + totals.expensesYen)}`,
-        // A fixture without salon rules has no incomeYen.
-        `Total, ${toSpokenYen(totals.incomeYen ?? totals.commissionYen)}`,
-      );
-    });
+        expectLabels(
+          `Due from the salon, ${toSpokenYen(totals.takeHomeYen + totals.expensesYen)}`,
+          // A fixture without salon rules has no incomeYen.
+          `Total, ${toSpokenYen(totals.incomeYen ?? totals.commissionYen)}`,
+        );
+      },
+    );
   });
 });

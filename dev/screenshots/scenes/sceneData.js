@@ -22,6 +22,14 @@ export function createTemplateAppData({ workplace, ...description } = {}) {
   });
 }
 
+/** A state scene on createTemplateAppData(description). `otherOptions` go to openApp. */
+export function createTemplateScene(description, runSteps, otherOptions) {
+  return {
+    getAppOptions: () => ({ appData: createTemplateAppData(description), ...otherOptions }),
+    runSteps,
+  };
+}
+
 function listLongNames(count) {
   return createRange(10, count).map((number) => `${LONG_NAME.slice(0, -2)}${number}`);
 }

@@ -16,7 +16,8 @@ import {
   openYearReport,
   TODAY_CELL,
 } from '../../../test/e2e/support/routes';
-import { createTemplateAppData, createTypicalAppData } from './sceneData';
+import { createTemplateAppData, createTemplateScene, createTypicalAppData } from './sceneData';
+import { DAY_STATE_SCENES } from './states/dayStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
 
 const PLAIN_DAY = {
@@ -35,13 +36,6 @@ const PLAIN_DAY = {
   expenses: [{ amountYen: 596, memo: 'Train, round trip' }],
 };
 
-function createTemplateScene(description, runSteps, otherOptions) {
-  return {
-    getAppOptions: () => ({ appData: createTemplateAppData(description), ...otherOptions }),
-    runSteps,
-  };
-}
-
 function createRecoveryScene(runSteps) {
   return { getAppOptions: () => ({ storedValues: { [APP_DATA_KEY]: '{"meta":' } }), runSteps };
 }
@@ -57,6 +51,7 @@ async function restoreFromSettings(page, text) {
 }
 
 export const STATE_SCENES = {
+  ...DAY_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
   'first-run': {
     getAppOptions: () => ({}),
@@ -94,7 +89,7 @@ export const STATE_SCENES = {
   ),
   'payout-to-salon': createTemplateScene(
     { workplace: { payCycle: 'daily', salonFeePerDayYen: 7000 }, treatments: [{}] },
-    (page) => pressButtons(page, TODAY_CELL, 'Enter amount'),
+    (page) => pressButtons(page, TODAY_CELL, 'Another amount'),
   ),
   'day-too-far-ahead': createTemplateScene({}, async (page) => {
     await pressButtons(page, /choose a month/, 'Next year');

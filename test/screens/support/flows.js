@@ -38,6 +38,21 @@ export async function renderWorkplaceEditor(description) {
   return services;
 }
 
+/** Starts the app on buildAppData(description), opens today, and returns the services. */
+export async function renderDay(description) {
+  const services = await renderApp({ appData: buildAppData(description) });
+  await openDay();
+  return services;
+}
+
+/** Starts the app on `appData`, opens this month's statement, and returns the services. */
+export async function renderStatement(appData) {
+  const services = await renderApp({ appData });
+  await openTab('Reports');
+  await pressButtons(/^Pay statement/);
+  return services;
+}
+
 export async function openYearReport() {
   await openTab('Reports');
   await selectRadio('Year');

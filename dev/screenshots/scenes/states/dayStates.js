@@ -34,14 +34,24 @@ const CLOSING_DAY_MONTH = {
     { date: '2026-10-12', amountYen: 5000, withholdingYen: 510, memo: 'Product sales' },
   ],
   expenses: [
-    { date: '2026-10-12', category: 'communication', amountYen: 8000, businessUsePct: 40, payee: 'ドコモ' },
+    {
+      date: '2026-10-12',
+      category: 'communication',
+      amountYen: 8000,
+      businessUsePct: 40,
+      payee: 'ドコモ',
+    },
   ],
 };
 
 export const DAY_STATE_SCENES = {
   'day-night': createTemplateScene(DAILY_PAID_NIGHT, (page) => pressButtons(page, TODAY_CELL)),
-  'day-settled': createTemplateScene(STEPPED_MONTH, (page) => pressButtons(page, /^Tuesday 20 October/)),
-  'day-holiday': createTemplateScene(CLOSING_DAY_MONTH, (page) => pressButtons(page, /^Monday 12 October/)),
+  'day-settled': createTemplateScene(STEPPED_MONTH, (page) =>
+    pressButtons(page, /^Tuesday 20 October/),
+  ),
+  'day-holiday': createTemplateScene(CLOSING_DAY_MONTH, (page) =>
+    pressButtons(page, /^Monday 12 October/),
+  ),
   'day-two-workplaces': {
     getAppOptions: () => ({
       appData: appendWorkplace(createTemplateAppData(DAILY_PAID_NIGHT), {
@@ -60,6 +70,10 @@ export const DAY_STATE_SCENES = {
     await openFromTab(page, 'Reports', /^Pay statement/, 'Enter a payment for the month');
     await fillFields(page, { 'Amount received': '4200' });
   }),
-  'statement-steps': createTemplateScene(STEPPED_MONTH, (page) => openFromTab(page, 'Reports', /^Pay statement/)),
-  'statement-closing-day': createTemplateScene(CLOSING_DAY_MONTH, (page) => openFromTab(page, 'Reports', /^Pay statement/)),
+  'statement-steps': createTemplateScene(STEPPED_MONTH, (page) =>
+    openFromTab(page, 'Reports', /^Pay statement/),
+  ),
+  'statement-closing-day': createTemplateScene(CLOSING_DAY_MONTH, (page) =>
+    openFromTab(page, 'Reports', /^Pay statement/),
+  ),
 };
