@@ -21,13 +21,11 @@ import BackupScreen from '../screens/settings/BackupScreen';
 import CourseEditorScreen from '../screens/settings/CourseEditorScreen';
 import CsvExportScreen from '../screens/settings/CsvExportScreen';
 import OptionEditorScreen from '../screens/settings/OptionEditorScreen';
-import SalonRuleEditorScreen from '../screens/settings/SalonRuleEditorScreen';
-import SalonRulesScreen from '../screens/settings/SalonRulesScreen';
-import WorkplaceEditorScreen from '../screens/settings/WorkplaceEditorScreen';
 import AddWorkplaceScreen from '../screens/setup/AddWorkplaceScreen';
 import FirstRunScreen from '../screens/setup/FirstRunScreen';
 import RecoveryScreen from '../screens/setup/RecoveryScreen';
 import MainTabNavigator from './MainTabNavigator';
+import WorkplaceStackNavigator from './WorkplaceStackNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -47,11 +45,9 @@ const MAIN_SCREENS = {
   MonthTotals: MonthTotalsScreen,
   BooksExport: BooksExportScreen,
   AddWorkplace: AddWorkplaceScreen,
-  WorkplaceEditor: WorkplaceEditorScreen,
+  WorkplaceEditor: WorkplaceStackNavigator,
   CourseEditor: CourseEditorScreen,
   OptionEditor: OptionEditorScreen,
-  SalonRules: SalonRulesScreen,
-  SalonRuleEditor: SalonRuleEditorScreen,
   Backup: BackupScreen,
   CsvExport: CsvExportScreen,
   About: AboutScreen,

@@ -1,7 +1,7 @@
 import { TEMPLATE_ICONS } from '../constants/icons';
 import { listActiveMenuItems } from '../domain/edits/menu';
 import { getPayScheme } from '../domain/pay/payScheme';
-import { joinCaption } from '../utils/formatText';
+import { formatQuantity, joinCaption } from '../utils/formatText';
 
 export const PAY_SCHEME_LABELS = {
   share: 'Share of sales',
@@ -21,9 +21,15 @@ export function formatRateRange({ rateFreePct, rateNominatedPct, rateRegularPct 
 }
 
 /** '¥2,230', or '¥1,120–¥3,350' when `courses` have more than one amount. */
-export function formatFixedPayRange(courses, formatYen) {
+function formatFixedPayRange(courses, formatYen) {
   const amountsYen = courses.flatMap((course) => Object.values(course.fixedPayYen));
   return formatRange(amountsYen, formatYen);
+}
+
+/** 'fixed pay ¥2,230', or null for a menu item that has no fixed pay in force. */
+export function formatFixedPayCaption(item, workplace, formatYen) {
+  if (!item.fixedPayYen || workplace.payMethod === 'hourly') return null;
+  return `fixed pay ${formatFixedPayRange([item], formatYen)}`;
 }
 
 /** 'Share of sales · 50–60%', 'Fixed pay · ¥1,120–¥3,350' or 'Hourly · ¥2,400'. */
@@ -44,4 +50,12 @@ export function getWorkplaceRowProps(appData, workplace, formatYen) {
     caption: formatPaySummary(appData, workplace, formatYen),
     ...(workplace.archived && { tone: 'neutral', badge: { label: 'Archived', tone: 'neutral' } }),
   };
+}
+
+/** Words a result of countWorkplaceRecords: '2 treatments and 1 expense'. */
+export function formatRecordCounts({ treatmentCount, expenseCount, payItemCount }) {
+  const treatmentsText = formatQuantity(treatmentCount, 'treatment');
+  const expensesText = formatQuantity(expenseCount, 'expense');
+  if (payItemCount === 0) return `${treatmentsText} and ${expensesText}`;
+  return `${treatmentsText}, ${expensesText} and ${formatQuantity(payItemCount, 'record')} of other pay or salon charges`;
 }

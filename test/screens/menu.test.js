@@ -164,6 +164,26 @@ describe('the course editor', () => {
     ]);
   });
 
+  test('says that a course was added to a long menu', async () => {
+    await openMenu('Courses', { courses: createItems(20) });
+
+    await pressButtons('Add course');
+    await fillFields({ Name: 'Body 45', Length: '45', Price: '4000' });
+    await pressButtons('Save');
+
+    expectText('Body 45 added');
+  });
+
+  test('saves a new price for a course whose stored name is invisible', async () => {
+    await openMenu('Courses', { courses: [{ name: '\u3164' }] });
+
+    await pressButtons(/ min · /);
+    await fillFields({ Price: '4000' });
+    await pressButtons('Save');
+
+    expectText('60 min · ¥4,000');
+  });
+
   test('gives the cause for each invalid field', async () => {
     await openMenu('Courses');
 
@@ -188,7 +208,7 @@ describe('the treatment form', () => {
     await toggleCheckbox('Item 20');
     await pressButtons('Save');
 
-    expect(listTreatmentLabels()).toEqual(['12:00, Item 20, Walk-in, Item 20, 5,500 yen']);
+    expect(listTreatmentLabels()).toEqual(['21:30, Item 20, Walk-in, Item 20, 5,500 yen']);
   });
 
   test('shows the last-used course while the list is collapsed', async () => {
@@ -218,6 +238,6 @@ describe('the treatment form', () => {
     await fillFields({ Name: 'Body 45', Length: '45', Price: '4000' });
     await pressButtons('Save', 'Save');
 
-    expect(listTreatmentLabels()).toEqual(['12:00, Body 45, Regular, 2,800 yen']);
+    expect(listTreatmentLabels()).toEqual(['21:30, Body 45, Regular, 2,800 yen']);
   });
 });

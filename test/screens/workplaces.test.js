@@ -34,8 +34,6 @@ function buildTwoWorkplaces() {
 }
 
 describe('first run', () => {
-  const RATES_CARD_TITLE = 'Check these rates against your salon’s';
-
   test('offers four templates and shows the disclaimer', async () => {
     await renderApp();
 
@@ -45,6 +43,8 @@ describe('first run', () => {
 
   test.each([
     ['   ', 'Enter a name.'],
+    ['\u200B', /only invisible characters/],
+    ['\u3164', /only invisible characters/],
     ['店'.repeat(31), 'Use 30 characters or fewer.'],
   ])('refuses the name %j', async (name, expectedMessage) => {
     await renderApp();
@@ -63,18 +63,73 @@ describe('first run', () => {
 
     expectLabels(`Workplace, ${'𠮷'.repeat(30)}`);
   });
+});
 
-  test('the calendar offers the rates until they have been opened once', async () => {
-    const services = await renderApp();
+describe('the card that asks to check a template’s rates', () => {
+  const CARD_PATTERN = /^Check these rates against your salon’s/;
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp();
     await fillFields({ 'Workplace name': 'Salon Hinoki' });
-    await pressButtons('Start tracking', RATES_CARD_TITLE);
-    expectText('How you are paid');
+    await pressButtons('Start tracking', CARD_PATTERN);
+  });
+
+  test('stays after the rates were only opened', async () => {
+    await pressButtons('Back');
+
+    expectText(CARD_PATTERN);
+  });
+
+  test.each(['Confirm', 'Save changes'])('is gone for good after "%s"', async (buttonName) => {
+    await pressButtons(buttonName);
 
     await restartApp(services);
 
     expectLabels('Workplace, Salon Hinoki');
-    expectNoText(RATES_CARD_TITLE);
+    expectNoText(CARD_PATTERN);
   });
+});
+
+describe('a name', () => {
+  const DUPLICATE_MESSAGE = 'Another workplace has this name.';
+
+  test.each(['Salon Hinoki', 'ｓａｌｏｎ　hinoki\u200B'])(
+    '%j is refused for a second workplace',
+    async (name) => {
+      await renderApp({ appData: buildAppData() });
+      await openTab('Settings');
+      await pressButtons('Add workplace');
+
+      await fillFields({ 'Workplace name': name });
+      await pressButtons('Add workplace');
+
+      expectText(DUPLICATE_MESSAGE);
+    },
+  );
+
+  test('of another workplace is refused in a rename', async () => {
+    await renderApp({ appData: buildTwoWorkplaces() });
+    await openSetting('Salon Hinoki');
+
+    await fillFields({ 'Workplace name': SECOND_NAME });
+    await pressButtons('Save changes');
+
+    expectText(DUPLICATE_MESSAGE);
+  });
+
+  test.each([SECOND_NAME, '\u3164'])(
+    '%j that is already stored blocks no other edit',
+    async (name) => {
+      await renderApp({ appData: appendWorkplace(buildAppData({ workplace: { name } })) });
+      await openSetting(`${name}, Active`);
+
+      await fillFields({ 'Walk-in': '55' });
+      await pressButtons('Save changes');
+
+      expectLabels(`${name}, Active, Share of sales · 55–70%`);
+    },
+  );
 });
 
 describe('adding and switching', () => {
@@ -149,6 +204,12 @@ describe('after the active workplace is archived', () => {
     expectLabels('October take-home, 9,000 yen');
   });
 
+  test('unarchiving it does not claim that the calendar shows it', async () => {
+    await pressButtons(/^Salon Hinoki, Archived/, /^Unarchive workplace/);
+
+    expectText('Salon Hinoki unarchived');
+  });
+
   test('the other one can be neither archived nor deleted, and the screen says why', async () => {
     await openSetting(SECOND_NAME);
 
@@ -165,6 +226,16 @@ describe('deleting', () => {
     await pressButtons(/^Delete workplace/);
 
     expectText(/Its 2 treatments and 1 expense will be deleted/);
+  });
+
+  test('also counts other pay and salon charges', async () => {
+    const appData = buildAppData({ payItems: [{}, { kind: 'salonCharge' }] });
+    await renderApp({ appData: appendWorkplace(appData) });
+    await openSetting('Salon Hinoki');
+
+    await pressButtons(/^Delete workplace/);
+
+    expectText(/and 2 records of other pay or salon charges will be deleted/);
   });
 
   test('is refused when another name is typed', async () => {

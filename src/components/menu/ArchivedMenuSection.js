@@ -1,5 +1,6 @@
 import { listArchivedMenuItems } from '../../domain/edits/menu';
 import { useActions, useAppData } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import InlineAction from '../common/InlineAction';
 import ListCard from '../common/ListCard';
@@ -10,15 +11,22 @@ import { MENU_KINDS } from './menuKinds';
 export default function ArchivedMenuSection({ collectionName, workplaceId }) {
   const { formatYen } = useYenFormatter();
   const { updateMenuItem } = useActions();
+  const { blockTouches, showToast } = useOverlays();
   const items = listArchivedMenuItems(useAppData(), collectionName, workplaceId);
   if (items.length === 0) return null;
 
-  function renderUnarchiveAction({ id, name }) {
+  function unarchiveItem({ id, name }) {
+    blockTouches();
+    updateMenuItem({ collectionName, id, fields: { archived: false } });
+    showToast({ message: `${name} is back on the menu` });
+  }
+
+  function renderUnarchiveAction(item) {
     return (
       <InlineAction
         label="Unarchive"
-        aria-label={`Unarchive ${name}`}
-        onPress={() => updateMenuItem({ collectionName, id, fields: { archived: false } })}
+        aria-label={`Unarchive ${item.name}`}
+        onPress={() => unarchiveItem(item)}
       />
     );
   }

@@ -2,32 +2,33 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
+import { formatRateRange } from '../../presenters/workplaceSummary';
 import ListCard from '../common/ListCard';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
+import TextFieldRow from '../forms/TextFieldRow';
+import { listPayByTypeFields } from './fixedPayValues';
+import PayByTypeButton from './PayByTypeButton';
 
-export default function FixedPayCard() {
+export default function FixedPayCard({ workplace }) {
   const { tw } = useTheme();
-  const hasFixedPay = useWatch({ name: 'hasFixedPay' });
+  const [hasFixedPay, isPayByType] = useWatch({ name: ['hasFixedPay', 'isPayByType'] });
   return (
     <ListCard>
       <SwitchField
         name="hasFixedPay"
         icon="cash-outline"
         title="Fixed pay"
-        caption="A set amount for this course, instead of your rate"
+        caption={`A set amount, instead of your rate of ${formatRateRange(workplace)}`}
       />
       {hasFixedPay && (
         <View style={tw`gap-3 pb-4 pt-3`}>
-          {Object.entries(CUSTOMER_TYPE_LABELS).map(([customerType, label]) => (
-            <TextField
-              key={customerType}
-              name={`fixedPayYen.${customerType}`}
-              label={`${label} pay`}
-              unit="yen"
-            />
-          ))}
+          {isPayByType ? (
+            <TextFieldRow fields={listPayByTypeFields('fixedPayYen', 'Your pay')} />
+          ) : (
+            <TextField name="fixedPayYen.free" label="Your pay" unit="yen" />
+          )}
+          <PayByTypeButton paths={['fixedPayYen']} />
         </View>
       )}
     </ListCard>

@@ -22,7 +22,7 @@ function createRemovalDialog(noun, isInUse) {
 }
 
 /** The form around a course's or an option's fields. The route has `{ workplaceId, itemId }`. */
-export default function MenuItemEditor({ collectionName, getSchema, toFormValues, children }) {
+export default function MenuItemEditor({ collectionName, createSchema, toFormValues, children }) {
   const navigation = useNavigation();
   const { workplaceId, itemId: id } = useRoute().params;
   const appData = useAppData();
@@ -33,7 +33,7 @@ export default function MenuItemEditor({ collectionName, getSchema, toFormValues
   const { noun } = MENU_KINDS[collectionName];
 
   const screenForm = useScreenForm({
-    getSchema,
+    getSchema: (values) => createSchema(values, storedItem?.name),
     getDefaultValues: () => toFormValues(storedItem ?? {}),
     onSave(fields) {
       if (storedItem) {
@@ -41,6 +41,7 @@ export default function MenuItemEditor({ collectionName, getSchema, toFormValues
       } else {
         addMenuItem({ collectionName, workplaceId, fields });
       }
+      showToast({ message: `${fields.name} ${storedItem ? 'saved' : 'added'}` });
       navigation.goBack();
     },
   });

@@ -7,6 +7,7 @@ import { listActiveMenuItems } from '../../domain/edits/menu';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { formatFixedPayCaption } from '../../presenters/workplaceSummary';
 import { joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import EmptyCard from '../common/EmptyCard';
@@ -17,7 +18,8 @@ import { MENU_KINDS } from './menuKinds';
 // Without a threshold, the list's pan gesture would take over scrolling and iOS's back swipe.
 const DRAG_ACTIVATION_DISTANCE = 12;
 
-export default function MenuList({ collectionName, workplaceId }) {
+export default function MenuList({ collectionName, workplace }) {
+  const workplaceId = workplace.id;
   const { tw } = useTheme();
   const navigation = useNavigation();
   const { formatYen } = useYenFormatter();
@@ -45,7 +47,10 @@ export default function MenuList({ collectionName, workplaceId }) {
     return (
       <MenuItemRow
         title={item.name}
-        caption={joinCaption(formatCaption(item, formatYen), item.fixedPayYen && 'fixed pay')}
+        caption={joinCaption(
+          formatCaption(item, formatYen),
+          formatFixedPayCaption(item, workplace, formatYen),
+        )}
         isFirst={index === 0}
         isLast={index === items.length - 1}
         isDragging={isActive}

@@ -1,17 +1,24 @@
 import { z } from 'zod';
 
 import { minutesInput, nameInput, percentInput, yenInput } from '../forms/inputSchemas';
+import { allowStoredName } from '../forms/nameInputs';
+import { getFixedPayInput } from './fixedPayValues';
 
-export function createCourseFormSchema({ hasFixedPay }) {
-  const courseSchema = z.object({ name: nameInput, minutes: minutesInput, priceYen: yenInput });
-  if (!hasFixedPay) return courseSchema.transform((fields) => ({ ...fields, fixedPayYen: null }));
-  return courseSchema.extend({
-    fixedPayYen: z.object({ free: yenInput, nominated: yenInput, regular: yenInput }),
+export function createCourseFormSchema({ name, hasFixedPay, isPayByType }, storedName) {
+  const courseSchema = z.object({
+    name: allowStoredName(nameInput, { name, storedName }),
+    minutes: minutesInput,
+    priceYen: yenInput,
   });
+  return hasFixedPay
+    ? courseSchema.extend({ fixedPayYen: getFixedPayInput(isPayByType) })
+    : courseSchema.transform((fields) => ({ ...fields, fixedPayYen: null }));
 }
 
-export const optionFormSchema = z.object({
-  name: nameInput,
-  priceYen: yenInput,
-  sharePct: percentInput,
-});
+export function createOptionFormSchema({ name }, storedName) {
+  return z.object({
+    name: allowStoredName(nameInput, { name, storedName }),
+    priceYen: yenInput,
+    sharePct: percentInput,
+  });
+}

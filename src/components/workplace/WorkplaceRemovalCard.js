@@ -1,7 +1,7 @@
 import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/edits/workplaces';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatQuantity } from '../../utils/formatText';
+import { formatRecordCounts } from '../../presenters/workplaceSummary';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -29,12 +29,11 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
     } else {
       archiveWorkplace(id);
     }
-    showToast({ message: archived ? `${name} is back on the calendar` : `${name} archived` });
+    showToast({ message: `${name} ${archived ? 'unarchived' : 'archived'}` });
   }
 
   async function confirmDeletion() {
-    const { treatmentCount, expenseCount } = countWorkplaceRecords(appData, id);
-    const message = `Its ${formatQuantity(treatmentCount, 'treatment')} and ${formatQuantity(expenseCount, 'expense')} will be deleted with it. This cannot be undone.`;
+    const message = `Its ${formatRecordCounts(countWorkplaceRecords(appData, id))} will be deleted with it. This cannot be undone.`;
     const dialog = { ...createDeletionDialog('workplace', message), confirmationText: name };
     if (!(await showDialog(dialog))) return;
     onDeleting();
@@ -48,9 +47,7 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
         icon={archived ? 'arrow-undo-outline' : 'file-tray-outline'}
         title={archived ? 'Unarchive workplace' : 'Archive workplace'}
         caption={
-          archived
-            ? 'Show it on the calendar again'
-            : 'Hide it from the calendar, and keep it in reports'
+          archived ? 'Log work there again' : 'Hide it from the calendar, and keep it in reports'
         }
         trailing={null}
         onPress={toggleArchived}

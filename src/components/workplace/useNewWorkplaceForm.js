@@ -1,11 +1,17 @@
-import { useActions } from '../../hooks/useAppStore';
+import { z } from 'zod';
+
+import { TEMPLATE_IDS } from '../../domain/document/enums';
+import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useScreenForm } from '../../hooks/useScreenForm';
-import { newWorkplaceFormSchema } from './workplaceFormSchemas';
+import { createWorkplaceNameInput } from '../forms/nameInputs';
 
 export function useNewWorkplaceForm({ onAdded } = {}) {
+  // There is no document at first run.
+  const workplaces = useAppData()?.workplaces ?? [];
   const { addWorkplace } = useActions();
   return useScreenForm({
-    getSchema: () => newWorkplaceFormSchema,
+    getSchema: () =>
+      z.object({ template: z.enum(TEMPLATE_IDS), name: createWorkplaceNameInput(workplaces) }),
     getDefaultValues: () => ({ template: 'mensEsthetic', name: '' }),
     onSave(values) {
       addWorkplace(values);

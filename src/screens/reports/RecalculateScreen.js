@@ -8,22 +8,39 @@ import FormScreen from '../../components/layout/FormScreen';
 import { getFirstDate } from '../../domain/dates';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatLongDate, formatMonthName, formatMonthWithYear } from '../../utils/formatDate';
+import { describeRecalculation } from '../../presenters/paySettings/recalculation';
+import { formatMonthName, formatMonthWithYear } from '../../utils/formatDate';
 import { joinCaption } from '../../utils/formatText';
 
 const SOURCE_CHOICES = [
   {
+    value: 'both',
+    title: 'Current rates and menu',
+    caption: 'Everything as it is in Settings now',
+  },
+  {
     value: 'rates',
-    title: 'Current rates',
+    title: 'Rates only',
     caption: 'Rates, steps, fees, withholding and salon rules',
   },
   {
     value: 'prices',
-    title: 'Current prices',
-    caption: 'Courses and options as they are on the menu now',
+    title: 'Menu only',
+    caption: 'Prices, fixed pay and option shares',
   },
-  { value: 'both', title: 'Both', caption: 'Current rates and current prices' },
 ];
+
+/** Without changes the dialog has nothing to confirm, and only informs. */
+function createPreviewDialog(preview, fromDate) {
+  const dialog = { icon: 'calculator-outline', message: describeRecalculation(preview, fromDate) };
+  if (!preview.hasChanges) return { ...dialog, title: 'Nothing would change' };
+  return {
+    ...dialog,
+    title: `Recalculate ${formatMonthName(preview.period)}?`,
+    content: <TakeHomeComparison comparison={preview} afterLabel="Recalculated" />,
+    confirmLabel: 'Recalculate',
+  };
+}
 
 /** Takes `{ workplaceId, period }` for a month. Nothing is typed here, so closing it never asks. */
 export default function RecalculateScreen({ navigation, route }) {
@@ -32,7 +49,7 @@ export default function RecalculateScreen({ navigation, route }) {
   const { previewRecalculation, recalculateFromDate } = useActions();
   const { showDialog, showToast } = useOverlays();
   const form = useForm({
-    defaultValues: { workplaceId, fromDate: getFirstDate(month), source: 'rates' },
+    defaultValues: { workplaceId, fromDate: getFirstDate(month), source: 'both' },
   });
 
   async function confirmRecalculation({ fromDate, source }) {
@@ -42,16 +59,7 @@ export default function RecalculateScreen({ navigation, route }) {
       shouldUseCurrentRates: source !== 'prices',
       shouldUseCurrentPrices: source !== 'rates',
     };
-    const isConfirmed = await showDialog({
-      icon: 'calculator-outline',
-      title: `Recalculate ${formatMonthName(month)}?`,
-      message: `Records from ${formatLongDate(fromDate)} to the end of the month change. Other months stay as they are.`,
-      content: (
-        <TakeHomeComparison comparison={previewRecalculation(request)} afterLabel="Recalculated" />
-      ),
-      confirmLabel: 'Recalculate',
-    });
-    if (!isConfirmed) return;
+    if (!(await showDialog(createPreviewDialog(previewRecalculation(request), fromDate)))) return;
     recalculateFromDate(request);
     showToast({ message: `${formatMonthName(month)} recalculated`, canUndo: true });
     navigation.goBack();

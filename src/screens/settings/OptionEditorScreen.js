@@ -1,6 +1,6 @@
 import TextField from '../../components/forms/TextField';
 import TextFieldRow from '../../components/forms/TextFieldRow';
-import { optionFormSchema } from '../../components/menu/menuFormSchemas';
+import { createOptionFormSchema } from '../../components/menu/menuFormSchemas';
 import MenuItemEditor from '../../components/menu/MenuItemEditor';
 import { toInputText } from '../../utils/formatText';
 
@@ -17,7 +17,7 @@ export default function OptionEditorScreen() {
   return (
     <MenuItemEditor
       collectionName="options"
-      getSchema={() => optionFormSchema}
+      createSchema={createOptionFormSchema}
       toFormValues={toFormValues}
     >
       <TextField name="name" label="Name" />

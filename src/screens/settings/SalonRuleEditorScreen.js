@@ -1,59 +1,64 @@
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import AppText from '../../components/common/AppText';
-import ChoiceField from '../../components/forms/ChoiceField';
+import Button from '../../components/common/Button';
 import ExampleFooter from '../../components/forms/ExampleFooter';
-import TextField from '../../components/forms/TextField';
 import FormScreen from '../../components/layout/FormScreen';
-import { SALON_RULE_FORMS } from '../../components/salonRules/salonRuleForms';
-import { useSalonRuleContext } from '../../components/salonRules/useSalonRuleContext';
-import { usePaySettingsSave } from '../../components/workplace/usePaySettingsSave';
-import { useWorkplace } from '../../hooks/useAppStore';
+import RuleField from '../../components/paySettings/RuleField';
+import {
+  createRuleFormSchema,
+  getOffValues,
+  toRuleFormValues,
+} from '../../components/paySettings/ruleValues';
+import { useExampleContext, usePayDraft } from '../../components/paySettings/usePayDraft';
 import { useScreenForm } from '../../hooks/useScreenForm';
+import { filterUsed, isSettingOn, SALON_RULES } from '../../presenters/paySettings/settings';
 
+/** Takes `{ ruleName }`. Done puts the rule into the pay draft, and stores nothing. */
 export default function SalonRuleEditorScreen({ navigation, route }) {
-  const { workplaceId, ruleName } = route.params;
-  const workplace = useWorkplace(workplaceId);
-  const context = useSalonRuleContext(workplaceId);
-  const saveFields = usePaySettingsSave(workplaceId);
-  const rule = SALON_RULE_FORMS[ruleName];
-  const fields = rule.listFields(context.terms);
-  const fieldsSchema = z.object(
-    Object.fromEntries(fields.map((field) => [field.name, field.schema])),
-  );
-  const schema = rule.checkValues ? fieldsSchema.superRefine(rule.checkValues) : fieldsSchema;
+  const rule = SALON_RULES[route.params.ruleName];
+  const { workplace, form: draftForm } = usePayDraft();
+  const context = useExampleContext();
+  const fields = filterUsed(rule.fields, context.terms);
+  const schema = createRuleFormSchema(fields);
+  const mergeValues = (values) => ({ ...context, terms: { ...context.terms, ...values } });
+
+  function updateDraft(values) {
+    const rules = { ...draftForm.getValues('rules'), ...values };
+    draftForm.setValue('rules', rules, { shouldDirty: true });
+  }
 
   const screenForm = useScreenForm({
     getSchema: () => schema,
-    getDefaultValues: () =>
-      Object.fromEntries(
-        fields.map(({ name, toFormValue }) => [name, toFormValue(context.terms[name])]),
-      ),
-    async onSave(values) {
-      await saveFields(values);
+    getDefaultValues: () => toRuleFormValues(fields, context.terms),
+    onSave(values) {
+      // A rule that is off keeps no value, so that a hidden field cannot pay later.
+      updateDraft(isSettingOn(rule, mergeValues(values)) ? values : getOffValues(rule));
       navigation.goBack();
     },
   });
+
+  function turnRuleOff() {
+    updateDraft(getOffValues(rule));
+    screenForm.exitForm();
+  }
+
   const { data: parsedValues } = schema.safeParse(useWatch({ control: screenForm.form.control }));
-  const example =
-    parsedValues &&
-    rule.formatExample({ ...context, terms: { ...context.terms, ...parsedValues } });
+  const example = parsedValues && rule.formatExample(mergeValues(parsedValues));
 
   return (
     <FormScreen
       screenForm={screenForm}
-      title={rule.title}
+      title={rule.label}
       subtitle={workplace.name}
-      footer={<ExampleFooter example={example} saveLabel="Save" onSave={screenForm.submitForm} />}
+      footer={<ExampleFooter example={example} saveLabel="Done" onSave={screenForm.submitForm} />}
     >
-      <AppText color="muted">{rule.description}</AppText>
-      {fields.map(({ name, props }) =>
-        props.choices ? (
-          <ChoiceField key={name} name={name} {...props} />
-        ) : (
-          <TextField key={name} name={name} {...props} />
-        ),
+      <AppText color="muted">{`${rule.summary}. ${rule.description}`}</AppText>
+      {fields.map((field) => (
+        <RuleField key={field.name} field={field} />
+      ))}
+      {isSettingOn(rule, context) && (
+        <Button variant="dangerText" label="Turn this rule off" onPress={turnRuleOff} />
       )}
     </FormScreen>
   );

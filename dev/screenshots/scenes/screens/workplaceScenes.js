@@ -1,4 +1,9 @@
-import { fillFields, pressButtons, toggleSwitch } from '../../../../test/e2e/support/actions';
+import {
+  fillFields,
+  pressButtons,
+  selectRadio,
+  toggleSwitch,
+} from '../../../../test/e2e/support/actions';
 import {
   openFromTab,
   openMenuSection,
@@ -19,6 +24,22 @@ export const WORKPLACE_SCENES = {
     await fillFields(page, { 'Walk-in': '58' });
     await pressButtons(page, 'Save changes');
   },
+  'workplace-unsaved': async (page) => {
+    await openWorkplaceEditor(page);
+    await fillFields(page, { 'Walk-in': '58' });
+    await pressButtons(page, 'Back');
+  },
+  'workplace-fixed': async (page) => {
+    await openWorkplaceEditor(page);
+    await selectRadio(page, 'Fixed');
+  },
+  'workplace-closing-day': async (page) => {
+    await openWorkplaceEditor(page);
+    await selectRadio(page, 'Monthly');
+    await pressButtons(page, /^Closing day/);
+  },
+  'workplace-tier-basis': (page) => openWorkplaceEditor(page, /^What counts/),
+  'rate-history': (page) => openWorkplaceEditor(page, /^Rate history/),
   'workplace-delete': (page) => openWorkplaceEditor(page, /^Delete workplace/),
   courses: (page) => openMenuSection(page, 'Courses'),
   'course-editor': async (page) => {
@@ -28,13 +49,14 @@ export const WORKPLACE_SCENES = {
   options: (page) => openMenuSection(page, 'Options'),
   'option-editor': (page) => openMenuSection(page, 'Options', /you keep/),
   'salon-rules': (page) => openWorkplaceEditor(page, /^More salon rules/),
-  'rule-payday': (page) => openSalonRule(page, /^Payday/),
   'rule-salon-fee': (page) => openSalonRule(page, /^Salon fee/),
   'rule-guarantee': (page) => openSalonRule(page, /^Minimum guarantee/),
   'rule-allowance': (page) => openSalonRule(page, /^Transport allowance/),
   'rule-day-cutoff': (page) => openSalonRule(page, /^Shifts past midnight/),
-  'rule-regular-fee': (page) => openSalonRule(page, /^Fee for regulars/),
+  'rule-hourly-guarantee': (page) => openSalonRule(page, /^Hourly guarantee/),
+  'rule-rounding': (page) => openSalonRule(page, /^Rounding/),
   'rule-extension': (page) => openSalonRule(page, /^Paid extension/),
   'rule-discount': (page) => openSalonRule(page, /^Discounts/),
-  'rule-tier-basis': (page) => openSalonRule(page, /^What counts/),
+  'rule-late-night': (page) => openSalonRule(page, /^Late-night bonus/),
+  'rule-rate-base': (page) => openSalonRule(page, /^What the rate/),
 };

@@ -1,0 +1,50 @@
+import { previewClosingDay } from '../../domain/reports/closingDayPreview';
+import { useAppData } from '../../hooks/useAppStore';
+import { useOverlays } from '../../hooks/useOverlays';
+import { usePickerSheet } from '../../hooks/usePickerSheet';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { formatClosingDay, listPayoutChangeLines } from '../../presenters/paySettings/closingDay';
+import { useFormField } from '../forms/useFormField';
+import ClosingDayPicker from './ClosingDayPicker';
+import PickerRow from './PickerRow';
+import SettingLines from './SettingLines';
+import { usePayDraft } from './usePayDraft';
+
+const LABEL = 'Closing day';
+
+/** The closing day has no start date, so a new one first shows what it does to entered payouts. */
+export default function ClosingDayRow() {
+  const appData = useAppData();
+  const { workplace } = usePayDraft();
+  const { formatYen } = useYenFormatter();
+  const { showDialog } = useOverlays();
+  const openPicker = usePickerSheet();
+  const { value, setValue } = useFormField('closingDay');
+
+  function confirmPayoutChanges(payoutChanges) {
+    return showDialog({
+      title: 'Change the closing day?',
+      message:
+        'Past statements will cover other days too. Once you save, these payouts will compare differently.',
+      content: <SettingLines lines={listPayoutChangeLines(payoutChanges, formatYen)} />,
+      confirmLabel: 'Change',
+    });
+  }
+
+  async function changeClosingDay(closingDay) {
+    if (closingDay === value) return;
+    const payoutChanges = previewClosingDay(appData, { workplaceId: workplace.id, closingDay });
+    if (payoutChanges.length === 0 || (await confirmPayoutChanges(payoutChanges))) {
+      setValue(closingDay);
+    }
+  }
+
+  return (
+    <PickerRow
+      label={LABEL}
+      japaneseTerm="締め日"
+      valueText={formatClosingDay(value)}
+      onPress={() => openPicker(LABEL, ClosingDayPicker, { value, onPick: changeClosingDay })}
+    />
+  );
+}

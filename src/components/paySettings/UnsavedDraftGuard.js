@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+
+import { useOverlays } from '../../hooks/useOverlays';
+import { usePayDraft } from './usePayDraft';
+
+const UNSAVED_DIALOG = {
+  icon: 'create-outline',
+  title: 'Save your changes?',
+  message: 'Your edits to this workplace are not saved yet.',
+  confirmLabel: 'Save',
+  cancelLabel: 'Keep editing',
+  dangerAction: { label: 'Discard', value: 'discard' },
+};
+
+/** Offers to save when the editor is left with edits. */
+export default function UnsavedDraftGuard({ onSave }) {
+  const navigation = useNavigation();
+  const { canExit } = usePayDraft();
+  const { showDialog } = useOverlays();
+
+  usePreventRemove(useFormState().isDirty, async ({ data }) => {
+    const answer = canExit() ? 'discard' : await showDialog(UNSAVED_DIALOG);
+    if (answer === 'discard') {
+      navigation.dispatch(data.action);
+    } else if (answer) {
+      onSave();
+    }
+  });
+  return null;
+}
