@@ -1,5 +1,7 @@
-import { getMonth, getWeekdayIndex } from '../../src/domain/dates';
+import { getMonth, getWeekdayIndex, offsetPeriod } from '../../src/domain/dates';
+import { saveGoal } from '../../src/domain/edits/goals';
 import { isNomination } from '../../src/domain/pay/tiers';
+import { calculateTotals } from '../../src/domain/pay/totals';
 import { createRandom } from './createRandom';
 import { getSampleToday, listPrecedingDates, planExpenseDay, planShift } from './dayPlans';
 import {
@@ -14,6 +16,8 @@ import { generateAppData } from './generateAppData';
 const SEED = 25;
 const HISTORY_DAY_COUNT = 730;
 const EXPENSE_DAY_PROBABILITY = 0.12;
+
+const GOAL_ROUNDING_YEN = 50000;
 
 const TIER_BONUSES_PCT = [3, 5, 8];
 const TIER_SPACING = 10;
@@ -62,6 +66,14 @@ function createTiers(dayPlans, month) {
     }));
 }
 
+/** Sets a goal, from the month before `month`, of that month's take-home rounded up. */
+function addGoal(appData, month, random) {
+  const startMonth = offsetPeriod(month, -1);
+  const totals = calculateTotals(appData, { period: startMonth, workplaceId: null });
+  const takeHomeYen = Math.ceil(totals.takeHomeYen / GOAL_ROUNDING_YEN) * GOAL_ROUNDING_YEN;
+  return saveGoal(appData, { startMonth, takeHomeYen }, { createId: random.createId });
+}
+
 /** Returns two years of records at three workplaces, ending on the business date of `now`. */
 export function createDemoAppData(now) {
   const random = createRandom(SEED);
@@ -76,11 +88,12 @@ export function createDemoAppData(now) {
       hasExpense: true,
     }),
   ].filter(Boolean);
-  return generateAppData({
+  const appData = generateAppData({
     profiles: DEMO_PROFILES,
     dayPlans: addDemoRecords(dayPlans),
     tiers: createTiers(dayPlans, getMonth(today)),
     now,
     random,
   });
+  return addGoal(appData, getMonth(today), random);
 }

@@ -1,22 +1,29 @@
 import { listUnarchivedWorkplaces } from '../domain/edits/workplaces';
 import { getDayCutoffHour } from '../domain/times';
-import { findById, sortBy } from '../utils/arrays';
-import { useActions, useAppData, useAppStore, useToday } from './useAppStore';
+import { sortBy } from '../utils/arrays';
+import { useActions, useAppData, useAppStore, useToday, useWorkplace } from './useAppStore';
+
+/** Returns the business date at `workplaceId`. For all workplaces, it lasts until the latest cutoff. */
+export function useScopeToday(workplaceId) {
+  const workplaces = listUnarchivedWorkplaces(useAppData());
+  return useToday(useWorkplace(workplaceId) ?? sortBy(workplaces, getDayCutoffHour).at(-1));
+}
 
 /**
  * The remembered choice of one unarchived workplace, or of all with `workplaceId: null`. A sole
- * workplace is always selected itself. Under All, `today` lasts until the latest dayCutoffHour.
+ * workplace is always selected itself.
  */
 export function useWorkplaceFilter() {
   const appData = useAppData();
+  const actions = useActions();
   const shouldShowAll = useAppStore((state) => state.preferences.shouldShowAllWorkplaces);
-  const { selectWorkplace } = useActions();
+  const hasChoice = listUnarchivedWorkplaces(appData).length > 1;
+  const workplaceId = shouldShowAll && hasChoice ? null : appData.meta.activeWorkplaceId;
 
-  const workplaces = listUnarchivedWorkplaces(appData);
-  const workplaceId =
-    shouldShowAll && workplaces.length > 1 ? null : appData.meta.activeWorkplaceId;
-  const today = useToday(
-    findById(workplaces, workplaceId) ?? sortBy(workplaces, getDayCutoffHour).at(-1),
-  );
-  return { workplaceId, today, selectWorkplace };
+  // Picking a sole workplace must not turn off All, the default once there is a second.
+  function selectWorkplace(id) {
+    if (hasChoice) actions.selectWorkplace(id);
+  }
+
+  return { workplaceId, today: useScopeToday(workplaceId), selectWorkplace };
 }

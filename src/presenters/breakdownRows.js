@@ -1,38 +1,48 @@
-// Each function returns rows `{ key, label, count, amountYen }` that add up to one total.
+// Each function returns rows `{ key, label, detail, amountYen }` that add up to one total.
 import {
   sumCommissionByCourse,
-  sumCommissionByCustomerType,
   sumExpensesByCategory,
   sumTakeHomeByWorkplace,
 } from '../domain/reports/breakdowns';
 import { findById, sortBy } from '../utils/arrays';
+import { formatQuantity, joinCaption } from '../utils/formatText';
 import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
-import { CUSTOMER_TYPE_LABELS } from './labels';
 
-function addLabels(rows, getLabel) {
-  return rows.map((row) => ({ ...row, label: getLabel(row.key) }));
-}
-
-/** The label breaks ties, since the order of records has no meaning. */
+/** The text breaks ties, since the order of records has no meaning. */
 function sortLargestFirst(rows) {
-  const rowsByLabel = sortBy(rows, (row) => row.label);
-  return sortBy(rowsByLabel, (row) => -row.amountYen);
-}
-
-export function listCommissionByCustomerType(appData, scope) {
-  return addLabels(sumCommissionByCustomerType(appData, scope), (key) => CUSTOMER_TYPE_LABELS[key]);
+  const rowsByText = sortBy(rows, (row) => `${row.label} ${row.detail}`);
+  return sortBy(rowsByText, (row) => -row.amountYen);
 }
 
 export function listCommissionByCourse(appData, scope) {
-  return sortLargestFirst(addLabels(sumCommissionByCourse(appData, scope), (name) => name));
+  return sortLargestFirst(
+    sumCommissionByCourse(appData, scope).map(({ key, name, minutes, count, amountYen }) => ({
+      key,
+      label: name,
+      detail: joinCaption(`${minutes} min`, formatQuantity(count, 'treatment')),
+      amountYen,
+    })),
+  );
 }
 
 export function listExpensesByCategory(appData, scope) {
-  const rows = sumExpensesByCategory(appData, scope);
-  return sortLargestFirst(addLabels(rows, (category) => EXPENSE_CATEGORY_DETAILS[category].label));
+  return sortLargestFirst(
+    sumExpensesByCategory(appData, scope).map(({ key, count, amountYen }) => ({
+      key,
+      label: EXPENSE_CATEGORY_DETAILS[key].label,
+      detail: `(${formatQuantity(count, 'expense')})`,
+      amountYen,
+    })),
+  );
 }
 
 export function listTakeHomeByWorkplace(appData, scope) {
-  const rows = sumTakeHomeByWorkplace(appData, scope);
-  return sortLargestFirst(addLabels(rows, (id) => findById(appData.workplaces, id).name));
+  return sortLargestFirst(
+    sumTakeHomeByWorkplace(appData, scope).map(({ key, count, amountYen }) => ({
+      key,
+      label: findById(appData.workplaces, key).name,
+      detail: `(${formatQuantity(count, 'treatment')})`,
+      amountYen,
+    })),
+  );
 }

@@ -15,6 +15,10 @@ export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card' };
 
 export const PAY_ITEM_KIND_LABELS = { otherIncome: 'Other pay', salonCharge: 'Salon charge' };
 
+export const ALL_WORKPLACES_LABEL = 'All workplaces';
+
+export const WEEKDAY_LABELS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
 export const PERIOD_UNIT_LABELS = { month: 'Month', year: 'Year' };
 
 export const DISCOUNT_POLICY_LABELS = {

@@ -8,7 +8,7 @@ import { formatInteger } from '../utils/formatText';
 import { EARNING_LABELS, TOTAL_LABELS } from './labels';
 
 const BASIC_EARNING_KINDS = ['course', 'option', 'nominationFee'];
-const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
+export const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
 const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', ...SALON_FEE_NAMES, 'expensesYen'];
 
 export function createTotalLine(totals, name, role = 'item') {
@@ -20,7 +20,7 @@ export function hasAmount(line) {
   return line.amountYen !== 0;
 }
 
-function listLinesWithAmount(totals, names) {
+export function listLinesWithAmount(totals, names) {
   return names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
 }
 
@@ -29,25 +29,26 @@ export function listDayRuleLines(totals) {
   return listLinesWithAmount(totals, [...SUPPLEMENT_NAMES, ...SALON_FEE_NAMES]);
 }
 
-/** Returns the `totals` of `days` with the lines that explain them. A rule that is off has no line. */
-export function buildDaysLedger(appData, days, totals) {
-  const earnings = listEarnings(appData, days);
-  const withholdingPct = findCommonWithholdingPct(appData, days);
+/** Takes an entry of listEarnings. */
+export function createEarningLine({ kind, count, amountYen }) {
+  return { label: EARNING_LABELS[kind], detail: formatInteger(count), amountYen, role: 'item' };
+}
 
-  const earningLines = earnings.map(({ kind, count, amountYen }) => ({
-    label: EARNING_LABELS[kind],
-    detail: formatInteger(count),
-    amountYen,
-    role: 'item',
-  }));
-  const withholdingLine = {
+export function createWithholdingLine(appData, days, totals) {
+  const withholdingPct = findCommonWithholdingPct(appData, days);
+  return {
     ...createTotalLine(totals, 'withholdingYen'),
     detail: withholdingPct ? `${withholdingPct}%` : undefined,
   };
+}
 
+/** Returns the `totals` of `days` with the lines that explain them. A rule that is off has no line. */
+export function buildDaysLedger(appData, days, totals) {
+  const earnings = listEarnings(appData, days);
+  const withholdingLine = createWithholdingLine(appData, days, totals);
   return {
     totals,
-    earningLines,
+    earningLines: earnings.map(createEarningLine),
     supplementLines: listLinesWithAmount(totals, SUPPLEMENT_NAMES),
     deductionLines: [withholdingLine, ...listLinesWithAmount(totals, SALON_FEE_NAMES)],
     hasTreatmentRules: earnings.some(({ kind }) => !BASIC_EARNING_KINDS.includes(kind)),

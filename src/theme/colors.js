@@ -17,6 +17,7 @@ export const lightColors = {
   headerEnd: '#0B4D33',
   headerLabel: '#E3F1E8',
   headerHighlight: '#F6E7BA',
+  headerProgress: '#E8C879',
   headerControl: 'rgba(255, 255, 255, 0.1)',
   headerRule: 'rgba(255, 255, 255, 0.28)',
 
@@ -33,6 +34,8 @@ export const lightColors = {
   danger: '#C62828',
   dangerFill: '#FCEBEA',
   dangerButton: '#C62828',
+  holiday: '#A81E1E',
+  saturday: '#22548F',
 
   chartGreen: '#4FA06F',
   gold: '#B8924A',
@@ -74,6 +77,8 @@ export const darkColors = {
   infoFill: '#1B2B40',
   danger: '#FF8A80',
   dangerFill: '#3B1E1C',
+  holiday: '#FFA39B',
+  saturday: '#9CC4F4',
 
   statementPage: '#1A1813',
   statementRule: '#3A3426',

@@ -136,7 +136,7 @@ describe('CSV', () => {
   });
 
   test('exports all workplaces', async () => {
-    await pickWorkplace('All');
+    await pickWorkplace('All workplaces');
     expectText('2 treatments · 1 expense');
 
     await pressButtons('Export');

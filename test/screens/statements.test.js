@@ -158,7 +158,7 @@ describe.each(REFERENCE_FIXTURES)('$name', ({ appData, cases }) => {
   test('the tax summary has the totals of the year report', async () => {
     const withholdingText = getExpectedAmount('2026', null, 'withholdingYen');
     await openYearReport();
-    await pickWorkplace('All');
+    await pickWorkplace('All workplaces');
     expect(listLabels(/^Tax withheld/)).toEqual([
       expect.stringContaining(`minus ${withholdingText}`),
     ]);

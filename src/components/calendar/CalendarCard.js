@@ -1,33 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { offsetPeriod } from '../../domain/dates';
-import { calculateTotalsByDate } from '../../domain/pay/totals';
-import { listDayChecks } from '../../domain/reports/payoutCheck';
-import { useAppData } from '../../hooks/useAppStore';
 import MonthGrid from '../pickers/MonthGrid';
 import PeriodCard from '../pickers/PeriodCard';
 import DayCell from './DayCell';
 import SwipePager from './SwipePager';
+import WorkplaceLegend from './WorkplaceLegend';
 
-export default function CalendarCard({ scope, today, onMonthChange }) {
+/** `calendarMonth` is the result of buildCalendarMonth for `scope`. */
+export default function CalendarCard({ scope, today, calendarMonth, onMonthChange }) {
   const navigation = useNavigation();
-  const appData = useAppData();
   const { period: month, workplaceId } = scope;
-  const totalsByDate = calculateTotalsByDate(appData, scope);
+  const { summariesByDate, mismatchesByDate, workedWorkplaces } = calendarMonth;
   const maxTakeHomeYen = Math.max(
-    ...[...totalsByDate.values()].map((totals) => totals.takeHomeYen),
+    ...[...summariesByDate.values()].map((summary) => summary.takeHomeYen),
   );
-  const payoutChecks = new Map(listDayChecks(appData, scope).map((check) => [check.date, check]));
 
-  function renderDate(date, weekendColor) {
+  function renderDate(date, restDayColor) {
     return (
       <DayCell
         date={date}
-        weekendColor={weekendColor}
+        restDayColor={restDayColor}
         isToday={date === today}
-        takeHomeYen={totalsByDate.get(date)?.takeHomeYen}
+        {...summariesByDate.get(date)}
         maxTakeHomeYen={maxTakeHomeYen}
-        payoutCheck={payoutChecks.get(date)}
+        payoutMismatches={mismatchesByDate.get(date)}
         onPress={() => navigation.navigate('DayDetail', { workplaceId, date })}
       />
     );
@@ -38,6 +35,7 @@ export default function CalendarCard({ scope, today, onMonthChange }) {
       <SwipePager onPageChange={(offset) => onMonthChange(offsetPeriod(month, offset))}>
         <MonthGrid month={month} renderDate={renderDate} />
       </SwipePager>
+      {workedWorkplaces.length > 0 && <WorkplaceLegend workplaces={workedWorkplaces} />}
     </PeriodCard>
   );
 }

@@ -4,12 +4,14 @@ import { getDayOfMonth } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { describePayoutCheck } from '../../presenters/formatPayout';
+import { getHolidayName } from '../../presenters/holidays';
 import { formatSpokenDate } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import WorkplaceMarker from '../workplace/WorkplaceMarker';
 
 const TINTS = ['tintLight', 'tintMedium', 'tintStrong'];
 
@@ -23,22 +25,25 @@ function getAmountTone(takeHomeYen, maxTakeHomeYen) {
 /** `takeHomeYen` is undefined on a day without records. */
 export default function DayCell({
   date,
-  weekendColor,
+  restDayColor,
   isToday,
   takeHomeYen,
   maxTakeHomeYen,
-  payoutCheck,
+  workedWorkplaces = [],
+  payoutMismatches = [],
   onPress,
 }) {
   const { tw } = useTheme();
   const { areAmountsHidden, formatSpokenYen } = useYenFormatter();
   const hasRecords = takeHomeYen !== undefined;
-  const hasPayoutDifference = payoutCheck !== undefined && payoutCheck.differenceYen !== 0;
+  const hasMarkers = workedWorkplaces.length > 0;
   const { fill, color } = getAmountTone(areAmountsHidden ? 0 : takeHomeYen, maxTakeHomeYen);
   const label = joinAccessibilityLabel(
     formatSpokenDate(date),
     hasRecords && `take-home ${formatSpokenYen(takeHomeYen)}`,
-    hasPayoutDifference && describePayoutCheck(payoutCheck, formatSpokenYen).text,
+    hasMarkers && `at ${workedWorkplaces.map(({ name }) => name).join(' and ')}`,
+    ...payoutMismatches.map((check) => describePayoutCheck(check, formatSpokenYen).text),
+    getHolidayName(date),
   );
 
   return (
@@ -46,34 +51,39 @@ export default function DayCell({
       aria-label={label}
       accessibilityHint={isToday ? 'Today' : undefined}
       onPress={onPress}
+      style={tw.style(
+        'min-h-13 flex-1 items-center rounded-[10px] py-1',
+        hasRecords && `bg-${fill}`,
+      )}
     >
-      <View
-        style={tw.style(
-          'm-[1.5px] min-h-13.5 items-center rounded-[10px] px-0.5 py-1.5',
-          hasRecords && `bg-${fill}`,
-        )}
+      <AppText
+        variant={isToday ? 'strong' : 'body'}
+        color={restDayColor}
+        isCompact
+        style={tw`leading-5`}
       >
-        <AppText
-          variant={isToday ? 'strong' : 'body'}
-          color={hasRecords ? 'text' : weekendColor}
+        {getDayOfMonth(date)}
+      </AppText>
+      {hasRecords && (
+        <Amount
+          amountYen={takeHomeYen}
+          format="formatYenDigits"
+          variant="smallStrong"
+          color={color}
           isCompact
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-        {hasRecords && (
-          <Amount
-            amountYen={takeHomeYen}
-            format="formatYenDigits"
-            variant="smallStrong"
-            color={color}
-            isCompact
-          />
-        )}
-      </View>
-      {isToday && <View style={tw`absolute inset-0 rounded-field border-2 border-accent`} />}
-      {hasPayoutDifference && (
-        <View style={tw`absolute right-0 top-0 rounded-full bg-surface`}>
-          <Icon name="alert-circle" size={15} color="warning" />
+        />
+      )}
+      {hasMarkers && (
+        <View style={tw`flex-row flex-wrap justify-center gap-0.5`}>
+          {workedWorkplaces.map((workplace) => (
+            <WorkplaceMarker key={workplace.id} workplace={workplace} size={7} />
+          ))}
+        </View>
+      )}
+      {isToday && <View style={tw`absolute -inset-px rounded-[11px] border-2 border-accent`} />}
+      {payoutMismatches.length > 0 && (
+        <View style={tw`absolute -right-px -top-px rounded-full bg-surface`}>
+          <Icon name="alert-circle" size={14} color="warning" />
         </View>
       )}
     </Touchable>

@@ -1,20 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
-import { calculateTotals } from '../../domain/pay/totals';
-import { useAppData } from '../../hooks/useAppStore';
+import { getBusinessDate } from '../../domain/dates';
+import { suggestWorkplace } from '../../domain/reports/dayWorkplaces';
+import { calculateTodayTotals } from '../../domain/reports/todayTotals';
+import { useAppData, useAppStore, useWorkplace } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity, joinCaption } from '../../utils/formatText';
 import Button from '../common/Button';
 import Figure from '../common/Figure';
 
-export default function TodayBar({ workplaceId, today }) {
+function TodayBar({ workplaceId, today }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const { takeHomeYen, treatmentCount } = calculateTotals(useAppData(), {
-    period: today,
-    workplaceId,
-  });
+  const appData = useAppData();
+  const selectedWorkplace = useWorkplace(workplaceId);
+  const now = useAppStore((state) => state.now);
+  const { takeHomeYen, treatmentCount } = calculateTodayTotals(appData, { workplaceId, now });
+
+  function openTreatmentForm() {
+    const workplace = selectedWorkplace ?? suggestWorkplace(appData, today);
+    const date = getBusinessDate(now, workplace);
+    navigation.navigate('TreatmentForm', { workplaceId: workplace.id, date });
+  }
+
   return (
     <View style={tw`flex-row items-center gap-2`}>
       <Figure
@@ -32,8 +42,10 @@ export default function TodayBar({ workplaceId, today }) {
         label="Treatment"
         aria-label="Add treatment"
         style={tw`px-4`}
-        onPress={() => navigation.navigate('TreatmentForm', { workplaceId, date: today })}
+        onPress={openTreatmentForm}
       />
     </View>
   );
 }
+
+export default memo(TodayBar);

@@ -9,7 +9,7 @@ import IconTile from '../common/IconTile';
 export default function EmptyChart() {
   const { tw } = useTheme();
   return (
-    <View style={tw`min-h-41 items-center justify-center gap-1 px-4 pb-3`}>
+    <View style={tw`min-h-30 items-center justify-center gap-1 px-4 pb-3`}>
       <IconTile icon="stats-chart-outline" size={48} />
       <AppText variant="strong" style={tw`mt-1 text-center`}>
         {EMPTY_PERIOD_MESSAGE}

@@ -1,54 +1,78 @@
-import { VictoryArea, VictoryScatter } from 'victory-native';
+import { Circle, G, Path } from 'react-native-svg';
+import { Area, VictoryArea, VictoryScatter } from 'victory-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { createRange } from '../../utils/arrays';
 import { formatShortMonth } from '../../utils/formatDate';
 import TakeHomeChart from './TakeHomeChart';
+
+const HEIGHT = 112;
+
+/** Replaces Victory's Path, which sets accessibility props that an SVG path lacks. */
+function AreaPath({ d, style }) {
+  return <Path d={d} {...style} />;
+}
+
+function MonthPoint({ x, y, datum, selectedX }) {
+  const { colors } = useTheme();
+  const isSelected = datum.x === selectedX;
+  return (
+    <Circle
+      cx={x}
+      cy={y}
+      r={isSelected ? 5 : 3}
+      fill={isSelected ? colors.accent : colors.surface}
+      stroke={colors.accent}
+      strokeWidth={1.5}
+    />
+  );
+}
 
 /** `subperiods` is a year's listSubperiodTotals, with at least one record. */
 export default function MonthlyLineChart({ subperiods: months, today }) {
   const { colors } = useTheme();
-  // A month still to come is left out, since drawing it as 0 would look like a fall.
-  const lastIndex = months.findLastIndex((month) => month.hasRecords || month.period <= today);
-  const points = months.slice(0, lastIndex + 1).map(({ period, totals }, index) => ({
+  const yearPoints = months.map(({ period, totals }, index) => ({
     x: index + 1,
     y: totals.takeHomeYen,
     name: formatShortMonth(period),
   }));
+  // A month still to come is left out, since drawing it as 0 would look like a fall.
+  const lastIndex = months.findLastIndex((month) => month.hasRecords || month.period <= today);
+  const points = yearPoints.slice(0, lastIndex + 1);
+  const areaStyle = {
+    fill: colors.chartGreen,
+    fillOpacity: 0.18,
+    stroke: colors.accent,
+    strokeWidth: 2,
+  };
 
-  function renderLine(selectedPoint) {
-    const isSelected = ({ datum }) => datum.x === selectedPoint.x;
-    const areaStyle = {
-      fill: colors.chartGreen,
-      fillOpacity: 0.18,
-      stroke: colors.accent,
-      strokeWidth: 2,
-    };
-    const markerStyle = {
-      fill: (props) => (isSelected(props) ? colors.accent : colors.surface),
-      stroke: colors.accent,
-      strokeWidth: 1.5,
-    };
-    return [
-      points.length > 1 && (
-        <VictoryArea key="line" data={points} y0={() => 0} style={{ data: areaStyle }} />
-      ),
-      <VictoryScatter
-        key="markers"
-        data={points}
-        size={(props) => (isSelected(props) ? 5 : 3)}
-        style={{ data: markerStyle }}
-      />,
-    ];
+  function renderLine(seriesProps, selectedPoint) {
+    return (
+      <>
+        {points.length > 1 && (
+          <VictoryArea
+            {...seriesProps}
+            y0={() => 0}
+            style={{ data: areaStyle }}
+            dataComponent={<Area pathComponent={<AreaPath />} />}
+            groupComponent={<G />}
+          />
+        )}
+        <VictoryScatter
+          {...seriesProps}
+          dataComponent={<MonthPoint selectedX={selectedPoint.x} />}
+        />
+      </>
+    );
   }
 
   return (
     <TakeHomeChart
       title="Take-home by month"
+      height={HEIGHT}
       points={points}
       slotCount={months.length}
-      xTicks={createRange(1, months.length)}
-      formatXTick={(x) => formatShortMonth(months[x - 1].period)[0]}
+      xTicks={yearPoints.map(({ x, name }) => ({ x, label: name[0] }))}
+      hasValueAxis
       renderSeries={renderLine}
     />
   );

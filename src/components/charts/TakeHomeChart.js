@@ -1,32 +1,34 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { VictoryAxis, VictoryChart } from 'victory-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import { sortBy } from '../../utils/arrays';
 import { joinCaption } from '../../utils/formatText';
+import { createChartScale } from './chartScale';
 import ChartTooltip from './ChartTooltip';
 
-const HEIGHT = 140;
-const PADDING = { top: 8, right: 10, bottom: 24, left: 46 };
 // The screen's padding plus the card's border and padding, on both sides.
 const HORIZONTAL_MARGIN = 46;
-// Keeps the axis on whole yen when the values are tiny.
-const MIN_AXIS_YEN = 1000;
-const HEADROOM_FACTOR = 1.08;
+const PADDING = { top: 8, right: 10, bottom: 22, left: 10 };
+const VALUE_AXIS_PADDING = { ...PADDING, left: 44 };
+const LABEL_GAP = 6;
 
 /**
  * The axes, touch handling and text alternative of a chart. `points` are `{ x, y, name }`, with x
- * from 1 to `slotCount` and y in yen. `renderSeries(selectedPoint)` returns Victory series.
+ * from 1 to `slotCount` and y in yen, and `xTicks` are `{ x, label }`. `renderSeries(seriesProps,
+ * selectedPoint)` returns Victory series. The axes are plain SVG, because VictoryChart and
+ * VictoryAxis take several times as long to render as the series.
  */
 export default function TakeHomeChart({
   title,
+  height,
   points,
   slotCount,
   xTicks,
-  formatXTick,
+  hasValueAxis,
   renderSeries,
 }) {
   const { tw, colors } = useTheme();
@@ -34,57 +36,51 @@ export default function TakeHomeChart({
   const width = useWindowDimensions().width - HORIZONTAL_MARGIN;
   const [touchedX, setTouchedX] = useState(null);
 
-  const slotWidth = (width - PADDING.left - PADDING.right) / slotCount;
-  const getCenter = (point) => PADDING.left + (point.x - 0.5) * slotWidth;
-  const pointsByValue = sortBy(points, (point) => point.y);
-  const selectedPoint = points.find((point) => point.x === touchedX) ?? pointsByValue.at(-1);
-  const yDomain = [Math.min(0, pointsByValue[0].y), Math.max(MIN_AXIS_YEN, pointsByValue.at(-1).y)];
+  const padding = hasValueAxis ? VALUE_AXIS_PADDING : PADDING;
+  const frame = { width, height, padding };
+  const { domain, yTicks, scaleX, scaleY } = createChartScale(frame, points, slotCount);
+  const gridLines = (hasValueAxis ? yTicks : [0]).map(
+    (tick) => `M${padding.left} ${scaleY(tick)}H${width - padding.right}`,
+  );
+  const selectedPoint =
+    points.find((point) => point.x === touchedX) ?? sortBy(points, (point) => point.y).at(-1);
   const spokenPoints = points.map((point) => `${point.name}, ${formatSpokenYen(point.y)}`);
-
   const { fontFamily, fontSize } = TEXT_VARIANTS.small.style;
-  const axisStyle = {
-    axis: { stroke: 'none' },
-    tickLabels: { fontFamily, fontSize, fill: colors.muted, padding: 6 },
-  };
 
   function selectNearestPoint({ nativeEvent: { locationX } }) {
-    setTouchedX(sortBy(points, (point) => Math.abs(getCenter(point) - locationX))[0].x);
+    setTouchedX(sortBy(points, (point) => Math.abs(scaleX(point.x) - locationX))[0].x);
   }
 
   return (
-    <View>
+    <>
       <ChartTooltip
         text={joinCaption(selectedPoint.name, formatYen(selectedPoint.y))}
-        center={getCenter(selectedPoint)}
+        center={scaleX(selectedPoint.x)}
         chartWidth={width}
       />
       <View>
-        <View aria-hidden>
-          <VictoryChart
-            width={width}
-            height={HEIGHT}
-            padding={PADDING}
-            domain={{
-              x: [0.5, slotCount + 0.5],
-              y: yDomain.map((limit) => limit * HEADROOM_FACTOR),
-            }}
-          >
-            <VictoryAxis
-              dependentAxis
-              crossAxis={false}
-              tickCount={4}
-              tickFormat={(tick) => formatCompactYen(tick)}
-              style={{ ...axisStyle, grid: { stroke: colors.border, strokeDasharray: '3 4' } }}
-            />
-            <VictoryAxis
-              offsetY={PADDING.bottom}
-              tickValues={xTicks}
-              tickFormat={formatXTick}
-              style={axisStyle}
-            />
-            {renderSeries(selectedPoint)}
-          </VictoryChart>
-        </View>
+        <Svg aria-hidden width={width} height={height}>
+          <Path d={gridLines.join('')} stroke={colors.border} />
+          <G fontFamily={fontFamily} fontSize={fontSize} fill={colors.muted}>
+            {xTicks.map(({ x, label }) => (
+              <Text key={x} x={scaleX(x)} y={height - LABEL_GAP} textAnchor="middle">
+                {label}
+              </Text>
+            ))}
+            {hasValueAxis &&
+              yTicks.map((tick) => (
+                <Text
+                  key={tick}
+                  x={padding.left - LABEL_GAP}
+                  y={scaleY(tick) + fontSize / 3}
+                  textAnchor="end"
+                >
+                  {formatCompactYen(tick)}
+                </Text>
+              ))}
+          </G>
+          {renderSeries({ ...frame, domain, data: points, standalone: false }, selectedPoint)}
+        </Svg>
         {/* Victory's own press events are reported not to fire on Android. */}
         <View
           accessible
@@ -96,6 +92,6 @@ export default function TakeHomeChart({
           onResponderMove={selectNearestPoint}
         />
       </View>
-    </View>
+    </>
   );
 }

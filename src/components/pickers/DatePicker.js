@@ -17,17 +17,19 @@ export default function DatePicker({ value, today, isMonthFixed, onPick }) {
   const [month, setMonth] = useState(getMonth(value));
   const maxDate = getMaxRecordDate(now);
 
-  function renderDate(date, weekendColor) {
+  function renderDate(date, restDayColor) {
     return (
-      <PickerCell
-        text={getDayOfMonth(date)}
-        label={formatSpokenDate(date)}
-        color={weekendColor}
-        isSelected={date === value}
-        isCurrent={date === today}
-        disabled={date > maxDate}
-        onPress={() => onPick(date)}
-      />
+      <View style={tw`flex-1`}>
+        <PickerCell
+          text={getDayOfMonth(date)}
+          label={formatSpokenDate(date)}
+          color={restDayColor}
+          isSelected={date === value}
+          isCurrent={date === today}
+          disabled={date > maxDate}
+          onPress={() => onPick(date)}
+        />
+      </View>
     );
   }
 
@@ -35,7 +37,7 @@ export default function DatePicker({ value, today, isMonthFixed, onPick }) {
     <>
       {!isMonthFixed && <PeriodStepper period={month} onChange={setMonth} />}
       {/* As tall as six weeks, so that the arrows stay under the finger from month to month. */}
-      <View style={!isMonthFixed && tw`min-h-72`}>
+      <View style={!isMonthFixed && tw`min-h-77`}>
         <MonthGrid month={month} renderDate={renderDate} />
       </View>
       {month >= getMonth(maxDate) && (

@@ -1,5 +1,6 @@
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
 import { getWorkplaceRowProps } from '../../presenters/workplaceSummary';
 import AddRow from '../common/AddRow';
 import DividedList from '../common/DividedList';
@@ -14,8 +15,8 @@ export default function WorkplacePicker({ workplaces, value, hasAllChoice, onPic
       {hasAllChoice && (
         <RadioRow
           icon="albums-outline"
-          title="All"
-          caption="Every workplace together"
+          title={ALL_WORKPLACES_LABEL}
+          caption="Everything you earn, together"
           isSelected={value === null}
           onPress={() => onPick(null)}
         />

@@ -1,29 +1,23 @@
 import { useState } from 'react';
 
 import { getPeriodUnit, getYear } from '../../domain/dates';
-import { getActiveWorkplace, listWorkplaces } from '../../domain/edits/workplaces';
-import { useToday } from '../../hooks/useAppStore';
+import { listWorkplaces } from '../../domain/edits/workplaces';
+import { useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { useSelectedMonth } from '../../hooks/useSelectedMonth';
-import { findById } from '../../utils/arrays';
+import { useScopeToday } from '../../hooks/useWorkplaceFilter';
+import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
 import WorkplacePicker from './WorkplacePicker';
 
-/** The choice of a month or a year, and of one workplace or all. It starts on the active workplace. */
-export function useScopeSelection(appData) {
+/** Adds the choice of a month or a year to the caller's choice of a workplace, which is null for all. */
+export function useScopeSelection({ workplaceId, selectWorkplace }) {
+  const appData = useAppData();
   const openPicker = usePickerSheet();
+  const workplaceName = useWorkplace(workplaceId)?.name ?? ALL_WORKPLACES_LABEL;
+  const today = useScopeToday(workplaceId);
   const [unit, setUnit] = useState('month');
-  // null selects all. An id that is unset or deleted follows the active workplace.
-  const [selectedWorkplaceId, setSelectedWorkplaceId] = useState();
-
-  const workplaces = listWorkplaces(appData);
-  const workplace = findById(workplaces, selectedWorkplaceId) ?? getActiveWorkplace(appData);
-  const isAll = selectedWorkplaceId === null;
-  const today = useToday(workplace);
   const [month, selectMonth] = useSelectedMonth(today);
-  const scope = {
-    period: unit === 'year' ? getYear(month) : month,
-    workplaceId: isAll ? null : workplace.id,
-  };
+  const scope = { period: unit === 'year' ? getYear(month) : month, workplaceId };
 
   function selectPeriod(period) {
     const nextUnit = getPeriodUnit(period);
@@ -33,13 +27,12 @@ export function useScopeSelection(appData) {
 
   function openWorkplacePicker() {
     openPicker('Workplace', WorkplacePicker, {
-      workplaces,
-      value: scope.workplaceId,
+      workplaces: listWorkplaces(appData),
+      value: workplaceId,
       hasAllChoice: true,
-      onPick: setSelectedWorkplaceId,
+      onPick: selectWorkplace,
     });
   }
 
-  const workplaceName = isAll ? 'All' : workplace.name;
   return { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker };
 }

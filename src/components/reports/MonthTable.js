@@ -6,8 +6,7 @@ import { formatMonthName, formatShortMonth } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
-import Caption from '../common/Caption';
-import ListCard from '../common/ListCard';
+import Card from '../common/Card';
 import Touchable from '../common/Touchable';
 
 const COLUMNS = [
@@ -15,38 +14,44 @@ const COLUMNS = [
   { name: 'expensesYen', label: 'Expenses', variant: 'body' },
   { name: 'takeHomeYen', label: 'Take-home', variant: 'strong' },
 ];
+const ROW_CLASSES = 'min-h-11 flex-row items-center gap-2';
 
-function TableRow({ heading, renderCell, ...props }) {
+function HeadingRow() {
   const { tw } = useTheme();
+  const textProps = { variant: 'small', color: 'muted', isCompact: true };
   return (
-    <View style={tw`min-h-11 flex-row items-center gap-2`} {...props}>
-      <View style={tw`w-10`}>{heading}</View>
-      {COLUMNS.map((column) => (
-        <View key={column.name} style={tw`flex-1 items-end`}>
-          {renderCell(column)}
-        </View>
+    <View aria-hidden style={tw.style(ROW_CLASSES)}>
+      <AppText {...textProps} style={tw`w-11`}>
+        Month
+      </AppText>
+      {COLUMNS.map(({ label }) => (
+        <AppText key={label} {...textProps} style={tw`flex-1 text-right`}>
+          {label}
+        </AppText>
       ))}
     </View>
   );
 }
 
 function MonthRow({ month: { period, hasRecords, totals }, onPress }) {
+  const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
   const spokenCells = hasRecords
     ? COLUMNS.map(({ name, label }) => `${label} ${formatSpokenYen(totals[name])}`)
     : ['no records'];
 
   function renderCell({ name, variant }) {
-    if (!hasRecords) return <Caption isCompact>–</Caption>;
     const color = totals[name] < 0 ? 'warning' : 'text';
     return (
-      <Amount
-        amountYen={totals[name]}
-        format="formatYenDigits"
-        variant={variant}
-        color={color}
-        isCompact
-      />
+      <View key={name} style={tw`flex-1 items-end`}>
+        <Amount
+          amountYen={totals[name]}
+          format="formatYenDigits"
+          variant={variant}
+          color={color}
+          isCompact
+        />
+      </View>
     );
   }
 
@@ -54,34 +59,30 @@ function MonthRow({ month: { period, hasRecords, totals }, onPress }) {
     <Touchable
       aria-label={joinAccessibilityLabel(formatMonthName(period), ...spokenCells)}
       onPress={onPress}
+      style={tw.style(ROW_CLASSES, 'border-t border-border')}
     >
-      <TableRow
-        heading={<AppText isCompact>{formatShortMonth(period)}</AppText>}
-        renderCell={renderCell}
-      />
+      <AppText isCompact style={tw`w-11`}>
+        {formatShortMonth(period)}
+      </AppText>
+      {hasRecords ? (
+        COLUMNS.map(renderCell)
+      ) : (
+        <AppText color="muted" isCompact style={tw`flex-1 text-right`}>
+          –
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
-function renderHeading({ label }) {
-  return (
-    <AppText variant="small" color="muted" isCompact>
-      {label}
-    </AppText>
-  );
-}
-
 export default function MonthTable({ months, onSelectMonth }) {
+  const { tw } = useTheme();
   return (
-    <ListCard>
-      <TableRow
-        aria-hidden
-        heading={renderHeading({ label: 'Month' })}
-        renderCell={renderHeading}
-      />
+    <Card style={tw`gap-0 py-0`}>
+      <HeadingRow />
       {months.map((month) => (
         <MonthRow key={month.period} month={month} onPress={() => onSelectMonth(month.period)} />
       ))}
-    </ListCard>
+    </Card>
   );
 }

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { getDayOfMonth, getPeriodUnit } from '../../domain/dates';
+import { getPeriodUnit } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { formatMonthName, formatShortMonth } from '../../utils/formatDate';
+import { formatPreviousSpan } from '../../presenters/reportFigures';
+import { formatMonthName } from '../../utils/formatDate';
 import { formatInteger } from '../../utils/formatText';
 import AmountVisibilityButton from '../common/AmountVisibilityButton';
 import Caption from '../common/Caption';
@@ -11,16 +12,7 @@ import Icon from '../common/Icon';
 import LabelledGroup from '../common/LabelledGroup';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
-
-/** 'Sep', '1–23 Sep', '2025' or, on two lines, '2025 to 23 Oct'. */
-function formatPreviousSpan({ previousPeriod, previousLastDate }) {
-  const isYear = getPeriodUnit(previousPeriod) === 'year';
-  if (!previousLastDate) return isYear ? previousPeriod : formatShortMonth(previousPeriod);
-  const lastDay = getDayOfMonth(previousLastDate);
-  const lastDateText = `${lastDay}\u00A0${formatShortMonth(previousLastDate)}`;
-  if (isYear) return `${previousPeriod}\nto ${lastDateText}`;
-  return lastDay === 1 ? lastDateText : `1–${lastDateText}`;
-}
+import DatedAheadNote from './DatedAheadNote';
 
 function ChangeLabel({ comparison }) {
   const { tw } = useTheme();
@@ -36,18 +28,25 @@ function ChangeLabel({ comparison }) {
   );
 }
 
-export default function ReportHero({ period, takeHomeYen, comparison }) {
+export default function ReportHero({ report: { scope, totals, datedAheadYen, comparison } }) {
   const { tw } = useTheme();
   const { areAmountsHidden } = useYenFormatter();
+  const { period } = scope;
+  const hasChange = comparison !== null && comparison.changePct !== null;
   const periodName = getPeriodUnit(period) === 'year' ? period : formatMonthName(period);
   return (
     <Hero isOverlapped>
       <View style={tw`flex-row gap-2`}>
-        <HeroFigure label={`${periodName} take-home`} amountYen={takeHomeYen} style={tw`flex-1`} />
+        <HeroFigure
+          label={`${periodName} take-home`}
+          amountYen={totals.takeHomeYen}
+          style={tw`flex-1`}
+        />
         <View style={tw`max-w-1/2 items-end justify-end pb-1`}>
-          {comparison && !areAmountsHidden && <ChangeLabel comparison={comparison} />}
+          {hasChange && !areAmountsHidden && <ChangeLabel comparison={comparison} />}
         </View>
       </View>
+      <DatedAheadNote amountYen={datedAheadYen} />
       <AmountVisibilityButton style={tw`absolute right-1.5 top-0 justify-start pt-0.5`} />
     </Hero>
   );

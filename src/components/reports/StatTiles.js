@@ -1,56 +1,51 @@
+import { View } from 'react-native';
+
 import { useTheme } from '../../hooks/useTheme';
-import { formatInteger, joinAccessibilityLabel } from '../../utils/formatText';
+import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { listReportTiles } from '../../presenters/reportFigures';
+import { joinAccessibilityLabel } from '../../utils/formatText';
+import Amount from '../common/Amount';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
-import Card from '../common/Card';
-import Figure from '../common/Figure';
-import Grid from '../common/Grid';
+import Icon from '../common/Icon';
 import LabelledGroup from '../common/LabelledGroup';
 
-const COUNT_LABELS = {
-  treatmentCount: 'Treatments',
-  nominationCount: 'Nominations',
-  workedDayCount: 'Days worked',
-};
-
-const AVERAGE_LABELS = {
-  takeHomePerDayYen: 'Take-home a day',
-  commissionPerHourYen: 'Commission an hour',
-};
-
-export default function StatTiles({ totals, averages }) {
+function StatTile({ label, term, valueText, amountYen, caption, spokenCaption = caption, trend }) {
   const { tw } = useTheme();
-  const tileStyle = tw`grow px-1 py-2.5`;
-  const averageEntries = Object.entries(AVERAGE_LABELS).filter(([name]) => averages[name] !== null);
+  const { formatSpokenYen } = useYenFormatter();
+  const captionColor = trend === 'down' ? 'warning' : 'accent';
   return (
-    <>
-      <Grid columnCount={3}>
-        {Object.entries(COUNT_LABELS).map(([name, label]) => (
-          <Card key={name} style={tileStyle}>
-            <LabelledGroup
-              label={joinAccessibilityLabel(label, formatInteger(totals[name]))}
-              style={tw`items-center`}
-            >
-              <Caption isCompact>{label}</Caption>
-              <AppText variant="subheading">{formatInteger(totals[name])}</AppText>
-            </LabelledGroup>
-          </Card>
-        ))}
-      </Grid>
-      {averageEntries.length > 0 && (
-        <Grid columnCount={averageEntries.length}>
-          {averageEntries.map(([name, label]) => (
-            <Card key={name} style={tileStyle}>
-              <Figure
-                label={label}
-                amountYen={averages[name]}
-                variant="subheading"
-                style={tw`items-center`}
-              />
-            </Card>
-          ))}
-        </Grid>
+    <LabelledGroup
+      label={joinAccessibilityLabel(label, valueText ?? formatSpokenYen(amountYen), spokenCaption)}
+      style={tw`max-w-full grow rounded-card border border-border bg-surface px-2.5 py-2`}
+    >
+      <Caption isCompact>
+        {label}
+        {term && <AppText variant="small" color="muted" isCompact>{` ${term}`}</AppText>}
+      </Caption>
+      {valueText ? (
+        <AppText variant="subheading">{valueText}</AppText>
+      ) : (
+        <Amount amountYen={amountYen} variant="subheading" />
       )}
-    </>
+      <View style={tw`flex-row items-center gap-1`}>
+        {trend && <Icon name={`trending-${trend}`} size={13} color={captionColor} />}
+        <AppText variant="small" color={captionColor} isCompact>
+          {caption}
+        </AppText>
+      </View>
+    </LabelledGroup>
+  );
+}
+
+/** The tiles share one row while their text fits it. */
+export default function StatTiles({ report }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {listReportTiles(report).map((tile) => (
+        <StatTile key={tile.label} {...tile} />
+      ))}
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { findById, sortBy } from '../../utils/arrays';
-import { getMonth } from '../dates';
+import { getMonth, getWeekdayIndex } from '../dates';
 import { listRecordMonths, selectRecords, sortByCreation } from '../document/datedRecords';
 import { getActiveWorkplace, listUnarchivedWorkplaces, listWorkplaces } from '../edits/workplaces';
 import { isWorkedDay, listDays } from '../pay/days';
@@ -22,19 +22,34 @@ function listEarlierTreatments(appData, date) {
   return sortBy(treatments, (treatment) => treatment.date);
 }
 
+/** Adding a workplace activates it. It is new until a treatment is logged at any workplace. */
+function findNewWorkplace(appData, treatments) {
+  const workplace = getActiveWorkplace(appData);
+  const isNew =
+    treatments.length > 0 && treatments.every(({ createdAt }) => createdAt < workplace.createdAt);
+  return isNew ? workplace : undefined;
+}
+
 /**
- * Returns the unarchived workplace that a new record on `date` most likely belongs to: that of the
- * date's last logged treatment, of its other records, of the last treatment before it, or the active one.
+ * Returns the unarchived workplace that a new record on `date` most likely belongs to: one that was just
+ * added, that of the date's last logged treatment, of its other records, of the last treatment on the
+ * same weekday, of the last treatment before it, or the active one.
  */
 export function suggestWorkplace(appData, date) {
   const scope = { period: date, workplaceId: null };
   const workplaces = listUnarchivedWorkplaces(appData);
   const findLastWorkplace = (entries) =>
     entries.map(({ workplaceId }) => findById(workplaces, workplaceId)).findLast(Boolean);
+  const dateTreatments = sortByCreation(selectRecords(appData, 'treatments', scope));
+  const earlierTreatments = listEarlierTreatments(appData, date);
+  const weekdayIndex = getWeekdayIndex(date);
+  const isOnWeekday = (treatment) => getWeekdayIndex(treatment.date) === weekdayIndex;
   return (
-    findLastWorkplace(sortByCreation(selectRecords(appData, 'treatments', scope))) ??
+    findNewWorkplace(appData, [...dateTreatments, ...earlierTreatments]) ??
+    findLastWorkplace(dateTreatments) ??
     findLastWorkplace(sortBy(listDays(appData, scope), (day) => Number(isWorkedDay(day)))) ??
-    findLastWorkplace(listEarlierTreatments(appData, date)) ??
+    findLastWorkplace(earlierTreatments.filter(isOnWeekday)) ??
+    findLastWorkplace(earlierTreatments) ??
     getActiveWorkplace(appData)
   );
 }

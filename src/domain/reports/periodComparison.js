@@ -2,28 +2,53 @@ import { offsetDate, offsetPeriod, getPeriodUnit } from '../dates';
 import { listDays } from '../pay/days';
 import { sumDays } from '../pay/totals';
 
-/** `lastDate: null` covers the whole period. */
-function calculateTakeHomeUntil(appData, scope, lastDate) {
-  const days = listDays(appData, scope).filter((day) => !lastDate || day.date <= lastDate);
-  return sumDays(appData, days).takeHomeYen;
+/** Returns regulars ÷ treatments as a whole percentage, or null without treatments. */
+export function calculateRegularRatio({ regularCount, treatmentCount }) {
+  return treatmentCount > 0 ? Math.round((regularCount * 100) / treatmentCount) : null;
 }
 
 /**
- * Compares take-home with the previous month or year. A period in progress is compared over the same
- * span, up to `previousLastDate`. Returns null for a period still to come, and when the previous
- * take-home is not positive, since a percentage of it would mislead.
+ * Returns `elapsedTotals`, which end with `today`, and `datedAheadYen`, the rest of the take-home.
+ * Only a period in progress is split.
  */
-export function compareWithPreviousPeriod(appData, scope, today) {
-  if (scope.period > today) return null;
-  const isInProgress = today.startsWith(scope.period);
-  const previousPeriod = offsetPeriod(scope.period, -1);
-  const previousLastDate = isInProgress ? offsetDate(today, -1, getPeriodUnit(scope.period)) : null;
+export function splitAtToday(appData, { period, days, totals }, today) {
+  const hasDaysAhead = today.startsWith(period) && days.at(-1)?.date > today;
+  if (!hasDaysAhead) return { elapsedTotals: totals, datedAheadYen: 0 };
 
-  const previousScope = { ...scope, period: previousPeriod };
-  const previousYen = calculateTakeHomeUntil(appData, previousScope, previousLastDate);
-  if (previousYen <= 0) return null;
+  const elapsedDays = days.filter((day) => day.date <= today);
+  const elapsedTotals = sumDays(appData, elapsedDays);
+  return { elapsedTotals, datedAheadYen: totals.takeHomeYen - elapsedTotals.takeHomeYen };
+}
 
-  const currentYen = calculateTakeHomeUntil(appData, scope, isInProgress ? today : null);
-  const changePct = Math.round((currentYen * 100) / previousYen) - 100;
-  return { changePct, previousPeriod, previousLastDate };
+/** Returns null unless `previousYen` is positive, since a percentage of it would mislead. */
+function calculateChangePct(previousYen, currentYen) {
+  return previousYen > 0 ? Math.round((currentYen * 100) / previousYen) - 100 : null;
+}
+
+function calculateRegularRatioChange(previousTotals, totals) {
+  if (previousTotals.treatmentCount === 0 || totals.treatmentCount === 0) return null;
+  return calculateRegularRatio(totals) - calculateRegularRatio(previousTotals);
+}
+
+/**
+ * Compares take-home (`changePct`) and the ratio of regulars (`regularRatioChangePoints`) with the
+ * previous month or year. A period in progress is compared over the same span, up to
+ * `previousLastDate`. Returns null for a period still to come.
+ */
+export function compareWithPreviousPeriod(appData, { period, workplaceId, elapsedTotals }, today) {
+  if (period > today) return null;
+  const previousPeriod = offsetPeriod(period, -1);
+  const previousLastDate = today.startsWith(period)
+    ? offsetDate(today, -1, getPeriodUnit(period))
+    : null;
+  const previousDays = listDays(appData, { period: previousPeriod, workplaceId }).filter(
+    (day) => previousLastDate === null || day.date <= previousLastDate,
+  );
+  const previousTotals = sumDays(appData, previousDays);
+  return {
+    previousPeriod,
+    previousLastDate,
+    changePct: calculateChangePct(previousTotals.takeHomeYen, elapsedTotals.takeHomeYen),
+    regularRatioChangePoints: calculateRegularRatioChange(previousTotals, elapsedTotals),
+  };
 }

@@ -1,97 +1,49 @@
-import { View } from 'react-native';
-
 import BackupReminder from '../../components/calendar/BackupReminder';
 import CalendarCard from '../../components/calendar/CalendarCard';
-import TierProgressCard from '../../components/calendar/TierProgressCard';
+import CalendarHeader from '../../components/calendar/CalendarHeader';
+import CalendarHero from '../../components/calendar/CalendarHero';
+import PayoutDifferences from '../../components/calendar/PayoutDifferences';
+import TierProgressCards from '../../components/calendar/TierProgressCards';
 import TodayBar from '../../components/calendar/TodayBar';
-import WorkplaceSwitcher from '../../components/calendar/WorkplaceSwitcher';
-import AmountVisibilityButton from '../../components/common/AmountVisibilityButton';
+import { useCalendarMonth } from '../../components/calendar/useCalendarMonth';
 import EmptyCard from '../../components/common/EmptyCard';
-import IconButton from '../../components/common/IconButton';
-import ListCard from '../../components/common/ListCard';
-import ListRow from '../../components/common/ListRow';
-import HeaderBar from '../../components/layout/HeaderBar';
-import Hero from '../../components/layout/Hero';
-import HeroFigure from '../../components/layout/HeroFigure';
 import Screen from '../../components/layout/Screen';
-import PayoutNotice from '../../components/payout/PayoutNotice';
+import FilingSeasonCard from '../../components/tax/FilingSeasonCard';
+import RatesCheckCard from '../../components/workplace/RatesCheckCard';
 import { getMonth } from '../../domain/dates';
-import { getActiveWorkplace } from '../../domain/edits/workplaces';
-import { calculateTotals } from '../../domain/pay/totals';
-import { checkPayout } from '../../domain/reports/payoutCheck';
-import { useAppData, useToday } from '../../hooks/useAppStore';
-import { useSelectedMonth } from '../../hooks/useSelectedMonth';
-import { useTheme } from '../../hooks/useTheme';
-import { formatMonthName } from '../../utils/formatDate';
+import { buildCalendarMonth } from '../../domain/reports/calendarMonth';
+import { useAppData } from '../../hooks/useAppStore';
+import { useWorkplaceFilter } from '../../hooks/useWorkplaceFilter';
 
-export default function CalendarScreen({ navigation }) {
-  const { tw } = useTheme();
-  const appData = useAppData();
-  const workplace = getActiveWorkplace(appData);
-  const workplaceId = workplace.id;
-  const today = useToday(workplace);
-  const [month, selectMonth] = useSelectedMonth(today);
-
+export default function CalendarScreen() {
+  const { workplaceId, today } = useWorkplaceFilter();
+  const [month, selectMonth] = useCalendarMonth(today);
   const scope = { period: month, workplaceId };
-  const totals = calculateTotals(appData, scope);
-  const payoutCheck = checkPayout(appData, scope);
-
-  const header = (
-    <HeaderBar style={tw`pr-1.5`}>
-      <WorkplaceSwitcher workplace={workplace} />
-      <View style={tw`flex-row`}>
-        <IconButton
-          icon="search-outline"
-          label="Search records"
-          color="onPrimary"
-          onPress={() => navigation.navigate('Records')}
-        />
-        <AmountVisibilityButton />
-      </View>
-    </HeaderBar>
-  );
-
-  const hero = (
-    <Hero isOverlapped>
-      <View style={tw`flex-row items-end gap-3`}>
-        <HeroFigure
-          label={`${formatMonthName(month)} take-home`}
-          amountYen={totals.takeHomeYen}
-          style={tw`flex-1`}
-        />
-        <HeroFigure
-          label="Sales"
-          variant="title"
-          amountYen={totals.salesYen}
-          style={tw`max-w-2/5 items-end pb-1.5`}
-        />
-      </View>
-    </Hero>
-  );
+  const calendarMonth = buildCalendarMonth(useAppData(), scope, today);
+  const { totals, datedAheadYen } = calendarMonth;
 
   return (
     <Screen
-      header={header}
-      hero={hero}
+      header={<CalendarHeader />}
+      hero={
+        <CalendarHero month={month} today={today} totals={totals} datedAheadYen={datedAheadYen} />
+      }
       footer={<TodayBar workplaceId={workplaceId} today={today} />}
     >
+      <RatesCheckCard workplaceId={workplaceId} />
       <BackupReminder />
-      <CalendarCard scope={scope} today={today} onMonthChange={selectMonth} />
-      {payoutCheck && payoutCheck.differenceYen !== 0 && <PayoutNotice payoutCheck={payoutCheck} />}
+      <CalendarCard
+        scope={scope}
+        today={today}
+        calendarMonth={calendarMonth}
+        onMonthChange={selectMonth}
+      />
       {totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
-      {workplace.hasReviewedRates === false && (
-        <ListCard>
-          <ListRow
-            icon="calculator-outline"
-            tone="warning"
-            title="Check these rates against your salon’s"
-            onPress={() => navigation.navigate('WorkplaceEditor', { workplaceId })}
-          />
-        </ListCard>
-      )}
-      {month === getMonth(today) && <TierProgressCard scope={scope} />}
+      {month === getMonth(today) && <TierProgressCards scope={scope} />}
+      <PayoutDifferences scope={scope} />
+      <FilingSeasonCard />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import Button from '../../components/common/Button';
 import Caption from '../../components/common/Caption';
 import SegmentedControl from '../../components/common/SegmentedControl';
@@ -23,8 +25,9 @@ export default function CsvExportScreen() {
   const appData = useAppData();
   const { shareFile } = useFileSharing();
   const { showToast } = useOverlays();
+  const [workplaceId, selectWorkplace] = useState(null);
   const { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker } =
-    useScopeSelection(appData);
+    useScopeSelection({ workplaceId, selectWorkplace });
   const days = listDays(appData, scope);
   const treatmentCount = sumBy(days, (day) => day.treatments.length);
   const expenseCount = sumBy(days, (day) => day.expenses.length);

@@ -1,11 +1,14 @@
-import { openTab, selectRadio } from '../../../../test/e2e/support/actions';
+import { openTab } from '../../../../test/e2e/support/actions';
 import { openFromTab, openYearReport } from '../../../../test/e2e/support/routes';
+import { selectFirstWorkplace } from './calendarScenes';
 
 export const REPORT_SCENES = {
   'report-month': (page) => openTab(page, 'Reports'),
+  'report-detail': (page) =>
+    openFromTab(page, 'Reports', /^Commission,/, /^Take-home,/, 'What you spent on'),
   'report-year': (page) => openYearReport(page),
-  'report-all': async (page) => {
-    await openFromTab(page, 'Reports', /^Workplace,/);
-    await selectRadio(page, /^All,/);
+  'report-one-workplace': async (page) => {
+    await openTab(page, 'Reports');
+    await selectFirstWorkplace(page);
   },
 };
