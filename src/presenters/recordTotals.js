@@ -13,19 +13,23 @@ const ENTRY_TYPE_NOUNS = {
   shift: 'shift',
 };
 
-function formatCount({ type, count }) {
+function formatTypeCount({ type, count }) {
   return formatQuantity(count, ENTRY_TYPE_NOUNS[type]);
 }
 
-function createCombinedFigure(totals, filter) {
+export function formatRecordCount(totals) {
   const recordCount = sumBy(totals, (total) => total.count);
+  return formatQuantity(recordCount, 'record');
+}
+
+function createCombinedFigure(totals, filter) {
   return {
-    label: joinCaption(formatKindFilter(filter), formatQuantity(recordCount, 'record')),
+    label: joinCaption(formatKindFilter(filter), formatRecordCount(totals)),
     amountYen: sumBy(totals, (total) => total.amountYen),
   };
 }
 
-/** A shift has no amount. A payout repeats pay that the other totals hold, so it stands only alone. */
+/** Omits shifts, which have no amount, and payouts beside other amounts, which would repeat the pay. */
 function selectFigureTotals(totals) {
   const amountTotals = totals.filter(({ type }) => type !== 'shift');
   return amountTotals.filter(({ type }) => type !== 'payout' || amountTotals.length === 1);
@@ -43,11 +47,11 @@ export function describeRecordTotals(totals, filter) {
   const figureTotals = selectFigureTotals(totals);
   const otherCounts = totals
     .filter((total) => !figureTotals.includes(total))
-    .map(formatCount)
+    .map(formatTypeCount)
     .join(' and ');
   return {
     figures: figureTotals.map((total) => ({
-      label: formatCount(total),
+      label: formatTypeCount(total),
       amountYen: total.amountYen,
     })),
     note: otherCounts && figureTotals.length > 0 ? `Also ${otherCounts}` : otherCounts,

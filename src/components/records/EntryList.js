@@ -1,8 +1,10 @@
 import { SectionList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
+import { formatRecordCount } from '../../presenters/recordTotals';
 import { findById } from '../../utils/arrays';
 import { formatMonthName, formatMonthWithYear } from '../../utils/formatDate';
 import AppText from '../common/AppText';
@@ -16,12 +18,13 @@ const BOTTOM_PADDING = 16;
 const WINDOW_SIZE = 7;
 
 /** Shows a result of useRecordSearch. */
-export default function EntryList({ result, onClearFilter }) {
+export default function EntryList({ result, isSearching, onClearFilter }) {
   const { months, totals, filter, query, terms } = result;
   const { tw } = useTheme();
   const { workplaces } = useAppData();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const hasMixedWorkplaces = !filter.workplaceId && workplaces.length > 1;
+  useAnnouncement(query !== '' && `${formatRecordCount(totals)} found`);
 
   function renderMonthHeading({ section: { key: month } }) {
     return (
@@ -52,6 +55,7 @@ export default function EntryList({ result, onClearFilter }) {
     <SectionList
       // A new search starts at the top. An edit keeps the key, and so the scroll position.
       key={JSON.stringify([filter, query])}
+      aria-busy={isSearching}
       sections={months.map(({ month, entries }) => ({ key: month, data: entries }))}
       keyExtractor={({ type, record }) => `${type} ${record.id}`}
       renderSectionHeader={renderMonthHeading}

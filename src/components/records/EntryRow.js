@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { getRecordPeriod } from '../../domain/document/datedRecords';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { formatPeriod } from '../../presenters/formatPeriod';
@@ -25,6 +26,7 @@ function getAmountColor({ type, amountYen }) {
 function EntryRow({ entry, terms, workplace }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { formatYen, formatSpokenYen } = useYenFormatter();
   const row = describeEntry(entry, { terms, formatYen });
   const { customerType } = entry.record;
@@ -66,7 +68,7 @@ function EntryRow({ entry, terms, workplace }) {
             </View>
           )}
         </View>
-        <View style={tw.style('flex-row items-center gap-x-1.5', isCaptionMatch && 'flex-wrap')}>
+        <View style={tw.style('flex-row items-start gap-x-1.5', hasLargeText && 'flex-wrap')}>
           {customerType && <CustomerTypeBadge customerType={customerType} />}
           {row.caption !== '' && (
             <HighlightedText

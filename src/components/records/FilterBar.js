@@ -47,7 +47,7 @@ export default function FilterBar({ filter, onChange }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={tw`shrink-0 grow-0`}
-      contentContainerStyle={tw`items-center gap-2 px-4 pb-2 pt-3`}
+      contentContainerStyle={tw`items-center gap-1.5 px-4 pb-2 pt-3`}
     >
       <FilterChip
         label="Period"

@@ -6,9 +6,9 @@ import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { getEntrySearchText } from '../../presenters/recordRows';
 
 /**
- * Returns the result of searchRecords with the `filter`, `query` and `terms` that it is for. Its
- * inputs are deferred, so that a screen, a chip or a typed character appears before the list follows.
- * The result is null on the first render.
+ * `result` is that of searchRecords, with the `filter`, `query` and `terms` that it is for. The inputs
+ * are deferred, so that a screen, a chip or a typed character appears before the list follows.
+ * Meanwhile `result` is null for a new filter, and `isSearching` is true for a new query.
  */
 export function useRecordSearch(latestFilter, latestQuery) {
   const appData = useDeferredValue(useAppData());
@@ -21,9 +21,14 @@ export function useRecordSearch(latestFilter, latestQuery) {
     [appData, filter],
   );
 
-  return useMemo(() => {
+  const result = useMemo(() => {
     if (!searchIndex) return null;
     const terms = parseQuery(query, { areAmountsHidden });
     return { ...searchRecords(searchIndex, terms), filter, query, terms };
   }, [searchIndex, filter, query, areAmountsHidden]);
+
+  return {
+    result: filter === latestFilter ? result : null,
+    isSearching: query !== latestQuery.trim(),
+  };
 }

@@ -2,6 +2,7 @@
 // - `amountYen`: what it adds to its total. A cost is negative.
 // - `grossYen`: the sales or the price that amountYen is a share of, or else 0.
 // - `dayOfMonth`: null for the payout of a whole month.
+// - `shiftMinutes`: the start of a treatment, or else 0.
 import { concatBy, findById } from '../../utils/arrays';
 import { getDayOfMonth, getPeriodUnit } from '../dates';
 import { DATED_COLLECTION_NAMES } from '../document/collections';
@@ -19,6 +20,7 @@ import { calculateSales } from '../pay/sales';
 import { sumDays } from '../pay/totals';
 import { toShiftMinutes } from '../times';
 import { isLargeExpense, isUnexplainedExpense } from './expenseChecks';
+import { SALON_FEE_CATEGORY } from './taxFigures';
 
 function selectPayItems(appData, scope, kind) {
   return selectRecords(appData, 'payItems', scope).filter((item) => item.kind === kind);
@@ -106,7 +108,7 @@ const KIND_SELECTIONS = {
 function getSelection({ kind, category }) {
   if (!category) return kind ? KIND_SELECTIONS[kind] : { types: STORED_TYPES };
   return {
-    types: !kind && category === 'fees' ? ['expense', ...SALON_FEE_TYPES] : ['expense'],
+    types: !kind && category === SALON_FEE_CATEGORY ? ['expense', ...SALON_FEE_TYPES] : ['expense'],
     isExpenseSelected: (expense) => expense.category === category,
   };
 }
@@ -143,7 +145,7 @@ export function listMonthsWithRecords(appData) {
 /**
  * Returns `{ month, entries }` for each month, both newest first. `entries` may be empty.
  * Every field of the filter is optional, and `period` is a year or a month. A `category` without a
- * `kind` is a tax account, so 'fees' then includes the salon's fees and charges.
+ * `kind` is a tax account, so SALON_FEE_CATEGORY then includes the salon's fees and charges.
  */
 export function listEntriesByMonth(appData, { period, workplaceId, kind, category }) {
   const { types, isExpenseSelected = () => true } = getSelection({ kind, category });

@@ -15,7 +15,7 @@ export default function RecordsScreen({ route }) {
   const { tw, colors } = useTheme();
   const [filter, setFilter] = useState(route.params ?? NO_FILTER);
   const [query, setQuery] = useState('');
-  const result = useRecordSearch(filter, query);
+  const { result, isSearching } = useRecordSearch(filter, query);
 
   return (
     <Screen
@@ -25,8 +25,12 @@ export default function RecordsScreen({ route }) {
       hasOwnScrolling
     >
       <FilterBar filter={filter} onChange={setFilter} />
-      {result?.filter === filter ? (
-        <EntryList result={result} onClearFilter={() => setFilter(NO_FILTER)} />
+      {result ? (
+        <EntryList
+          result={result}
+          isSearching={isSearching}
+          onClearFilter={() => setFilter(NO_FILTER)}
+        />
       ) : (
         <ActivityIndicator
           aria-label="Loading records"
