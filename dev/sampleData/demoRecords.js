@@ -56,18 +56,19 @@ function addDailyRecords(dayPlan) {
   };
 }
 
-/** The month's bills and bonus go on each workplace's first worked day. */
-function addMonthlyRecords(dayPlans, monthIndex) {
+/** The month's bills and bonus go on each workplace's first worked day. The last ones repeat. */
+function addMonthlyRecords(dayPlans, monthIndex, months) {
+  const isRecurring = monthIndex === months.length - 1;
   const findFirstShift = (profile) =>
     dayPlans.find((plan) => plan.isWorked && plan.profile === profile);
   const occasionalExpense = OCCASIONAL_EXPENSES[monthIndex % OCCASIONAL_EXPENSES.length];
   return dayPlans.map((dayPlan) => {
     if (dayPlan === findFirstShift(DEMO_HINOKI_PROFILE)) {
-      const expenses = [...dayPlan.expenses, PHONE_BILL, occasionalExpense];
-      return { ...dayPlan, expenses, payItems: [ROOM_CHARGE] };
+      const expenses = [...dayPlan.expenses, { ...PHONE_BILL, isRecurring }, occasionalExpense];
+      return { ...dayPlan, expenses, payItems: [{ ...ROOM_CHARGE, isRecurring }] };
     }
     return dayPlan === findFirstShift(DEMO_MIDORI_PROFILE)
-      ? { ...dayPlan, payItems: [ATTENDANCE_BONUS] }
+      ? { ...dayPlan, payItems: [{ ...ATTENDANCE_BONUS, isRecurring }] }
       : dayPlan;
   });
 }

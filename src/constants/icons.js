@@ -6,3 +6,8 @@ export const TEMPLATE_ICONS = {
   aroma: 'flower-outline',
   custom: 'options-outline',
 };
+
+export const PAY_ITEM_KIND_ICONS = {
+  otherIncome: 'cash-outline',
+  salonCharge: 'storefront-outline',
+};

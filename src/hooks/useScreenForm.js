@@ -19,7 +19,7 @@ import { useServices } from './useServices';
 export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
   const navigation = useNavigation();
   const { errorReporter, haptics } = useServices();
-  const { hideToast, showToast } = useOverlays();
+  const { hideErrorToast, hideToast, showToast } = useOverlays();
   const isFinishedRef = useRef(false);
   const [defaultValues] = useState(getDefaultValues);
   const form = useForm({
@@ -43,6 +43,7 @@ export function useScreenForm({ getSchema, getDefaultValues, onSave }) {
     if (isFinishedRef.current) return;
     isFinishedRef.current = true;
     Keyboard.dismiss();
+    hideErrorToast();
     try {
       isFinishedRef.current = (await onSave(values)) !== false;
       if (isFinishedRef.current) haptics.playSaveFeedback();

@@ -6,6 +6,7 @@ import { useOverlays } from '../hooks/useOverlays';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
 import ExpenseFormScreen from '../screens/calendar/ExpenseFormScreen';
 import GoalFormScreen from '../screens/calendar/GoalFormScreen';
+import OccurrenceFormScreen from '../screens/calendar/OccurrenceFormScreen';
 import PayItemFormScreen from '../screens/calendar/PayItemFormScreen';
 import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import RecordsScreen from '../screens/calendar/RecordsScreen';
@@ -21,6 +22,7 @@ import BackupScreen from '../screens/settings/BackupScreen';
 import CourseEditorScreen from '../screens/settings/CourseEditorScreen';
 import CsvExportScreen from '../screens/settings/CsvExportScreen';
 import OptionEditorScreen from '../screens/settings/OptionEditorScreen';
+import RecurrencesScreen from '../screens/settings/RecurrencesScreen';
 import AddWorkplaceScreen from '../screens/setup/AddWorkplaceScreen';
 import FirstRunScreen from '../screens/setup/FirstRunScreen';
 import RecoveryScreen from '../screens/setup/RecoveryScreen';
@@ -35,6 +37,8 @@ const MAIN_SCREENS = {
   TreatmentForm: TreatmentFormScreen,
   ExpenseForm: ExpenseFormScreen,
   PayItemForm: PayItemFormScreen,
+  OccurrenceForm: OccurrenceFormScreen,
+  Recurrences: RecurrencesScreen,
   PayoutForm: PayoutFormScreen,
   ShiftForm: ShiftFormScreen,
   GoalForm: GoalFormScreen,

@@ -22,6 +22,7 @@ const RECORD_LABELS = {
   attendances: 'Worked day',
   payouts: 'Payout',
   payItems: 'Pay item',
+  recurrences: 'Monthly repeat',
   goals: 'Goal',
 };
 

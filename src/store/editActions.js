@@ -13,6 +13,7 @@ import { deletePayItem, savePayItem } from '../domain/edits/payItems';
 import { deletePayout, savePayout } from '../domain/edits/payouts';
 import { previewPaySettings, savePaySettings } from '../domain/edits/paySettings';
 import { previewRecalculation, recalculateFromDate } from '../domain/edits/recalculation';
+import { deleteRecurrence, resolveOccurrences } from '../domain/edits/recurrences';
 import { deleteTreatment, saveTreatment } from '../domain/edits/treatments';
 import {
   activateWorkplace,
@@ -56,6 +57,8 @@ export function createEditActions({ get, services, commitAppData }) {
     removeShiftHours: createAction(removeShiftHours, UNDOABLE),
     savePayItem: createAction(savePayItem, UNDOABLE),
     deletePayItem: createAction(deletePayItem, UNDOABLE),
+    resolveOccurrences: createAction(resolveOccurrences, UNDOABLE),
+    deleteRecurrence: createAction(deleteRecurrence, UNDOABLE),
     saveMonthTotals: createAction(saveMonthTotals, UNDOABLE),
     savePayout: createAction(savePayout, UNDOABLE),
     deletePayout: createAction(deletePayout, UNDOABLE),

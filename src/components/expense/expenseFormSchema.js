@@ -24,5 +24,6 @@ export function createExpenseFormSchema({ now, storedDate }) {
     category: z.enum(EXPENSE_CATEGORIES),
     payee: payeeInput,
     memo: noteInput,
+    isRecurring: z.boolean(),
   });
 }

@@ -24,6 +24,7 @@ export function pickPlatformTime({ title, time, onPick, openSheet }) {
 
   openSheet({
     title,
+    hasOwnGestures: true,
     renderContent: (closeSheet) => (
       <TimeSpinner
         initialDate={initialDate}

@@ -27,5 +27,6 @@ export function createPayItemFormSchema({ kind, now, storedDate }) {
     date: createRecordDateInput({ now, storedDate }),
     kind: z.enum(PAY_ITEM_KINDS),
     memo: noteInput,
+    isRecurring: z.boolean(),
   });
 }

@@ -11,7 +11,7 @@ import { useOverlays } from '../../hooks/useOverlays';
  */
 export function useWorkplaceMove(storedTreatment) {
   const appData = useAppData();
-  const { hideToast, showToast } = useOverlays();
+  const { hideErrorToast, showToast } = useOverlays();
   const choicesByWorkplaceIdRef = useRef(new Map());
 
   function suggestChoices(workplaceId) {
@@ -39,7 +39,7 @@ export function useWorkplaceMove(storedTreatment) {
   }
 
   return function moveTreatment({ getValues, setValue }, move) {
-    hideToast();
+    hideErrorToast();
     const { courseId, optionIds } = getValues();
     const choicesByWorkplaceId = choicesByWorkplaceIdRef.current;
     choicesByWorkplaceId.set(move.previousWorkplaceId, { courseId, optionIds });

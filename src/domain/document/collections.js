@@ -13,6 +13,7 @@ import {
   treatmentSchema,
   workplaceSchema,
 } from './schemas/recordSchemas';
+import { recurrenceSchema } from './schemas/recurrenceSchema';
 
 /**
  * Every collection of the document. Storage, backups, validation and the deletion of a workplace are
@@ -53,6 +54,7 @@ export const COLLECTIONS = {
   },
   payouts: { schema: payoutSchema, isDated: true, isOptional: true, uniqueFieldNames: ['period'] },
   payItems: { schema: payItemSchema, isDated: true, isOptional: true },
+  recurrences: { schema: recurrenceSchema, isOptional: true },
   goals: { schema: goalSchema, isOptional: true, uniqueFieldNames: ['startMonth'] },
 };
 

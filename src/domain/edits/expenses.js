@@ -1,12 +1,13 @@
 import { DEFAULT_BUSINESS_USE_PCT } from '../pay/businessUse';
-import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
+import { deleteDatedEntry } from './datedEntries';
+import { saveRepeatableEntry } from './recurrences';
 
 /** Adds an expense, or edits the one with `draft.id`. */
 export function saveExpense(appData, draft, context) {
-  const { id, workplaceId, date, category, amountYen, memo } = draft;
+  const { id, workplaceId, date, category, amountYen, memo, isRecurring } = draft;
   const { payee = '', businessUsePct = DEFAULT_BUSINESS_USE_PCT } = draft;
   const fields = { id, workplaceId, date, category, amountYen, memo, payee, businessUsePct };
-  return saveDatedEntry(appData, 'expenses', fields, context);
+  return saveRepeatableEntry(appData, 'expenses', { ...fields, isRecurring }, context);
 }
 
 export function deleteExpense(appData, expenseId) {

@@ -6,8 +6,10 @@ import DateField from '../../components/forms/DateField';
 import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
+import RecurrenceField from '../../components/recurrence/RecurrenceField';
+import { findRecurrence } from '../../domain/edits/recurrences';
 import { DEFAULT_BUSINESS_USE_PCT } from '../../domain/pay/businessUse';
-import { useActions } from '../../hooks/useAppStore';
+import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
@@ -29,6 +31,7 @@ function toFormValues({ amountYen, businessUsePct, ...fields }) {
 /** Takes `{ expenseId }` to edit, or `{ workplaceId, date }` to add. */
 export default function ExpenseFormScreen({ route }) {
   const storedExpense = useInitialRecord('expenses', route.params.expenseId);
+  const isRecurring = Boolean(findRecurrence(useAppData(), storedExpense?.recurrenceId));
   const { clock } = useServices();
   const { saveExpense, deleteExpense } = useActions();
   const { showToast } = useOverlays();
@@ -55,7 +58,7 @@ export default function ExpenseFormScreen({ route }) {
       getSchema={() =>
         createExpenseFormSchema({ now: clock.getNow(), storedDate: storedExpense?.date })
       }
-      getDefaultValues={() => toFormValues(storedExpense ?? route.params)}
+      getDefaultValues={() => ({ ...toFormValues(storedExpense ?? route.params), isRecurring })}
       deletion={storedExpense && createDeletion(storedExpense)}
       onSave={saveDraft}
     >
@@ -66,6 +69,7 @@ export default function ExpenseFormScreen({ route }) {
       <PayeeField />
       <TextField name="memo" label="Memo" placeholder="Optional" />
       <BusinessUseField />
+      <RecurrenceField storedRecord={storedExpense} />
     </RecordForm>
   );
 }

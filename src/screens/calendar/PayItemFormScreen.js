@@ -5,8 +5,10 @@ import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import { createPayItemFormSchema } from '../../components/payItem/payItemFormSchema';
 import WithholdingField from '../../components/payItem/WithholdingField';
+import RecurrenceField from '../../components/recurrence/RecurrenceField';
 import { PAY_ITEM_KINDS } from '../../domain/document/enums';
-import { useActions } from '../../hooks/useAppStore';
+import { findRecurrence } from '../../domain/edits/recurrences';
+import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
@@ -38,6 +40,7 @@ function toFormValues({ kind = 'otherIncome', memo = '', amountYen, withholdingY
 /** Takes `{ payItemId }` to edit, or `{ workplaceId, date }` and an optional `kind` to add. */
 export default function PayItemFormScreen({ route }) {
   const storedPayItem = useInitialRecord('payItems', route.params.payItemId);
+  const isRecurring = Boolean(findRecurrence(useAppData(), storedPayItem?.recurrenceId));
   const { clock } = useServices();
   const { savePayItem, deletePayItem } = useActions();
   const { showToast } = useOverlays();
@@ -65,7 +68,7 @@ export default function PayItemFormScreen({ route }) {
       getSchema={({ kind }) =>
         createPayItemFormSchema({ kind, now: clock.getNow(), storedDate: storedPayItem?.date })
       }
-      getDefaultValues={() => toFormValues(storedPayItem ?? route.params)}
+      getDefaultValues={() => ({ ...toFormValues(storedPayItem ?? route.params), isRecurring })}
       deletion={storedPayItem && createDeletion(storedPayItem)}
       onSave={saveDraft}
     >
@@ -75,6 +78,7 @@ export default function PayItemFormScreen({ route }) {
       <DateField />
       {!storedPayItem && <YesterdayPrompt />}
       <TextField name="memo" label="Memo" placeholder="Optional" />
+      <RecurrenceField storedRecord={storedPayItem} />
     </RecordForm>
   );
 }

@@ -2,6 +2,7 @@ import ListCard from '../../components/common/ListCard';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
+import RecurrencesLink from '../../components/recurrence/RecurrencesLink';
 import DataSection from '../../components/settings/DataSection';
 import PrivacySection from '../../components/settings/PrivacySection';
 import WorkplacesSection from '../../components/settings/WorkplacesSection';
@@ -10,6 +11,7 @@ export default function SettingsScreen({ navigation }) {
   return (
     <Screen header={<TitleHeader title="Settings" exit={null} />}>
       <WorkplacesSection />
+      <RecurrencesLink />
       <DataSection />
       <PrivacySection />
       <ListCard>

@@ -22,7 +22,7 @@ test('gives the cash part of a split bill', () => {
 
 describe('termsDifference', () => {
   function findDifference(payFields, draftFields) {
-    const appData = buildAppData({ treatments: [{ date: '2026-10-05' }] });
+    const appData = buildAppData({ treatments: [{ date: '2026-09-05' }, { date: '2026-10-05' }] });
     return previewNewTreatment(changePaySettings(appData, payFields), {
       date: '2026-10-03',
       ...draftFields,

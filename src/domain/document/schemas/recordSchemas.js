@@ -117,6 +117,8 @@ export const expenseSchema = z.object({
   memo: noteSchema,
   payee: payeeSchema.optional(),
   businessUsePct: percentSchema.optional(),
+  // It outlives its recurrence, so it is not one of the collection's references.
+  recurrenceId: idSchema.optional(),
   createdAt: timestampSchema.optional(),
 });
 
@@ -135,6 +137,7 @@ export const payItemSchema = z.object({
   withholdingYen: yenSchema,
   memo: noteSchema,
   isMonthTotal: z.boolean().optional(),
+  recurrenceId: idSchema.optional(),
   createdAt: timestampSchema,
 });
 
