@@ -8,6 +8,7 @@ import TodayBar from '../../components/calendar/TodayBar';
 import { useCalendarMonth } from '../../components/calendar/useCalendarMonth';
 import EmptyCard from '../../components/common/EmptyCard';
 import Screen from '../../components/layout/Screen';
+import DueRecurrencesCard from '../../components/recurrence/DueRecurrencesCard';
 import FilingSeasonCard from '../../components/tax/FilingSeasonCard';
 import RatesCheckCard from '../../components/workplace/RatesCheckCard';
 import { getMonth } from '../../domain/dates';
@@ -38,6 +39,7 @@ export default function CalendarScreen() {
         calendarMonth={calendarMonth}
         onMonthChange={selectMonth}
       />
+      <DueRecurrencesCard />
       {totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
