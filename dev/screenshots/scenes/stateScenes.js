@@ -19,6 +19,7 @@ import {
 import { createTemplateAppData, createTemplateScene, createTypicalAppData } from './sceneData';
 import { DAY_STATE_SCENES } from './states/dayStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
+import { TAX_STATE_SCENES } from './states/taxStates';
 
 const PLAIN_DAY = {
   workplace: { withholdingOn: true },
@@ -53,6 +54,7 @@ async function restoreFromSettings(page, text) {
 export const STATE_SCENES = {
   ...DAY_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
+  ...TAX_STATE_SCENES,
   'first-run': {
     getAppOptions: () => ({}),
     runSteps: (page) => waitForButton(page, 'Start tracking'),

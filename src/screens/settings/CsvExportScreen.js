@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import Button from '../../components/common/Button';
 import Caption from '../../components/common/Caption';
+import ListCard from '../../components/common/ListCard';
+import ListRow from '../../components/common/ListRow';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import Field from '../../components/forms/Field';
 import PickerField from '../../components/forms/PickerField';
@@ -9,18 +11,19 @@ import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import PeriodCard from '../../components/pickers/PeriodCard';
 import { useScopeSelection } from '../../components/pickers/useScopeSelection';
-import { listDays } from '../../domain/pay/days';
-import { buildRecordsCsv } from '../../exports/recordsCsv';
+import { getYear } from '../../domain/dates';
+import { selectRecords } from '../../domain/document/datedRecords';
+import { buildFileName } from '../../exports/fileName';
+import { buildRecordsCsv, hasCsvRows } from '../../exports/recordsCsv';
 import { useAppData } from '../../hooks/useAppStore';
 import { useFileSharing } from '../../hooks/useFileSharing';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import { PERIOD_UNIT_LABELS } from '../../presenters/labels';
 import { EMPTY_PERIOD_MESSAGE } from '../../presenters/messages';
-import { sumBy } from '../../utils/arrays';
 import { formatQuantity, joinCaption } from '../../utils/formatText';
 
-export default function CsvExportScreen() {
+export default function CsvExportScreen({ navigation }) {
   const { tw } = useTheme();
   const appData = useAppData();
   const { shareFile } = useFileSharing();
@@ -28,17 +31,17 @@ export default function CsvExportScreen() {
   const [workplaceId, selectWorkplace] = useState(null);
   const { scope, unit, today, workplaceName, setUnit, selectPeriod, openWorkplacePicker } =
     useScopeSelection({ workplaceId, selectWorkplace });
-  const days = listDays(appData, scope);
-  const treatmentCount = sumBy(days, (day) => day.treatments.length);
-  const expenseCount = sumBy(days, (day) => day.expenses.length);
+  const treatmentCount = selectRecords(appData, 'treatments', scope).length;
+  const expenseCount = selectRecords(appData, 'expenses', scope).length;
+  const payItemCount = selectRecords(appData, 'payItems', scope).length;
 
   function exportCsv() {
-    if (days.length === 0) {
+    if (!hasCsvRows(appData, scope)) {
       showToast({ message: EMPTY_PERIOD_MESSAGE, isError: true });
       return;
     }
     shareFile({
-      fileName: `tedori-records-${scope.period}.csv`,
+      fileName: buildFileName(appData, scope, { subject: 'records', extension: 'csv' }),
       fileType: 'csv',
       createContent: () => buildRecordsCsv(appData, scope),
     });
@@ -63,6 +66,7 @@ export default function CsvExportScreen() {
           {joinCaption(
             formatQuantity(treatmentCount, 'treatment'),
             formatQuantity(expenseCount, 'expense'),
+            payItemCount > 0 && formatQuantity(payItemCount, 'other item'),
           )}
         </Caption>
       </PeriodCard>
@@ -70,6 +74,14 @@ export default function CsvExportScreen() {
         The file has one row for each treatment and expense, and opens in a spreadsheet. Your notes
         and memos are not in it.
       </Caption>
+      <ListCard>
+        <ListRow
+          icon="book-outline"
+          title="Books for your tax return"
+          caption="帳簿, freee, Money Forward or やよい"
+          onPress={() => navigation.navigate('BooksExport', { period: getYear(scope.period) })}
+        />
+      </ListCard>
     </Screen>
   );
 }
