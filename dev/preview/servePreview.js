@@ -6,8 +6,9 @@ const { PREVIEW_DIRECTORY } = require('./previewSettings');
 const HOST = '127.0.0.1';
 const ANY_FREE_PORT = 0;
 
+const directory = process.argv[2] ?? PREVIEW_DIRECTORY;
 const server = http.createServer((request, response) =>
-  serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
+  serveHandler(request, response, { public: directory }),
 );
 
 server.listen(ANY_FREE_PORT, HOST, () => {
