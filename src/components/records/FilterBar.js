@@ -4,6 +4,7 @@ import { listWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { useTheme } from '../../hooks/useTheme';
+import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
 import { formatKindFilter, formatPeriodFilter } from '../../presenters/recordFilters';
 import FilterChip from '../common/FilterChip';
 import WorkplacePicker from '../pickers/WorkplacePicker';
@@ -64,7 +65,7 @@ export default function FilterBar({ filter, onChange }) {
       {workplaces.length > 1 && (
         <FilterChip
           label="Workplace"
-          value={workplace?.name ?? 'All workplaces'}
+          value={workplace?.name ?? ALL_WORKPLACES_LABEL}
           isActive={Boolean(workplace)}
           onPress={openWorkplacePicker}
         />
