@@ -66,7 +66,7 @@ export function createExtremeAppData() {
       { ...treatment, startTime: '23:00', adjustmentYen: MAX_YEN },
     ],
     expenses: [
-      { amountYen: MAX_YEN, memo: LONG_NAME.repeat(6) },
+      { amountYen: MAX_YEN, memo: LONG_NAME.repeat(6), payee: LONG_NAME, isRecurring: true },
       { date: '2026-10-11', amountYen: MAX_YEN },
     ],
     payouts: [{ period: '2026-10-22', receivedYen: MAX_YEN }],
