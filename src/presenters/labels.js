@@ -7,7 +7,12 @@ export const TEMPLATE_LABELS = {
   custom: 'Custom',
 };
 
-export const PAY_METHOD_LABELS = { salesShare: 'Share of sales', hourly: 'Hourly' };
+export const PAY_SCHEME_LABELS = {
+  share: 'Share of sales',
+  mixed: 'Share of sales',
+  fixed: 'Fixed pay',
+  hourly: 'Hourly',
+};
 
 export const CUSTOMER_TYPE_LABELS = { free: 'Walk-in', nominated: 'Nominated', regular: 'Regular' };
 

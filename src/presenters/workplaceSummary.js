@@ -2,13 +2,7 @@ import { TEMPLATE_ICONS } from '../constants/icons';
 import { listActiveMenuItems } from '../domain/edits/menu';
 import { getPayScheme } from '../domain/pay/payScheme';
 import { formatQuantity, joinCaption } from '../utils/formatText';
-
-export const PAY_SCHEME_LABELS = {
-  share: 'Share of sales',
-  mixed: 'Share of sales',
-  fixed: 'Fixed pay',
-  hourly: 'Hourly',
-};
+import { PAY_SCHEME_LABELS } from './labels';
 
 function formatRange(values, formatValue) {
   const bounds = new Set([Math.min(...values), Math.max(...values)]);

@@ -9,22 +9,21 @@ import {
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
-async function saveRule(page, ruleName, textByLabel) {
+async function addRule(page, ruleName, textByLabel) {
   await pressButtons(page, ruleName);
   await fillFields(page, textByLabel);
-  await pressButtons(page, 'Save');
+  await pressButtons(page, 'Done');
 }
 
 async function setUpDailyPaidSalon(page) {
   await fillFields(page, { 'Workplace name': 'Salon Hinoki' });
   await pressButtons(page, 'Start tracking', /^Check these rates/);
   await toggleSwitch(page, /^Tax withheld/);
-  await pressButtons(page, /^More salon rules/, /^Payday/);
-  await selectRadio(page, /^Daily/);
-  await pressButtons(page, 'Save');
-  await saveRule(page, /^Salon fee/, { 'Each treatment': '1000', 'At most a day': '2000' });
-  await saveRule(page, /^Transport allowance/, { 'Allowance a day': '500' });
-  await pressButtons(page, 'Back', 'Save changes');
+  await selectRadio(page, 'Daily');
+  await pressButtons(page, /^More salon rules/);
+  await addRule(page, /^Salon fee/, { 'Each treatment': '1000', 'At most a day': '2000' });
+  await addRule(page, /^Transport allowance/, { 'Allowance a day': '500' });
+  await pressButtons(page, 'Save changes');
 }
 
 async function logTreatment(page, { startTime, course, paymentMethod }) {

@@ -1,11 +1,11 @@
 import { buildAppData } from '../builders';
 import {
   expectHeading,
-  expectLabels,
+  expectText,
   fillFields,
   getRadio,
+  loadStoredAppData,
   openDay,
-  openTab,
   pressAndroidBack,
   pressButtons,
   renderApp,
@@ -63,15 +63,26 @@ describe('in the treatment form', () => {
   });
 });
 
-test('does not apply new rates when it dismisses the question', async () => {
-  await renderWorkplaceEditor({ treatments: [{}] });
-  await fillFields({ 'Walk-in': '80' });
+test('saves nothing when it dismisses the question about new rates, and keeps the draft', async () => {
+  const services = await renderWorkplaceEditor({ treatments: [{}] });
+  await fillFields({ Nominated: '80' });
   await pressButtons('Save changes');
 
   await pressAndroidBack();
 
-  await openTab('Calendar');
-  expectLabels('October take-home, 5,000 yen');
+  expectText('A nominated Standard 60 pays ¥8,000');
+  expect((await loadStoredAppData(services)).workplaces[0].rateNominatedPct).toBe(60);
+});
+
+test('closes the list of rules, and then offers to save the draft', async () => {
+  await renderWorkplaceEditor();
+  await fillFields({ Nominated: '80' });
+  await pressButtons(/^More salon rules/);
+
+  await pressAndroidBack();
+  await pressAndroidBack();
+
+  expectHeading('Save your changes?');
 });
 
 test('does not navigate the screens under the app lock', async () => {

@@ -160,7 +160,10 @@ describe('with amounts hidden', () => {
     'Salon fee',
     'Minimum guarantee',
     'Transport allowance',
-    'Fee for regulars',
+    'Hourly guarantee',
+    'Rounding of daily pay',
+    'Late-night bonus',
+    'What the rate applies to',
     'Paid extension',
     'Discounts',
   ])('no amount is in the rule "%s"', async (title) => {
@@ -177,7 +180,7 @@ describe('with amounts hidden', () => {
 
     await pressButtons('Save changes');
 
-    expectLabels('With new rates, hidden');
+    expectText('From 1 October. October’s take-home rises by ¥••••.');
     expect(listShownAmounts()).toEqual([]);
   });
 

@@ -20,6 +20,7 @@ import { createTemplateAppData, createTemplateScene, createTypicalAppData } from
 import { DAY_STATE_SCENES } from './states/dayStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
 import { TAX_STATE_SCENES } from './states/taxStates';
+import { WORKPLACE_STATE_SCENES } from './states/workplaceStates';
 
 const PLAIN_DAY = {
   workplace: { withholdingOn: true },
@@ -55,6 +56,7 @@ export const STATE_SCENES = {
   ...DAY_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
   ...TAX_STATE_SCENES,
+  ...WORKPLACE_STATE_SCENES,
   'first-run': {
     getAppOptions: () => ({}),
     runSteps: (page) => waitForButton(page, 'Start tracking'),

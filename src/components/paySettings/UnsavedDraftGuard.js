@@ -22,7 +22,8 @@ export default function UnsavedDraftGuard({ onSave }) {
   usePreventRemove(useFormState().isDirty, async ({ data }) => {
     const answer = canExit() ? 'discard' : await showDialog(UNSAVED_DIALOG);
     if (answer === 'discard') {
-      navigation.dispatch(data.action);
+      // The editor's own stack would take a back action as closing the list of rules.
+      navigation.getParent().dispatch(data.action);
     } else if (answer) {
       onSave();
     }

@@ -2,8 +2,7 @@
 import { RATE_FIELD_NAMES } from '../../domain/pay/commission';
 import { differsByCustomerType, getPayScheme } from '../../domain/pay/payScheme';
 import { getCourseFixedPay } from '../../domain/pay/payTerms';
-import { CUSTOMER_TYPE_LABELS } from '../labels';
-import { PAY_SCHEME_LABELS } from '../workplaceSummary';
+import { CUSTOMER_TYPE_LABELS, PAY_SCHEME_LABELS } from '../labels';
 import { formatTiers } from './tierText';
 
 export const PAY_CYCLE_LABELS = { daily: 'Daily', monthly: 'Monthly' };

@@ -60,7 +60,7 @@ describe('the question', () => {
   });
 
   test('shows that withholding reaches the open payment under No', async () => {
-    await renderWorkplaceEditor({ treatments: [{}] });
+    await renderWorkplaceEditor({ treatments: [{ date: '2026-09-10' }, {}] });
     await toggleSwitch(/^Tax withheld/);
 
     await pressButtons('Save changes');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  expectLabels,
   expectNoLabel,
   expectNoText,
   expectText,
