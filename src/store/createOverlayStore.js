@@ -35,7 +35,10 @@ export function createOverlayStore() {
       },
 
       /** Takes `{ title, renderContent(closeSheet), hasOwnGestures }`. */
-      openSheet: (options) => set({ sheet: addId(options), isSheetOpen: true }),
+      openSheet(options) {
+        get().actions.blockTouches();
+        set({ sheet: addId(options), isSheetOpen: true });
+      },
 
       closeSheet() {
         get().actions.blockTouches();

@@ -14,7 +14,6 @@ const ROLE_STYLES = {
   item: { classes: 'py-1.5', variant: 'body', color: 'text' },
   part: { classes: 'py-1 pl-4', variant: 'caption', color: 'muted' },
   compact: { classes: 'py-0.5', variant: 'caption', color: 'text' },
-  compactReference: { classes: 'py-0.5', variant: 'caption', color: 'muted' },
   reference: { classes: 'py-1.5', variant: 'body', color: 'muted' },
   subtotal: { classes: 'py-1.5', variant: 'strong', color: 'text' },
   total: { classes: 'py-1.5', variant: 'title', color: 'text', amountColor: 'accent' },
