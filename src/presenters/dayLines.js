@@ -11,14 +11,17 @@ function mergeTotals(totals, names, label) {
   return lines.length > 1 ? [{ label, amountYen: sumBy(lines, (line) => line.amountYen) }] : lines;
 }
 
-/** Returns sales, then the `{ label, amountYen }` that add up to take-home. */
-export function listDaySummaryLines(totals) {
-  return [
+/** Returns two groups of `{ label, amountYen }`: sales and commission, then what changes take-home. */
+export function listDaySummaryGroups(totals) {
+  const treatmentLines = [
     { label: 'Sales', amountYen: totals.salesYen },
     createTotalLine(totals, 'commissionYen'),
-    ...mergeTotals(totals, SUPPLEMENT_NAMES, 'Extras'),
+  ];
+  const otherLines = [
+    ...mergeTotals(totals, SUPPLEMENT_NAMES, 'Extra pay'),
     ...mergeTotals(totals, COST_NAMES, 'Costs'),
   ];
+  return [treatmentLines, otherLines];
 }
 
 /** Returns the ledger lines that explain every yen of the day's take-home. */

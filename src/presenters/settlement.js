@@ -35,7 +35,7 @@ function describeCash({ cashSalesYen, payYen }, labels) {
 }
 
 function describeMismatch({ expectedYen, receivedYen, differenceYen }) {
-  const label = differenceYen < 0 ? OPEN_LABELS.fromSalon : 'You owe the salon';
+  const label = differenceYen < 0 ? 'Underpaid' : 'Overpaid';
   return {
     headline: createLine(label, Math.abs(differenceYen)),
     lines: [createLine(PAY_LABEL, expectedYen), createLine(PAYOUT_LABELS.received, receivedYen)],
@@ -44,7 +44,7 @@ function describeMismatch({ expectedYen, receivedYen, differenceYen }) {
 
 /**
  * Returns `{ headline, lines, payoutCheck }` for the day in `scope`, or null when it is neither paid
- * daily nor has a payout. `headline` is what is left to settle, or else what was settled.
+ * daily nor has a payout. `headline` is the cash to settle, the cash that was settled, or the difference.
  */
 export function buildSettlement(appData, scope) {
   const payoutCheck = checkPayout(appData, scope);
@@ -55,4 +55,12 @@ export function buildSettlement(appData, scope) {
   const payYen = payoutCheck ? payoutCheck.receivedYen : cashSalesYen - cashSettlementYen;
   const labels = payoutCheck ? SETTLED_LABELS : OPEN_LABELS;
   return { ...describeCash({ cashSalesYen, payYen }, labels), payoutCheck };
+}
+
+/** Says how much cash keeping `receivedYen` leaves for the salon, or returns null if it leaves none. */
+export function describeRemainingCash(appData, { receivedYen, ...scope }, formatYen) {
+  const { cashSalesYen } = calculateCashSettlement(appData, scope);
+  if (receivedYen < 0 || receivedYen >= cashSalesYen) return null;
+  const remainingText = formatYen(cashSalesYen - receivedYen);
+  return `That leaves ${remainingText} of the customers’ ${formatYen(cashSalesYen)} for the salon.`;
 }

@@ -63,32 +63,97 @@ describe('the table by day', () => {
     ]);
   });
 
-  test('shows what was received on each checked day', () => {
-    const payouts = [{ period: '2026-10-01', receivedYen: 4000 }];
-    const html = buildOctoberHtml({ workplace: { payCycle: 'daily' }, treatments, payouts });
-    expect(listDayTableRows(html).map((cells) => cells.slice(-2))).toEqual([
-      ['Received', 'Difference'],
-      ['4,000', '−1,000'],
-      ['–', '–'],
-      ['4,000', '−1,000'],
+  test('has columns for other pay, rounding and salon charges', () => {
+    const html = buildOctoberHtml({
+      workplace: { payCycle: 'daily', roundingUnitYen: 100, roundingMode: 'up' },
+      treatments: [{}],
+      payItems: [{ amountYen: 1050 }, { kind: 'salonCharge', amountYen: 300 }],
+    });
+    expect(
+      listDayTableRows(html)
+        .slice(0, 2)
+        .map((cells) => cells.slice(4)),
+    ).toEqual([
+      ['Other pay', 'Rounding', 'Salon charges', 'Due'],
+      ['1,050', '50', '−300', '5,800'],
     ]);
   });
 
-  test('has a footnote when the floored days differ from the month', () => {
+  test('has a rounding row when the floored days differ from the month', () => {
     const html = buildOctoberHtml({
       workplace: { withholdingOn: true },
       treatments: listDates('2026-10').map((date) => ({ date })),
     });
     // 31 × 510 against floor(31 × 510.5)
-    expect(html).toContain('the days add up to ¥15 more than is due');
+    expect(listDayTableRows(html).slice(-2)).toEqual([
+      ['Tax rounding', '–', '–', '–', '−15', '−15'],
+      ['Total', '31', '310,000', '155,000', '−15,825', '139,175'],
+    ]);
   });
 
-  test('has no such footnote when the days add up to the month', () => {
+  test('has no rounding row when the days add up to the month', () => {
     const workplace = { withholdingOn: true, payCycle: 'daily' };
-    expect(buildOctoberHtml({ workplace, treatments })).not.toContain('the days add up to');
+    expect(buildOctoberHtml({ workplace, treatments })).not.toContain('Tax rounding');
+  });
+
+  test('names the month of each date after a closing day', () => {
+    const html = buildOctoberHtml({
+      workplace: { closingDay: 1 },
+      treatments: [{ date: '2026-09-02' }, ...treatments],
+    });
+    expect(listDayTableRows(html).map(([label]) => label)).toEqual([
+      'Date',
+      'Wed, 2 Sep',
+      'Thu, 1 Oct',
+      'Total',
+    ]);
   });
 
   test('is left out of a month with no worked day', () => {
     expect(listDayTableRows(buildOctoberHtml({ expenses: [{}] }))).toEqual([]);
   });
+});
+
+describe('the table of payouts', () => {
+  /** Three daily-paid nominations of ¥6,000. The third reaches +5%. */
+  function listPayoutRows(receivedYenByPeriod) {
+    const html = buildOctoberHtml({
+      workplace: { payCycle: 'daily' },
+      tiers: [{ minMonthlyNominations: 3, bonusPct: 5 }],
+      treatments: [1, 2, 3].map((day) => ({ date: `2026-10-0${day}`, customerType: 'nominated' })),
+      payouts: Object.entries(receivedYenByPeriod).map(([period, receivedYen]) => ({
+        period,
+        receivedYen,
+      })),
+    });
+    return listTableRows(html).filter((cells) => cells.length === 4);
+  }
+
+  test('shows a day paid at a lower tier as settled, and its remainder on one line', () => {
+    expect(listPayoutRows({ '2026-10-01': 6000, '2026-10-02': 3000, '2026-10-03': 6500 })).toEqual([
+      ['Date', 'Due', 'Received', 'Difference'],
+      ['Thu 1', '6,000', '6,000', '0'],
+      ['Fri 2', '6,500', '3,000', '−3,500'],
+      ['Sat 3', '6,500', '6,500', '0'],
+      ['Added by steps', '500', '–', '−500'],
+      ['Total', '19,500', '15,500', '−4,000'],
+    ]);
+  });
+
+  test('adds the unchecked days and the payout of the month', () => {
+    expect(listPayoutRows({ '2026-10-03': 6500, '2026-10': 12000 }).slice(1)).toEqual([
+      ['Sat 3', '6,500', '6,500', '0'],
+      ['Other days', '13,000', '–', '−13,000'],
+      ['Paid for the month', '–', '12,000', '12,000'],
+      ['Total', '19,500', '18,500', '−1,000'],
+    ]);
+  });
+
+  test('is left out without a payout by day', () => {
+    expect(listPayoutRows({ '2026-10': 12000 })).toEqual([]);
+  });
+});
+
+test('has no memo of a pay item', () => {
+  expect(buildOctoberHtml({ payItems: [{ memo: 'Private' }] })).not.toContain('Private');
 });

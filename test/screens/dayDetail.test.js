@@ -190,7 +190,7 @@ describe('under All', () => {
     await pressButtons('Settled');
 
     expectLabels(
-      'Salon Hinoki, The salon owes you, 1,000 yen',
+      'Salon Hinoki, Underpaid, 1,000 yen',
       'ほぐし処 みどり, Handed to the salon, 5,000 yen',
     );
   });

@@ -100,8 +100,8 @@ describe('Settle up', () => {
 
 describe('another amount', () => {
   test.each([
-    ['4000', 'Paid ¥1,000 less than your records', 'The salon owes you, 1,000 yen'],
-    ['5500', 'Paid ¥500 more than your records', 'You owe the salon, 500 yen'],
+    ['4000', 'Paid ¥1,000 less than your records', 'Underpaid, 1,000 yen'],
+    ['5500', 'Paid ¥500 more than your records', 'Overpaid, 500 yen'],
   ])('of %s is described in words', async (text, expectedMessage, expectedHeadline) => {
     await openDailyPaidDay();
 
@@ -118,6 +118,15 @@ describe('another amount', () => {
     await fillFields({ 'Amount received': '4000' });
 
     expectText('Paid ¥1,000 less than your records');
+  });
+
+  test('says how much cash it leaves for the salon', async () => {
+    await openDailyPaidDay();
+    await pressButtons('Another amount');
+
+    await fillFields({ 'Amount received': '4000' });
+
+    expectText('That leaves ¥6,000 of the customers’ ¥10,000 for the salon.');
   });
 
   test('cannot be blank', async () => {
@@ -259,7 +268,7 @@ describe('a tier that is reached after a day was settled', () => {
     await pressButtons('Previous day');
 
     expectText('Settled at a lower step. Steps add ¥500 to the month.');
-    expectNoLabel(/^The salon owes you/);
+    expectNoLabel(/^Underpaid/);
   });
 
   test('puts no mark on the calendar', async () => {

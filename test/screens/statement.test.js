@@ -77,7 +77,7 @@ describe('the statement of a month with salon rules', () => {
 });
 
 describe('a pay item', () => {
-  const ROW_LABEL = 'Other pay, Mon, 5 Oct · ¥1,021 withheld · Bonus, 10,000 yen';
+  const ROW_LABEL = 'Other pay, Mon, 5 Oct · Bonus, 10,000 yen';
 
   beforeEach(() => {
     const payItems = [{ date: '2026-10-05', withholdingYen: 1021, memo: 'Bonus' }];

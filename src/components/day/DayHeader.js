@@ -1,6 +1,7 @@
 import { listUnarchivedWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData } from '../../hooks/useAppStore';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
+import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
 import AmountVisibilityButton from '../common/AmountVisibilityButton';
 import TitleHeader from '../layout/TitleHeader';
 import WorkplacePicker from '../pickers/WorkplacePicker';
@@ -22,7 +23,7 @@ export default function DayHeader({ workplace, isAllWorkplaces, onWorkplaceChang
 
   return (
     <TitleHeader
-      title="All workplaces"
+      title={ALL_WORKPLACES_LABEL}
       subtitle={`Adding to ${workplace.name}`}
       subtitleAction={{ label: 'Workplace', onPress: pickWorkplace }}
       action={action}

@@ -1,21 +1,16 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { listDaySummaryLines } from '../../presenters/dayLines';
 import { TOTAL_LABELS } from '../../presenters/labels';
-import { joinAccessibilityLabel } from '../../utils/formatText';
-import Caption from '../common/Caption';
-import LabelledGroup from '../common/LabelledGroup';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
 import DayStepper from './DayStepper';
+import DaySummary from './DaySummary';
 import SettlementFigure from './SettlementFigure';
 
 /** `overview` is a result of buildDayOverview. */
 export default function DayHero({ date, overview: { totals, sections }, onDateChange }) {
   const { tw } = useTheme();
-  const { formatSpokenYen, formatYen } = useYenFormatter();
   const settlementSections = sections.filter((section) => section.settlement);
   return (
     <Hero>
@@ -38,16 +33,7 @@ export default function DayHero({ date, overview: { totals, sections }, onDateCh
           </View>
         )}
       </View>
-      <View style={tw`-mt-1.5 flex-row flex-wrap gap-x-3.5`}>
-        {listDaySummaryLines(totals).map(({ label, amountYen }) => (
-          <LabelledGroup
-            key={label}
-            label={joinAccessibilityLabel(label, formatSpokenYen(amountYen))}
-          >
-            <Caption color="headerLabel" isCompact>{`${label} ${formatYen(amountYen)}`}</Caption>
-          </LabelledGroup>
-        ))}
-      </View>
+      <DaySummary totals={totals} />
     </Hero>
   );
 }

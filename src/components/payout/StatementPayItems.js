@@ -1,24 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { suggestPayItemDate } from '../../domain/reports/statementDays';
 import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
-import ListCard from '../common/ListCard';
+import { createPayItemLine } from '../../presenters/payItemLines';
 import AddPayItemButton from '../day/AddPayItemButton';
-import PayItemRow from '../day/PayItemRow';
+import ReceiptSection from '../receipt/ReceiptSection';
 
-/** The other pay and salon charges behind a statement's lines, and the way to add one. */
+/** The pay items behind a statement's lines. Their memos are private, so the PDF has only the sums. */
 export default function StatementPayItems({ scope, payItems }) {
+  const navigation = useNavigation();
   const appData = useAppData();
   const { workplaceId } = scope;
-  const date = suggestPayItemDate(appData, scope, useToday(useWorkplace(workplaceId)));
+  const today = useToday(useWorkplace(workplaceId));
+  const openForm = (params) =>
+    navigation.navigate('PayItemForm', { ...params, shouldGoBack: true });
+  const lines = payItems.map((payItem) => ({
+    ...createPayItemLine(payItem),
+    onPress: () => openForm({ payItemId: payItem.id }),
+  }));
   return (
     <>
-      {payItems.length > 0 && (
-        <ListCard>
-          {payItems.map((payItem) => (
-            <PayItemRow key={payItem.id} payItem={payItem} isOnStatement />
-          ))}
-        </ListCard>
+      {lines.length > 0 && (
+        <ReceiptSection section={{ title: 'Included above', lines, hasChevronColumn: true }} />
       )}
-      <AddPayItemButton params={{ workplaceId, date, shouldGoBack: true }} />
+      <AddPayItemButton
+        onPress={() => openForm({ workplaceId, date: suggestPayItemDate(appData, scope, today) })}
+      />
     </>
   );
 }

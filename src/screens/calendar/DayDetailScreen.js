@@ -59,7 +59,11 @@ export default function DayDetailScreen({ navigation, route }) {
           canAddRecords={canAddRecords}
         />
       ))}
-      {canAddRecords && <AddPayItemButton params={{ workplaceId: workplace.id, date }} />}
+      {canAddRecords && (
+        <AddPayItemButton
+          onPress={() => navigation.navigate('PayItemForm', { workplaceId: workplace.id, date })}
+        />
+      )}
     </Screen>
   );
 }
