@@ -11,7 +11,6 @@ import {
   openDay,
   pressButtons,
   renderApp,
-  selectRadio,
 } from './support';
 
 async function openExpenseForm(expenses) {

@@ -18,6 +18,7 @@ import {
 } from '../../../test/e2e/support/routes';
 import { createTemplateAppData, createTemplateScene, createTypicalAppData } from './sceneData';
 import { DAY_STATE_SCENES } from './states/dayStates';
+import { RECORD_FORM_STATE_SCENES } from './states/recordFormStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
 import { TAX_STATE_SCENES } from './states/taxStates';
 import { WORKPLACE_STATE_SCENES } from './states/workplaceStates';
@@ -54,6 +55,7 @@ async function restoreFromSettings(page, text) {
 
 export const STATE_SCENES = {
   ...DAY_STATE_SCENES,
+  ...RECORD_FORM_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
   ...TAX_STATE_SCENES,
   ...WORKPLACE_STATE_SCENES,
