@@ -3,7 +3,6 @@
 import { getMonth } from '../domain/dates';
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { formatAbbreviatedDate, formatDayOfMonth } from '../utils/formatDate';
-import { formatCheckedDays } from './formatPayout';
 import { TOTAL_LABELS } from './labels';
 import { createTotalLine } from './ledger';
 import { PAYOUT_LABELS } from './payoutLines';
@@ -11,9 +10,9 @@ import { PAYOUT_LABELS } from './payoutLines';
 const RULE_NAMES = [...SUPPLEMENT_NAMES, 'withholdingYen', 'dayFeeYen', 'salonChargeYen'];
 const COLUMN_HEADINGS = { ...TOTAL_LABELS, treatmentCount: 'Treatments', expectedPayoutYen: 'Due' };
 
-/** Dates name their month only when some of `entries` lie outside the statement's `month`. */
-function getDateFormatter(month, entries) {
-  const hasOtherMonth = entries.some(({ date }) => getMonth(date) !== month);
+/** Dates name their month only when some of `dates` lie outside the statement's `month`. */
+function getDateFormatter(month, dates) {
+  const hasOtherMonth = dates.some((date) => getMonth(date) !== month);
   return hasOtherMonth ? formatAbbreviatedDate : formatDayOfMonth;
 }
 
@@ -28,7 +27,10 @@ export function buildDayTable(statement, { days, withholdingRemainderYen }) {
     expectedPayoutYen: -withholdingRemainderYen,
   };
   const hasRemainder = withholdingRemainderYen !== 0;
-  const formatDate = getDateFormatter(statement.month, days);
+  const formatDate = getDateFormatter(
+    statement.month,
+    days.map((day) => day.date),
+  );
   const entries = [
     ...days.map(({ date, totals }) => ({ label: formatDate(date), totals })),
     ...(hasRemainder ? [{ label: 'Tax rounding', totals: remainderTotals }] : []),
@@ -46,7 +48,7 @@ export function buildDayTable(statement, { days, withholdingRemainderYen }) {
     totalRow: createRow({ label: 'Total', totals: statement.totals }),
     note: joinNotes(
       hasRemainder &&
-        'Tax is rounded down once for the whole payment. Tax rounding is what the days leave over.',
+        'Each day’s tax is shown rounded down, but the payment’s is rounded down only once. Tax rounding is the difference.',
     ),
   };
 }
@@ -59,7 +61,8 @@ function createPayoutRow(label, { dueYen = null, receivedYen = null }) {
 export function buildPayoutTable({ month, payoutCheck }) {
   const { expectedYen, receivedYen, dayChecks, addedByTiersYen, uncheckedDueYen } = payoutCheck;
   const { monthPayout, uncheckedDates } = payoutCheck;
-  const formatDate = getDateFormatter(month, dayChecks);
+  const checkedDates = dayChecks.map((check) => check.date);
+  const formatDate = getDateFormatter(month, [...checkedDates, ...uncheckedDates]);
   const dayRows = dayChecks.map((check) =>
     createPayoutRow(formatDate(check.date), {
       dueYen: check.expectedYen - check.addedByTiersYen,
@@ -82,7 +85,8 @@ export function buildPayoutTable({ month, payoutCheck }) {
       'A negative difference is still owed by the salon.',
       addedByTiersYen !== 0 &&
         'A day that was paid in full at a lower step shows what was due at that step, and the rest is added by steps.',
-      !monthPayout && uncheckedDates.length > 0 && `${formatCheckedDays(payoutCheck)} checked.`,
+      uncheckedDates.length > 0 &&
+        `No daily payout is recorded for ${uncheckedDates.map(formatDate).join('; ')}.`,
     ),
   };
 }

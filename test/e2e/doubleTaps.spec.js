@@ -11,7 +11,8 @@ async function doubleTapButton(page, name) {
   const { x, y, width, height } = await button.boundingBox();
   const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
 
-  await page.clock.pauseAt(new Date('2026-10-23T22:00:00+09:00'));
+  // Only just ahead, so that no toast times out on the way.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
   await tapCenter();
   await page.clock.runFor(120);
   await tapCenter();
@@ -35,4 +36,14 @@ test('a double tap removes one step', async ({ page }) => {
   await doubleTapButton(page, 'Remove step 1');
 
   await expect(getControl(page, 'textbox', 'Step 1 from')).toHaveValue('20');
+});
+
+test('a double tap on Undo on a day of five adds nothing', async ({ page }) => {
+  const treatments = [10, 12, 14, 16, 18].map((hour) => ({ startTime: `${hour}:00` }));
+  await openApp(page, { appData: buildAppData({ treatments }) });
+  await pressButtons(page, TODAY_CELL, /^10:00/, 'Delete treatment', 'Delete');
+
+  await doubleTapButton(page, 'Undo');
+
+  await expect(getControl(page, 'heading', '5 treatments')).toBeVisible();
 });

@@ -6,8 +6,9 @@ import { CONTENT_WIDTH_POINTS } from './stylesheet';
 
 const MAX_FONT_SIZE_POINTS = 10;
 
-// Includes cell padding, and allows for Android's serif font, which is wider than Times.
-const CHARACTER_WIDTH_EM = 0.63;
+// Allows for Android's serif font, which is wider than Times.
+const CHARACTER_WIDTH_EM = 0.56;
+const CELL_PADDING_EM = 0.7;
 
 function formatValue(value) {
   return value === null ? '–' : formatYenDigits(value);
@@ -24,7 +25,10 @@ function calculateFontSize(headings, rows) {
     ...heading.split(' '),
     ...textRows.map((texts) => texts[index]),
   ]);
-  const widthEm = sumBy(columns, getMaxLength) * CHARACTER_WIDTH_EM;
+  const widthEm = sumBy(
+    columns,
+    (texts) => getMaxLength(texts) * CHARACTER_WIDTH_EM + CELL_PADDING_EM,
+  );
   return Math.min(MAX_FONT_SIZE_POINTS, CONTENT_WIDTH_POINTS / widthEm);
 }
 
