@@ -16,6 +16,7 @@ export function joinDescription(...parts) {
   return parts.filter(Boolean).join(' ');
 }
 
+/** An entry without a `category` is income. */
 function getAccounts({ category }, format) {
   if (!category) {
     const account = SALES_ACCOUNT;

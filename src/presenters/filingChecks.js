@@ -28,6 +28,6 @@ export function describeUnexplainedExpenses(count) {
 export function describeLargeExpenses(count, formatYen) {
   return {
     title: `${formatQuantity(count, 'item')} of ${formatYen(LARGE_EXPENSE_YEN)} or more`,
-    caption: 'Tedori does not calculate depreciation 減価償却',
+    caption: 'No depreciation 減価償却 is applied',
   };
 }

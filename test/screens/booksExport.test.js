@@ -1,6 +1,7 @@
 import { buildBooksFile } from '../../src/exports/books/booksFile';
 import { buildAppData } from '../builders';
 import {
+  expectLabels,
   expectNoLabel,
   expectText,
   openYearReport,
@@ -55,6 +56,16 @@ test('an empty year says so, and offers no file', async () => {
 
   expectText('No records in this period.');
   expectNoLabel('Export');
+});
+
+test('an empty year leads to another', async () => {
+  await pressButtons(/^Year, /);
+  await selectRadio('2025');
+
+  await pressButtons('Choose another year');
+  await selectRadio('2026');
+
+  expectLabels('Export');
 });
 
 test('is busy until the file is ready', async () => {

@@ -12,8 +12,13 @@ import TextField from '../forms/TextField';
 import TextFieldRow from '../forms/TextFieldRow';
 
 const COLUMNS = [
-  { fieldName: 'amountYen', heading: 'Income', detail: '収入金額' },
-  { fieldName: 'withholdingYen', heading: 'Tax withheld', detail: '源泉徴収税額' },
+  { fieldName: 'amountYen', heading: 'Income', detail: '収入金額', placeholder: 'Income' },
+  {
+    fieldName: 'withholdingYen',
+    heading: 'Tax withheld',
+    detail: '源泉徴収税額',
+    placeholder: 'Withheld',
+  },
 ];
 
 function MonthRow({ index, month: { period, loggedIncomeYen }, hasLargeText }) {
@@ -24,10 +29,11 @@ function MonthRow({ index, month: { period, loggedIncomeYen }, hasLargeText }) {
   const { errors } = useFormState({ name: names });
   const hint =
     loggedIncomeYen > 0 ? `Adds to the ${formatYen(loggedIncomeYen)} already logged` : undefined;
-  const fields = COLUMNS.map(({ heading }, columnIndex) => ({
+  const fields = COLUMNS.map(({ heading, placeholder }, columnIndex) => ({
     name: names[columnIndex],
     label: `${formatMonthName(period)} ${heading.toLowerCase()}`,
     unit: 'yen',
+    placeholder,
     // The two amounts are validated against each other, so leaving either validates both.
     onBlur: () => trigger(names),
   }));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { usePickerSheet } from '../../hooks/usePickerSheet';
+import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
 import { joinCaption } from '../../utils/formatText';
 import YearPicker from './YearPicker';
 
@@ -17,7 +18,7 @@ export function useYearSubtitle(year) {
   }
 
   return {
-    subtitle: joinCaption('All workplaces', year),
+    subtitle: joinCaption(ALL_WORKPLACES_LABEL, year),
     subtitleAction: { label: 'Year', onPress: openYearPicker },
   };
 }

@@ -38,7 +38,7 @@ function renderLedgerLine({ label, detail, amountYen, role }) {
 </tr>`;
 }
 
-/** Returns a titled list of the ledger lines that src/domain/ledger.js describes. */
+/** Returns a titled list of the ledger lines that src/presenters/ledger.js describes. */
 export function renderLedgerSection({ title, lines, note }) {
   return `
 <section>

@@ -44,7 +44,12 @@ export default function BooksExportScreen({ route }) {
   const header = <TitleHeader title="Export books" {...yearSubtitle} />;
   if (isEmpty) {
     return (
-      <Screen header={header}>
+      <Screen
+        header={header}
+        footer={
+          <Button label="Choose another year" onPress={yearSubtitle.subtitleAction.onPress} />
+        }
+      >
         <EmptyCard message={EMPTY_PERIOD_MESSAGE} />
       </Screen>
     );
@@ -68,8 +73,8 @@ export default function BooksExportScreen({ route }) {
       </ListCard>
       <StepsCard title={selectedFile.stepsTitle} steps={selectedFile.steps} />
       <Caption>
-        The files suit a filer who is exempt from consumption tax 免税事業者. They hold your payees
-        and memos, but no treatment notes.
+        For a filer exempt from consumption tax 免税事業者. The files hold your payees and memos,
+        but no treatment notes.
       </Caption>
     </Screen>
   );

@@ -24,7 +24,7 @@ export default function TaxSummaryScreen({ navigation, route }) {
   const { figures, netIncome, sections } = buildTaxSummary(appData, year);
 
   function linkToRecords({ recordFilter, ...line }) {
-    if (!recordFilter || line.amountYen === 0) return line;
+    if (!recordFilter) return line;
     return { ...line, onPress: () => navigation.navigate('Records', recordFilter) };
   }
 

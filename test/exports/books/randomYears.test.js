@@ -3,9 +3,11 @@ import Papa from 'papaparse';
 
 import { listDates, listMonths } from '../../../src/domain/dates';
 import { EXPENSE_CATEGORIES } from '../../../src/domain/document/enums';
+import { listEntriesByMonth } from '../../../src/domain/reports/recordEntries';
 import { calculateTaxFigures } from '../../../src/domain/reports/taxFigures';
 import { buildBookHtml } from '../../../src/exports/books/bookHtml';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
+import { buildTaxSummary } from '../../../src/presenters/taxSummary';
 import { sumBy } from '../../../src/utils/arrays';
 import { appendRecords, appendWorkplace, buildAppData } from '../../builders';
 import { createArbitraries } from '../../domain/support/arbitraries';
@@ -42,7 +44,10 @@ const YEARS = fc
   )
   .map((appData) => ({ appData, figures: calculateTaxFigures(appData, '2026') }));
 
-/** Each `parseRow` takes a row's cells, and returns `[date, account, description, ...amounts]`. */
+/**
+ * Each `parseRow` takes a row's cells, and returns `[date, account, description, ...amounts]`. In a
+ * double-entry format, `account` is the credit account.
+ */
 const FILES = [
   { name: 'book', columnCount: 7, parseRow: parseBookRow },
   { name: 'pdf', columnCount: 7, parseRow: parseBookRow },
@@ -110,6 +115,16 @@ describe.each(FILES)('$name', ({ name, columnCount, parseRow }) => {
 test('the accounts of the tax summary add up to its expenses', () => {
   for (const { figures } of YEARS) {
     expect(sumBy(figures.accounts, (account) => account.amountYen)).toBe(figures.accountsYen);
+  }
+});
+
+test('each line of the tax summary equals the total of the records that it opens', () => {
+  for (const { appData } of YEARS) {
+    const lines = buildTaxSummary(appData, '2026').sections.flatMap((section) => section.lines);
+    for (const { recordFilter, amountYen } of lines.filter((line) => line.recordFilter)) {
+      const entries = listEntriesByMonth(appData, recordFilter).flatMap((month) => month.entries);
+      expect(Math.abs(sumBy(entries, (entry) => entry.amountYen))).toBe(amountYen);
+    }
   }
 });
 
