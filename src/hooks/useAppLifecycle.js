@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useActions } from './useAppStore';
+import { waitForPaint } from './useBusyTask';
 
 const CLOCK_REFRESH_INTERVAL_MS = 60_000;
 
@@ -10,7 +11,7 @@ export function useAppLifecycle() {
   const actions = useActions();
 
   useEffect(() => {
-    actions.startApp();
+    actions.startApp({ waitForPaint });
   }, [actions]);
 
   useEffect(() => {
@@ -23,7 +24,7 @@ export function useAppLifecycle() {
       if (appState === 'active') {
         actions.refreshNow();
         actions.enterForeground();
-        actions.refreshReplacedAt();
+        actions.refreshEarlierCopies();
       } else if (appState === 'background') {
         actions.enterBackground();
         // The system may end a background process, so this is the last chance for unsaved changes.

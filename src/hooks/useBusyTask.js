@@ -1,7 +1,7 @@
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
 
-function waitForPaint() {
+export function waitForPaint() {
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }
 

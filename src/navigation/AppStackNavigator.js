@@ -21,11 +21,14 @@ import AboutScreen from '../screens/settings/AboutScreen';
 import BackupScreen from '../screens/settings/BackupScreen';
 import CourseEditorScreen from '../screens/settings/CourseEditorScreen';
 import CsvExportScreen from '../screens/settings/CsvExportScreen';
+import EarlierCopiesScreen from '../screens/settings/EarlierCopiesScreen';
 import OptionEditorScreen from '../screens/settings/OptionEditorScreen';
 import RecurrencesScreen from '../screens/settings/RecurrencesScreen';
 import AddWorkplaceScreen from '../screens/setup/AddWorkplaceScreen';
 import FirstRunScreen from '../screens/setup/FirstRunScreen';
+import MigrationScreen from '../screens/setup/MigrationScreen';
 import RecoveryScreen from '../screens/setup/RecoveryScreen';
+import { selectNeedsRecovery } from '../store/restoreActions';
 import MainTabNavigator from './MainTabNavigator';
 import WorkplaceStackNavigator from './WorkplaceStackNavigator';
 
@@ -53,16 +56,18 @@ const MAIN_SCREENS = {
   CourseEditor: CourseEditorScreen,
   OptionEditor: OptionEditorScreen,
   Backup: BackupScreen,
+  EarlierCopies: EarlierCopiesScreen,
   CsvExport: CsvExportScreen,
   About: AboutScreen,
 };
 const FIRST_RUN_SCREENS = { FirstRun: FirstRunScreen };
 const RECOVERY_SCREENS = { Recovery: RecoveryScreen };
+const MIGRATION_SCREENS = { Migration: MigrationScreen };
 
-function selectScreens({ status, dailyCopyWrittenAt }) {
-  if (status === 'loaded') return MAIN_SCREENS;
-  // Empty storage beside a daily copy is not a new install: Android has dropped the database.
-  return status === 'empty' && !dailyCopyWrittenAt ? FIRST_RUN_SCREENS : RECOVERY_SCREENS;
+function selectScreens(state) {
+  if (state.status === 'migrating') return MIGRATION_SCREENS;
+  if (selectNeedsRecovery(state)) return RECOVERY_SCREENS;
+  return state.status === 'loaded' ? MAIN_SCREENS : FIRST_RUN_SCREENS;
 }
 
 /** Each tab has a provider of its own. */

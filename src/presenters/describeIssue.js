@@ -2,15 +2,14 @@ import { MAX_BACKUP_MEGABYTES } from '../domain/document/limits';
 
 const FILE_ISSUE_MESSAGES = {
   file_too_large: `It is larger than ${MAX_BACKUP_MEGABYTES} MB.`,
-  not_text: 'It could not be read as text.',
   empty_file: 'It is empty.',
   malformed_json: 'It is incomplete or damaged.',
-  not_json: 'It is another kind of file.',
+  not_json: 'It is another kind of file, or it was not saved as UTF-8 text.',
   newer_version: 'It was made by a newer version of Tedori, so update the app first.',
   unknown_version: 'It has no Tedori backup version that this app knows.',
 };
 
-const RECORD_LABELS = {
+export const RECORD_LABELS = {
   workplaces: 'Workplace',
   nominationTiers: 'Step',
   courses: 'Course',

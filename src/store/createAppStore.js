@@ -6,10 +6,12 @@ import {
   DEFAULT_PREFERENCES,
 } from '../services/storage/preferencesRepository';
 import { createCalendarActions } from './calendarActions';
+import { createDailyCopy } from './dailyCopy';
 import { createEditActions } from './editActions';
 import { createLoadActions } from './loadActions';
 import { createLockActions } from './lockActions';
 import { createPersistence } from './persistence';
+import { createRecoveryActions } from './recoveryActions';
 import { createRestoreActions } from './restoreActions';
 
 /** Creates the working copy of the app's state. Its `actions` object never changes. */
@@ -20,12 +22,13 @@ export function createAppStore(services) {
   const preferencesRepository = createPreferencesRepository(services.storage);
 
   return createStore((set, get) => {
-    const dependencies = { set, get, services, repository, preferencesRepository };
+    const dailyCopy = createDailyCopy({ set, get, services });
+    const dependencies = { set, get, services, repository, preferencesRepository, dailyCopy };
     const { commitAppData, updateAppData, updatePreferences, retrySave } =
       createPersistence(dependencies);
 
     return {
-      // 'loading', or a status of repository.loadAppData. appData is null unless it is 'loaded'.
+      // 'loading', 'migrating' or a status of loadAppData. appData is null unless it is 'loaded'.
       status: 'loading',
       appData: null,
       // The document before the last edit, while that edit can be undone.
@@ -37,11 +40,11 @@ export function createAppStore(services) {
       hasAppDataSaveError: false,
       hasPreferencesSaveError: false,
       isRestoring: false,
-      restoredFileAppData: null,
-      // The ISO time of the restore that can be undone.
-      replacedAt: null,
-      // The Date of Android's daily copy.
-      dailyCopyWrittenAt: null,
+      // The result of repository.listEarlierCopies.
+      earlierCopies: [],
+      // Described in dailyCopy.js.
+      dailyCopy: null,
+      hasAnsweredDailyCopy: false,
       isLocked: false,
       isInBackground: false,
       // Drives "today" on screen. Edits read the clock itself.
@@ -53,6 +56,7 @@ export function createAppStore(services) {
         ...createLoadActions(dependencies),
         ...createEditActions({ ...dependencies, commitAppData }),
         ...createCalendarActions({ ...dependencies, updateAppData, updatePreferences }),
+        ...createRecoveryActions(dependencies),
         ...createRestoreActions(dependencies),
         ...createLockActions({ ...dependencies, updatePreferences }),
         updatePreferences,

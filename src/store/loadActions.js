@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../services/storage/preferencesRepository';
+import { resolveWithFallback } from './resolveWithFallback';
 
 // Unreadable preferences may have had the lock on, so they must not fall back to the defaults.
 const FAIL_CLOSED_PREFERENCES = {
@@ -7,36 +8,46 @@ const FAIL_CLOSED_PREFERENCES = {
   isAppLockEnabled: true,
 };
 
-export function createLoadActions({ set, get, services, repository, preferencesRepository }) {
-  async function resolveWithFallback(promise, fallbackValue) {
-    try {
-      return await promise;
-    } catch (error) {
-      services.errorReporter.reportError(error);
-      return fallbackValue;
-    }
-  }
+export function createLoadActions(dependencies) {
+  const { set, get, services, repository, preferencesRepository, dailyCopy } = dependencies;
 
-  async function loadStoredState() {
-    const [{ status, appData }, preferences, dailyCopyWrittenAt = null, replacedAt] =
-      await Promise.all([
-        repository.loadAppData(),
-        resolveWithFallback(preferencesRepository.readPreferences(), FAIL_CLOSED_PREFERENCES),
-        resolveWithFallback(services.dailyCopy?.getWrittenAt(), null),
-        repository.getReplacedAt(services.clock.getNow()),
-      ]);
-    const isLaunch = get().status === 'loading';
-    const isLocked = isLaunch ? preferences.isAppLockEnabled : get().isLocked;
-    set({ status, appData, preferences, dailyCopyWrittenAt, replacedAt, isLocked });
-    return status;
+  async function readStoredState(loadOptions) {
+    const [{ status, appData }, preferences, earlierCopies] = await Promise.all([
+      repository.loadAppData(loadOptions),
+      resolveWithFallback(
+        services,
+        preferencesRepository.readPreferences(),
+        FAIL_CLOSED_PREFERENCES,
+      ),
+      resolveWithFallback(services, repository.listEarlierCopies(), []),
+    ]);
+    return {
+      status,
+      appData,
+      preferences,
+      earlierCopies,
+      dailyCopy: await dailyCopy.inspectCopy(appData),
+    };
   }
 
   return {
-    loadStoredState,
+    /** Loads again, and resolves to the new status. */
+    async loadStoredState() {
+      set(await readStoredState());
+      return get().status;
+    },
 
-    async startApp() {
-      await loadStoredState();
-      await resolveWithFallback(services.files.clearCache());
+    /** A migration blocks the JavaScript thread, so it awaits `waitForPaint()` after setting its status. */
+    async startApp({ waitForPaint } = {}) {
+      const state = await readStoredState({
+        async onMigrate() {
+          set({ status: 'migrating' });
+          await waitForPaint?.();
+        },
+      });
+      set({ ...state, isLocked: state.preferences.isAppLockEnabled });
+      await resolveWithFallback(services, services.files.clearCache());
+      await get().actions.refreshEarlierCopies();
     },
   };
 }

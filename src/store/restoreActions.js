@@ -1,74 +1,77 @@
-import { getLocalDate } from '../domain/dates';
-import { parseBackup, serializeBackup } from '../domain/document/backup';
-import { COLLECTION_NAMES } from '../domain/document/collections';
+import { hasNewerRecords, summarizeAppData } from '../domain/document/summary';
+import { resolveWithFallback } from './resolveWithFallback';
 
-/** Returns true while every record is still the one that the last restored file held. */
-export function selectIsUneditedFile({ appData, restoredFileAppData }) {
-  return (
-    restoredFileAppData !== null &&
-    COLLECTION_NAMES.every((name) => appData[name] === restoredFileAppData[name])
-  );
+export function selectHasCopies({ dailyCopy, earlierCopies }) {
+  return dailyCopy !== null || earlierCopies.length > 0;
+}
+
+/** Returns true, once loading has ended, when the recovery screen comes before any other. */
+export function selectNeedsRecovery(state) {
+  const { status, dailyCopy, hasAnsweredDailyCopy } = state;
+  if (status === 'loaded') return Boolean(dailyCopy?.isAhead) && !hasAnsweredDailyCopy;
+  // Empty storage beside a copy is not a new install: the document has been lost.
+  return status !== 'empty' || selectHasCopies(state);
 }
 
 /** Unlike edits, these change state only after storage has committed, and reject if it has not. */
-export function createRestoreActions({ set, get, services, repository }) {
+export function createRestoreActions({ set, get, services, repository, dailyCopy }) {
+  /** Removes expired copies, unless they may be all that is left, and lists the rest. Never rejects. */
+  async function refreshEarlierCopies() {
+    if (get().status === 'loaded') await repository.pruneEarlierCopies(services.clock.getNow());
+    const listPromise = repository.listEarlierCopies();
+    set({ earlierCopies: await resolveWithFallback(services, listPromise, get().earlierCopies) });
+  }
+
+  /** The daily copy follows a restore, so it is kept too if it may be better than what is replaced. */
+  async function createCopyOptions(appData, isRecovery) {
+    const mayBeBetter = get().dailyCopy !== null && (get().dailyCopy.isAhead || isRecovery);
+    const dailyAppData = mayBeBetter ? (await dailyCopy.salvageCopy()).content : {};
+    return {
+      currentAppData: get().appData,
+      otherAppData: hasNewerRecords(dailyAppData, appData) ? dailyAppData : null,
+      replacedAt: services.clock.getNow().toISOString(),
+    };
+  }
+
   return {
-    /**
-     * Replaces all data, and keeps what it replaces so that the restore can be undone. Someone who
-     * tries several files in a row keeps what they had before the first.
-     */
-    async restoreAppData(appData, { isFromFile = false } = {}) {
-      const shouldKeepEarlierCopy = isFromFile && selectIsUneditedFile(get());
-      const earlierCopy = shouldKeepEarlierCopy ? await repository.loadReplacedAppData() : null;
-      const replacedAppData = earlierCopy ?? get().appData;
-      const replacedAt = replacedAppData ? services.clock.getNow().toISOString() : null;
+    /** Replaces all data with the valid `appData`. `isRecovery` says that the current data is damaged. */
+    async restoreAppData(appData, { shouldKeepCopy = true, isRecovery = false } = {}) {
       set({ isRestoring: true });
       try {
-        await repository.replaceAppData(appData, { replacedAppData, replacedAt });
+        const copyOptions = shouldKeepCopy ? await createCopyOptions(appData, isRecovery) : null;
+        await repository.replaceAppData(appData, copyOptions);
         set({
           status: 'loaded',
           appData,
-          replacedAt,
-          restoredFileAppData: isFromFile ? appData : null,
           undoAppData: null,
           savedEditCount: get().editCount,
           hasAppDataSaveError: false,
+          hasAnsweredDailyCopy: true,
         });
+        await resolveWithFallback(services, dailyCopy.replaceCopy());
       } finally {
         set({ isRestoring: false });
+        await refreshEarlierCopies();
       }
     },
-
-    /** Ends the offer to undo a restore once the replaced data has expired. */
-    async refreshReplacedAt() {
-      set({ replacedAt: await repository.getReplacedAt(services.clock.getNow()) });
-    },
-
-    loadReplacedAppData: repository.loadReplacedAppData,
-    dumpStoredValues: repository.dumpStoredValues,
 
     async resetAppData() {
       await repository.resetAppData();
-      await services.dailyCopy?.remove();
-      set({ status: 'empty', appData: null, replacedAt: null, dailyCopyWrittenAt: null });
+      await dailyCopy.removeCopy();
+      set({ status: 'empty', appData: null, earlierCopies: [] });
     },
 
-    /** Writes Android's daily copy, unless one was written today. Never rejects. */
-    async writeDailyCopy() {
-      const { appData, dailyCopyWrittenAt } = get();
-      const now = services.clock.getNow();
-      const isCurrent =
-        dailyCopyWrittenAt && getLocalDate(dailyCopyWrittenAt) === getLocalDate(now);
-      if (!services.dailyCopy || !appData || isCurrent) return;
-      try {
-        const text = serializeBackup(appData);
-        // Throws for a damaged document, which must not replace the last good copy.
-        parseBackup(text);
-        await services.dailyCopy.write(text);
-        set({ dailyCopyWrittenAt: now });
-      } catch (error) {
-        services.errorReporter.reportError(error);
-      }
+    async removeEarlierCopy(key) {
+      await repository.removeEarlierCopy(key);
+      await refreshEarlierCopies();
     },
+
+    refreshEarlierCopies,
+    dumpStoredValues: repository.dumpStoredValues,
+
+    writeDailyCopy: () => resolveWithFallback(services, dailyCopy.renewCopy()),
+    summarizeDailyCopy: async () => summarizeAppData((await dailyCopy.salvageCopy()).content),
+    declineDailyCopy: () => set({ hasAnsweredDailyCopy: true }),
+    removeDailyCopy: dailyCopy.removeCopy,
   };
 }

@@ -30,6 +30,11 @@ export function formatDateWithYear(date) {
   return formatPeriodAs(date, 'D MMM YYYY');
 }
 
+/** '23 Oct 2026, 21:40', for a Date or an ISO time. */
+export function formatDateAndTime(timestamp) {
+  return formatPeriodAs(timestamp, 'D MMM YYYY, HH:mm');
+}
+
 /** 'Fri 23' */
 export function formatDayOfMonth(date) {
   return formatPeriodAs(date, 'ddd D');

@@ -2,9 +2,10 @@ export function createFakeDailyCopy(clock) {
   let copy = null;
   return {
     getWrittenAt: async () => copy?.writtenAt ?? null,
+    isCommitted: async () => copy?.isCommitted ?? false,
     read: async () => copy?.text ?? null,
-    async write(text) {
-      copy = { text, writtenAt: clock.getNow() };
+    async write(text, { isCommitted = false } = {}) {
+      copy = { text, isCommitted, writtenAt: clock.getNow() };
     },
     async remove() {
       copy = null;

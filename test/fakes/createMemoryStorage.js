@@ -13,13 +13,19 @@ function isReadable(value) {
 /** An in-memory { get, set, remove }. initialEntries is a Map or an array of [key, value]. */
 export function createMemoryStorage(initialEntries = []) {
   const values = new Map(initialEntries);
+  const cachedValues = new Map();
   let isReadFailing = false;
-  let isWriteFailing = false;
+  let writeFailure = null;
+  let maxLength = Infinity;
 
-  function assertWritable(key) {
-    if (isWriteFailing) {
-      throw new Error(`Simulated write failure for key ${key}`);
-    }
+  function isWriteFailing(key) {
+    return writeFailure !== null && (writeFailure.key ?? key) === key;
+  }
+
+  function exceedsCapacity(key, value) {
+    if (maxLength === Infinity) return false;
+    const nextValues = [...new Map(values).set(key, value).values()];
+    return nextValues.reduce((length, text) => length + text.length, 0) > maxLength;
   }
 
   return {
@@ -29,7 +35,7 @@ export function createMemoryStorage(initialEntries = []) {
       if (isReadFailing) {
         throw new Error(`Simulated read failure for key ${key}`);
       }
-      const value = values.get(key) ?? null;
+      const value = cachedValues.get(key) ?? values.get(key) ?? null;
       if (value !== null && !isReadable(value)) {
         throw new Error(`Value of key ${key} exceeds ${MAX_READABLE_BYTES} bytes`);
       }
@@ -37,12 +43,17 @@ export function createMemoryStorage(initialEntries = []) {
     },
 
     async set(key, value) {
-      assertWritable(key);
+      if (isWriteFailing(key) || exceedsCapacity(key, value)) {
+        if (writeFailure?.isCached) cachedValues.set(key, value);
+        throw new Error(`Simulated write failure for key ${key}`);
+      }
+      cachedValues.delete(key);
       values.set(key, value);
     },
 
     async remove(key) {
-      assertWritable(key);
+      if (isWriteFailing(key)) throw new Error(`Simulated write failure for key ${key}`);
+      cachedValues.delete(key);
       values.delete(key);
     },
 
@@ -50,9 +61,19 @@ export function createMemoryStorage(initialEntries = []) {
       isReadFailing = isFailing;
     },
 
-    /** Applies to set and remove. */
-    setWriteFailure(isFailing) {
-      isWriteFailing = isFailing;
+    /**
+     * Applies to set and remove, of `key` alone if it is given. With `isCached`, reads return the value of a
+     * failed set until clearCache, as they do in iOS's AsyncStorage until the process ends.
+     */
+    setWriteFailure(isFailing, { key, isCached = false } = {}) {
+      writeFailure = isFailing ? { key, isCached } : null;
+    },
+
+    clearCache: () => cachedValues.clear(),
+
+    /** Makes a set fail when the values would exceed `length` characters in all. */
+    setCapacity(length) {
+      maxLength = length;
     },
   };
 }

@@ -35,13 +35,17 @@ test('"Try again" returns to the calendar', async () => {
   expectLabels('October take-home, 0 yen');
 });
 
-test('the records can be saved as a backup', async () => {
-  await pressButtons('Save a backup');
+test('"Save a backup" writes no file of damaged records, and leads to recovery', async () => {
+  await pressButtons('Save a backup', 'See what can be recovered');
 
-  expect(JSON.parse(services.files.sharedFiles[0].content)).toEqual({
-    ...FAULTY_APP_DATA,
-    meta: { ...FAULTY_APP_DATA.meta, lastBackupAt: services.clock.getNow().toISOString() },
-  });
+  expectHeading('Recover what can be read?');
+  expect(services.files.sharedFiles).toEqual([]);
+});
+
+test('recovery leaves out the faulty record and returns to the calendar', async () => {
+  await pressButtons('Check and recover records', 'Recover', 'Previous month');
+
+  expectLabels('September take-home, 0 yen');
 });
 
 test('a restore replaces the faulty records and returns to the calendar', async () => {

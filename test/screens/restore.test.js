@@ -6,6 +6,7 @@ import {
   expectText,
   fillFields,
   loadStoredAppData,
+  logTreatment,
   openSetting,
   openTab,
   pickBackupFile,
@@ -85,14 +86,44 @@ describe('from Settings', () => {
     expectLabels('October take-home, 4,321 yen');
   });
 
-  test('keeps the current data when the write fails', async () => {
-    await pickBackupFile(services, BACKUP_TEXT);
-    services.storage.setWriteFailure(true);
+  describe('when there is no room for a copy', () => {
+    beforeEach(async () => {
+      await pickBackupFile(services, BACKUP_TEXT);
+      services.storage.setCapacity(JSON.stringify(PHONE_DATA).length * 1.5);
+      await pressButtons('Restore');
+    });
 
-    await pressButtons('Restore');
+    test('stops, says so and keeps the current data', async () => {
+      expectHeading('Could not keep a copy');
+      await pressButtons('Cancel');
 
-    expectText('Could not save, try again');
-    expectText('Salon Hinoki');
+      expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+    });
+
+    test('goes on without one after a second confirmation', async () => {
+      await pressButtons('Restore without a copy');
+
+      expect(await loadStoredAppData(services)).toEqual(BACKUP_DATA);
+    });
+  });
+
+  test('recovers the valid records of an invalid backup', async () => {
+    const [treatment, otherTreatment] = PHONE_DATA.treatments;
+    const treatments = [treatment, { ...otherTreatment, startTime: '25:00' }];
+    await pickBackupFile(services, JSON.stringify({ ...PHONE_DATA, treatments }));
+
+    await pressButtons('See what can be recovered');
+    expectText(/^1 treatment can be recovered\. 1 cannot\./);
+    await pressButtons('Recover');
+
+    expect((await loadStoredAppData(services)).treatments).toEqual([treatment]);
+  });
+
+  test('offers no recovery of a file without a valid record', async () => {
+    await pickBackupFile(services, serializeWith({ treatments: Array(400_000).fill({}) }));
+
+    expectHeading('This file is not a valid backup');
+    expectNoText('See what can be recovered');
   });
 
   test('refuses a file over 50 MB before reading it', async () => {
@@ -104,16 +135,13 @@ describe('from Settings', () => {
     expect(services.files.readCount).toBe(0);
   });
 
-  test('refuses a file that cannot be read as text', async () => {
-    const binaryFile = {
-      sizeBytes: 100,
-      readText: () => Promise.reject(new Error('Invalid UTF-8')),
-    };
-    jest.spyOn(services.files, 'pickFile').mockResolvedValue(binaryFile);
+  test('does not call a file invalid when reading it fails', async () => {
+    const unreadableFile = { sizeBytes: 100, readText: () => Promise.reject(new Error('EACCES')) };
+    jest.spyOn(services.files, 'pickFile').mockResolvedValue(unreadableFile);
 
     await openSetting('Restore');
 
-    expectText('It could not be read as text. Nothing was changed.');
+    expectText('Could not read the file, try again');
   });
 
   test.each([
@@ -159,6 +187,33 @@ describe('undoing a restore', () => {
 
     expectText(/^1 treatment · 0 expenses/);
     expectText(/^2 treatments · 1 expense/);
+  });
+
+  test('says what was logged since the restore', async () => {
+    services.clock.setNow(new Date(2026, 9, 23, 22, 0));
+    await openTab('Calendar');
+    await logTreatment();
+    await pressButtons('Back');
+
+    await openSetting(UNDO_TITLE);
+
+    expectText('2 treatments Logged since that restore: 1 treatment');
+  });
+
+  test('"Earlier copies" restores the replaced data', async () => {
+    await openSetting('Earlier copies');
+
+    await pressButtons(/^23 Oct 2026, 21:40, 2 treatments · 1 expense/, 'Restore');
+
+    expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+  });
+
+  test('"Earlier copies" deletes the replaced data', async () => {
+    await openSetting('Earlier copies');
+
+    await pressButtons(/^Delete copy/, 'Delete');
+
+    expectText('No earlier copies on this phone.');
   });
 
   test('brings back the replaced data after a restart on the seventh day', async () => {

@@ -10,6 +10,7 @@ import {
   logTreatment,
   pressButtons,
   renderApp,
+  restartApp,
 } from './support';
 
 const BANNER_MESSAGE = 'Could not save, try again';
@@ -47,6 +48,22 @@ describe('after a failed write', () => {
 
     expectText(SAVED_TOAST);
   });
+
+  test.each([
+    [['Restore the daily copy', 'Restore'], '5,000'],
+    [['Not now'], '0'],
+  ])(
+    'the next launch offers the daily copy first: %j shows %s yen',
+    async (buttonNames, expectedYen) => {
+      await emitAppState('background');
+      services.storage.setWriteFailure(false);
+      await restartApp(services);
+
+      await pressButtons(...buttonNames);
+
+      expectLabels(`October take-home, ${expectedYen} yen`);
+    },
+  );
 
   test('the banner stays when Retry fails too', async () => {
     await pressButtons('Retry');

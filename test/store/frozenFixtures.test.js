@@ -4,7 +4,7 @@ import { parseBackup } from '../../src/domain/document/backup';
 import { calculateMonthCommissions } from '../../src/domain/pay/monthCommissions';
 import { calculateTotals } from '../../src/domain/pay/totals';
 import { checkPayout } from '../../src/domain/reports/payoutCheck';
-import { getScope, getTotals } from '../builders';
+import { buildAppData, getScope, getTotals } from '../builders';
 import storedValues from '../fixtures/v1-storage.json';
 import { addExpense, loadStoredAppData, startStore } from './support';
 
@@ -76,10 +76,23 @@ describe('the schemaVersion 1 storage dump', () => {
   });
 
   test('loads the data that the last restore replaced', async () => {
-    const replacedAppData = await store.actions.loadReplacedAppData();
+    const [{ key, replacedAt }] = store.getState().earlierCopies;
+    const { appData } = await store.actions.recoverEarlierCopy(key);
 
-    expect(store.getState().replacedAt).toBe('2026-10-23T12:40:00.000Z');
-    expect(calculateTotals(replacedAppData, YEAR_SCOPE).takeHomeYen).toBe(5000);
+    expect(replacedAt).toBe('2026-10-23T12:40:00.000Z');
+    expect(calculateTotals(appData, YEAR_SCOPE).takeHomeYen).toBe(5000);
+  });
+
+  test('lists that data with its counts', () => {
+    expect(store.getState().earlierCopies).toMatchObject([{ summary: { treatmentCount: 1 } }]);
+  });
+
+  test('keeps that data as the oldest copy through another restore', async () => {
+    await store.actions.restoreAppData(buildAppData());
+
+    expect(store.getState().earlierCopies.map(({ summary }) => summary.expenseCount)).toEqual([
+      202, 0,
+    ]);
   });
 
   test('stores a new edit with the existing records', async () => {
@@ -87,5 +100,32 @@ describe('the schemaVersion 1 storage dump', () => {
     const appData = await loadStoredAppData(store.storage);
 
     expect(calculateTotals(appData, YEAR_SCOPE).takeHomeYen).toBe(35000);
+  });
+});
+
+describe('the schemaVersion 1 storage dump, as a "copy of the damaged data"', () => {
+  async function recoverDump(damagedValues) {
+    const { actions } = await startStore({ appData: null });
+    return actions.recoverStorageDump(JSON.stringify({ ...storedValues, ...damagedValues }));
+  }
+
+  test('gives the same totals when every value is intact', async () => {
+    const { appData, damage } = await recoverDump({});
+
+    expect(damage).toBeNull();
+    expect(calculateTotals(appData, YEAR_SCOPE).takeHomeYen).toBe(35236);
+  });
+
+  test('counts the records of a missing page', async () => {
+    const { appData, damage } = await recoverDump({ 'tedori/appData/expenses/0/b': undefined });
+
+    expect(appData.expenses).toHaveLength(2);
+    expect(damage.lostCounts).toEqual({ expenses: 200 });
+  });
+
+  test('gives the data that a restore replaced when nothing else is left', async () => {
+    const { appData } = await recoverDump({ 'tedori/appData': '{' });
+
+    expect(calculateTotals(appData, YEAR_SCOPE).takeHomeYen).toBe(5000);
   });
 });

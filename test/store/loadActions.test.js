@@ -1,3 +1,7 @@
+import { createAppStore } from '../../src/store/createAppStore';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { createSeededStorage } from '../fakes/createSeededStorage';
+import version1Backup from '../fixtures/v1-backup.json';
 import { launchStore, startStore } from './support';
 
 const FAIL_CLOSED_STATE = {
@@ -71,4 +75,14 @@ test('reports the error that made the stored document unreadable', async () => {
   const { services } = await startStore({ storedValues: { 'tedori/appData': '{' } });
 
   expect(services.errorReporter.reportedErrors.map((error) => error.name)).toEqual(['SyntaxError']);
+});
+
+test('has the status "migrating" while it waits to migrate older data', async () => {
+  const storage = await createSeededStorage({ appData: version1Backup });
+  const { getState } = createAppStore(createFakeServices({ storage }));
+  const waitForPaint = jest.fn(() => getState().status);
+
+  await getState().actions.startApp({ waitForPaint });
+
+  expect(waitForPaint).toHaveReturnedWith('migrating');
 });

@@ -5,6 +5,7 @@ import {
   advanceClock,
   DAY_MS,
   launchStore,
+  listCopiedExpenseAmounts,
   listExpenseAmounts,
   loadStoredAppData,
   startStore,
@@ -39,27 +40,50 @@ describe('restoreAppData', () => {
     await actions.restoreAppData(backup);
     const restartedStore = await launchStore(services);
 
-    expect(restartedStore.getState().replacedAt).toBe(RESTORED_AT);
-    expect(await restartedStore.actions.loadReplacedAppData()).toEqual(appData);
+    expect(restartedStore.getState().earlierCopies).toMatchObject([{ replacedAt: RESTORED_AT }]);
+    expect(await listCopiedExpenseAmounts(restartedStore)).toEqual([[100]]);
   });
 
-  test('offers no undo when it replaces unreadable data', async () => {
-    const { getState, actions } = await startStore({ storedValues: { 'tedori/appData': '{' } });
-    await actions.restoreAppData(backup);
+  test('keeps intact data that one failed read at launch made unreadable', async () => {
+    const { services, storage } = await startStore({ appData });
+    storage.setReadFailure(true);
+    const store = await launchStore(services);
+    storage.setReadFailure(false);
 
-    expect(getState()).toMatchObject({ status: 'loaded', replacedAt: null });
+    await store.actions.restoreAppData(backup);
+
+    expect(await listCopiedExpenseAmounts(store)).toEqual([[100]]);
+  });
+
+  test('keeps nothing with shouldKeepCopy: false', async () => {
+    const { getState, actions } = await startStore({ appData });
+    await actions.restoreAppData(backup, { shouldKeepCopy: false });
+
+    expect(getState()).toMatchObject({ appData: backup, earlierCopies: [] });
   });
 
   test.each([
-    ['offers the undo for 7 days', 7 * DAY_MS, RESTORED_AT],
-    ['ends the undo after 7 days', 7 * DAY_MS + 1, null],
-  ])('%s', async (_, elapsedMs, expectedReplacedAt) => {
-    const { getState, actions, services } = await startStore({ now: new Date(RESTORED_AT) });
+    ['keeps the copy for 7 days', 7 * DAY_MS, 1],
+    ['removes the copy after 7 days', 7 * DAY_MS + 1, 0],
+  ])('%s', async (_, elapsedMs, expectedCount) => {
+    const { getState, actions, services } = await startStore();
     await actions.restoreAppData(backup);
     advanceClock(services, elapsedMs);
-    await actions.refreshReplacedAt();
+    await actions.refreshEarlierCopies();
 
-    expect(getState().replacedAt).toBe(expectedReplacedAt);
+    expect(getState().earlierCopies).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['damaged', (values) => values.set('tedori/appData', '{')],
+    ['lost', (values) => values.delete('tedori/appData')],
+  ])('keeps an expired copy while the root is %s', async (_, damageValues) => {
+    const { actions, services, storage } = await startStore({ appData });
+    await actions.restoreAppData(backup);
+    damageValues(storage.values);
+    advanceClock(services, 30 * DAY_MS);
+
+    expect(await listCopiedExpenseAmounts(await launchStore(services))).toEqual([[100]]);
   });
 });
 
@@ -76,7 +100,7 @@ describe('restoreAppData after a failed save', () => {
   test('keeps the unsaved edit in the replaced data', async () => {
     await store.actions.restoreAppData(backup);
 
-    expect(listExpenseAmounts(await store.actions.loadReplacedAppData())).toEqual([100, 200]);
+    expect(await listCopiedExpenseAmounts(store)).toEqual([[100, 200]]);
   });
 
   test('clears the save error', async () => {
@@ -104,7 +128,7 @@ describe('resetAppData', () => {
     await actions.writeDailyCopy();
     await actions.resetAppData();
 
-    expect(getState()).toMatchObject({ status: 'empty', appData: null, dailyCopyWrittenAt: null });
+    expect(getState()).toMatchObject({ status: 'empty', appData: null, dailyCopy: null });
     expect([...storage.values.keys()]).toEqual([]);
     expect(await services.dailyCopy.read()).toBeNull();
   });
@@ -117,77 +141,4 @@ describe('resetAppData', () => {
     await expect(actions.resetAppData()).rejects.toThrow('Simulated write failure');
     expect(parseBackup(await services.dailyCopy.read())).toEqual(appData);
   });
-});
-
-describe('writeDailyCopy', () => {
-  async function listCopiedAmounts({ services }) {
-    return listExpenseAmounts(parseBackup(await services.dailyCopy.read()));
-  }
-
-  async function startWithOutdatedCopy() {
-    const store = await startStore({ appData, now: new Date(2026, 9, 23, 0, 0) });
-    await store.actions.writeDailyCopy();
-    await addExpense(store, 200);
-    return store;
-  }
-
-  test('writes no second copy on the same local date', async () => {
-    const store = await startWithOutdatedCopy();
-    store.services.clock.setNow(new Date(2026, 9, 23, 23, 59));
-    await store.actions.writeDailyCopy();
-
-    expect(await listCopiedAmounts(store)).toEqual([100]);
-  });
-
-  test('writes no second copy after a restart on the same date', async () => {
-    const store = await launchStore((await startWithOutdatedCopy()).services);
-    await store.actions.writeDailyCopy();
-
-    expect(await listCopiedAmounts(store)).toEqual([100]);
-  });
-
-  test('writes a new copy on the next local date', async () => {
-    const store = await startWithOutdatedCopy();
-    store.services.clock.setNow(new Date(2026, 9, 24, 0, 0));
-    await store.actions.writeDailyCopy();
-
-    expect(await listCopiedAmounts(store)).toEqual([100, 200]);
-  });
-
-  test('keeps the copy when storage has lost the document', async () => {
-    const { services, storage } = await startWithOutdatedCopy();
-    storage.values.clear();
-    advanceClock(services, 2 * DAY_MS);
-    const store = await launchStore(services);
-    await store.actions.writeDailyCopy();
-
-    expect(await listCopiedAmounts(store)).toEqual([100]);
-  });
-
-  test('tries again on the same date after a failed write', async () => {
-    const store = await startStore({ appData });
-    jest.spyOn(store.services.dailyCopy, 'write').mockRejectedValueOnce(new Error('Disk is full'));
-    await store.actions.writeDailyCopy();
-    await store.actions.writeDailyCopy();
-
-    expect(await listCopiedAmounts(store)).toEqual([100]);
-  });
-
-  test('does nothing on iOS, which has no dailyCopy service', async () => {
-    const reportError = jest.fn();
-    const store = await startStore({ dailyCopy: null, errorReporter: { reportError } });
-    await store.actions.writeDailyCopy();
-
-    expect(store.getState().dailyCopyWrittenAt).toBeNull();
-    expect(reportError).not.toHaveBeenCalled();
-  });
-});
-
-test('a damaged document is not written as the daily copy', async () => {
-  const appData = { ...buildAppData({ treatments: [{}] }), payTerms: [] };
-  const { actions, services } = await startStore({ appData });
-
-  await actions.writeDailyCopy();
-
-  expect(await services.dailyCopy.read()).toBeNull();
 });

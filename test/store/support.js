@@ -61,3 +61,16 @@ export async function addExpense({ getState, actions }, amountYen) {
 export function listExpenseAmounts(appData) {
   return appData.expenses.map((expense) => expense.amountYen);
 }
+
+/** Resolves to the document of each earlier copy, newest first. */
+export function readEarlierCopies({ getState, actions }) {
+  return Promise.all(
+    getState().earlierCopies.map(
+      async ({ key }) => (await actions.recoverEarlierCopy(key)).appData,
+    ),
+  );
+}
+
+export async function listCopiedExpenseAmounts(store) {
+  return (await readEarlierCopies(store)).map(listExpenseAmounts);
+}

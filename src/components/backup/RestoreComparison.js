@@ -1,14 +1,13 @@
-import { formatAppDataSummary } from '../../presenters/backupCaptions';
 import DividedList from '../common/DividedList';
 import ListRow from '../common/ListRow';
 
-export default function RestoreComparison({ currentAppData, nextAppData }) {
+/** `rows` are `{ title, caption }`. */
+export default function RestoreComparison({ rows }) {
   return (
     <DividedList>
-      {currentAppData && (
-        <ListRow title="On this phone now" caption={formatAppDataSummary(currentAppData)} />
-      )}
-      <ListRow title="After restoring" caption={formatAppDataSummary(nextAppData)} />
+      {rows.map((row) => (
+        <ListRow key={row.title} {...row} />
+      ))}
     </DividedList>
   );
 }

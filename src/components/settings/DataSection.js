@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isBackupOverdue } from '../../domain/reports/backupReminder';
 import { useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
 import { formatLastBackup } from '../../presenters/backupCaptions';
+import { selectHasCopies } from '../../store/restoreActions';
 import { formatDateWithYear } from '../../utils/formatDate';
 import { useRestore } from '../backup/useRestore';
 import ListCard from '../common/ListCard';
@@ -13,7 +14,8 @@ export default function DataSection() {
   const navigation = useNavigation();
   const appData = useAppData();
   const today = useToday();
-  const replacedAt = useAppStore((state) => state.replacedAt);
+  const newestCopy = useAppStore((state) => state.earlierCopies[0]);
+  const hasCopies = useAppStore(selectHasCopies);
   const { restoreFromFile, undoRestore } = useRestore();
   return (
     <Section title="Your data">
@@ -31,12 +33,20 @@ export default function DataSection() {
           caption="Replace everything from a backup"
           onPress={restoreFromFile}
         />
-        {replacedAt && (
+        {newestCopy && (
           <ListRow
             icon="arrow-undo-outline"
             title="Undo last restore"
-            caption={`Bring back what was replaced on ${formatDateWithYear(replacedAt)}`}
-            onPress={undoRestore}
+            caption={`Bring back what was replaced on ${formatDateWithYear(newestCopy.replacedAt)}`}
+            onPress={() => undoRestore(newestCopy)}
+          />
+        )}
+        {hasCopies && (
+          <ListRow
+            icon="copy-outline"
+            title="Earlier copies"
+            caption="Kept on this phone, in case of a mistake"
+            onPress={() => navigation.navigate('EarlierCopies')}
           />
         )}
         <ListRow

@@ -1,21 +1,13 @@
 import { z } from 'zod';
 
-import { mapValues } from '../../utils/objects';
-import { getCollections } from './migrations';
+import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { idSchema, timestampSchema } from './schemas/fieldSchemas';
 
-function createCollectionSchema({ schema, isOptional }) {
-  return isOptional ? z.array(schema).optional() : z.array(schema);
-}
+export const metaSchema = z.object({
+  schemaVersion: z.int(),
+  activeWorkplaceId: idSchema.nullable(),
+  lastBackupAt: timestampSchema.nullable(),
+});
 
-/** Validates each record by itself. findIntegrityIssue checks the records against each other. */
-export function createAppDataSchema(schemaVersion) {
-  return z.object({
-    meta: z.object({
-      schemaVersion: z.literal(schemaVersion),
-      activeWorkplaceId: idSchema.nullable(),
-      lastBackupAt: timestampSchema.nullable(),
-    }),
-    ...mapValues(getCollections(schemaVersion), createCollectionSchema),
-  });
-}
+/** Returns the compiled schema of one record of `collection`, which is an entry of COLLECTIONS. */
+export const getRecordSchema = memoizeByIdentity((collection) => z.compile(collection.schema));

@@ -114,6 +114,24 @@ const RECORD_RULES = {
   ],
 };
 
+function createRules(appData, collectionName) {
+  const collection = getCollections(appData.meta.schemaVersion)[collectionName];
+  return [
+    ...createUniquenessRules(collection),
+    ...createWorkplaceRules(collection, appData),
+    ...createReferenceRules(collection, appData),
+    ...(RECORD_RULES[collectionName] ?? []),
+  ];
+}
+
+/** Returns the records of a collection that have no conflict. They have passed their schema. */
+export function listConsistentRecords(appData, collectionName) {
+  const rules = createRules(appData, collectionName);
+  return appData[collectionName].filter(
+    (record) => !rules.some(({ isViolatedBy }) => isViolatedBy(record, appData)),
+  );
+}
+
 /**
  * Returns the first conflict between the records of appData, which has passed its schema, as
  * { code, path } like a zod issue. Returns null when there is none.
@@ -127,15 +145,9 @@ export function findIntegrityIssue(appData) {
     return { code: 'invalid_active_workplace', path: ['meta', 'activeWorkplaceId'] };
   }
 
-  for (const [collectionName, collection] of Object.entries(getCollections(meta.schemaVersion))) {
+  for (const collectionName of Object.keys(getCollections(meta.schemaVersion))) {
     const records = appData[collectionName] ?? [];
-    const rules = [
-      ...createUniquenessRules(collection),
-      ...createWorkplaceRules(collection, appData),
-      ...createReferenceRules(collection, appData),
-      ...(RECORD_RULES[collectionName] ?? []),
-    ];
-    for (const { code, fieldName, isViolatedBy } of rules) {
+    for (const { code, fieldName, isViolatedBy } of createRules(appData, collectionName)) {
       const recordIndex = records.findIndex((record) => isViolatedBy(record, appData));
       if (recordIndex !== -1) return { code, path: [collectionName, recordIndex, fieldName] };
     }

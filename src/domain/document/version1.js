@@ -26,6 +26,14 @@ export const VERSION_1_COLLECTIONS = {
   },
 };
 
+/** Recognizes an unvalidated document that has lost its `meta` by the fields that only version 1 has. */
+export function hasVersion1Records({ attendances = [], payouts = [] }) {
+  return (
+    attendances.some((attendance) => attendance?.payTermsId !== undefined) ||
+    payouts.some((payout) => payout?.expectedYen !== undefined)
+  );
+}
+
 function groupByDate(records, workplaceId) {
   const workplaceRecords = records.filter((record) => record.workplaceId === workplaceId);
   return groupBy(workplaceRecords, (record) => record.date);

@@ -1,4 +1,4 @@
-import DailyCopyButton from '../../components/backup/DailyCopyButton';
+import CopyList from '../../components/backup/CopyList';
 import { useRestore } from '../../components/backup/useRestore';
 import Button from '../../components/common/Button';
 import StatusLayout from '../../components/layout/StatusLayout';
@@ -8,10 +8,10 @@ import { useFileSharing } from '../../hooks/useFileSharing';
 import { useOverlays } from '../../hooks/useOverlays';
 
 const STATUS_MESSAGES = {
-  unreadable: 'Nothing has been erased. Try again, or restore from a backup file.',
+  unreadable: 'Nothing has been erased. Try again, or see what can be recovered.',
   unsupportedSchemaVersion:
     'They were saved by a newer version of Tedori. Nothing has been erased. Update the app, then try again.',
-  empty: 'This phone’s storage lost them, but Tedori kept a daily copy that you can restore.',
+  empty: 'This phone’s storage lost them, but Tedori kept a copy that you can restore.',
 };
 
 const START_OVER_DIALOG = {
@@ -23,12 +23,11 @@ const START_OVER_DIALOG = {
   isDestructive: true,
 };
 
-export default function RecoveryScreen() {
-  const status = useAppStore((state) => state.status);
+function UnreadableRecords({ status }) {
   const today = useToday();
   const { loadStoredState, dumpStoredValues, resetAppData } = useActions();
   const { showDialog, showToast } = useOverlays();
-  const { restoreFromFile, restoreFromDailyCopy } = useRestore();
+  const { restoreFromFile, recoverRecords } = useRestore();
   const { shareFile } = useFileSharing();
   const runBusyTask = useBusyTask();
 
@@ -64,8 +63,11 @@ export default function RecoveryScreen() {
       title="We couldn’t open your records"
       message={STATUS_MESSAGES[status]}
     >
+      <CopyList />
       <Button label="Try again" onPress={retryLoad} />
-      <DailyCopyButton onPress={restoreFromDailyCopy} />
+      {status === 'unreadable' && (
+        <Button variant="outline" label="Recover what can be read" onPress={recoverRecords} />
+      )}
       <Button variant="outline" label="Restore from a backup" onPress={restoreFromFile} />
       {status !== 'empty' && (
         <Button variant="text" label="Save a copy of the damaged data" onPress={shareDamagedData} />
@@ -73,4 +75,26 @@ export default function RecoveryScreen() {
       <Button variant="dangerText" label="Start over" onPress={startOver} />
     </StatusLayout>
   );
+}
+
+function UnsavedRecords() {
+  const { declineDailyCopy } = useActions();
+  const { restoreDailyCopy } = useRestore();
+  return (
+    <StatusLayout
+      icon="copy-outline"
+      tone="warning"
+      title="Some records were not saved"
+      message="The daily copy has records that this phone’s storage does not. Restore it to get them back."
+    >
+      <CopyList />
+      <Button label="Restore the daily copy" onPress={restoreDailyCopy} />
+      <Button variant="text" label="Not now" onPress={declineDailyCopy} />
+    </StatusLayout>
+  );
+}
+
+export default function RecoveryScreen() {
+  const status = useAppStore((state) => state.status);
+  return status === 'loaded' ? <UnsavedRecords /> : <UnreadableRecords status={status} />;
 }

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import appConfig from '../../../app.json';
 import { createErrorReporter } from '../errorReporter';
 import { appearanceService } from './appearanceService';
@@ -22,8 +20,7 @@ export function createDeviceServices() {
     haptics: hapticsService,
     appearance: appearanceService,
     files: fileService,
-    // iOS has no daily copy because iCloud backs up the documents directory.
-    dailyCopy: Platform.OS === 'android' ? dailyCopyService : null,
+    dailyCopy: dailyCopyService,
     pdf: pdfService,
     authentication: authenticationService,
     screenCapture: screenCaptureService,

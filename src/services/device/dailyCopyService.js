@@ -1,11 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 // expo-file-system has no atomic replace: a move with `overwrite` deletes the destination first.
 // Each copy therefore gets a new sequence number, and older copies are deleted last.
-const COPY_NAME_PATTERN = /^\d+\.json$/;
+const COPY_NAME_PATTERN = /^\d+(\.committed)?\.json$/;
+const COMMITTED_SUFFIX = '.committed.json';
 
 function getDirectory() {
-  return new Directory(Paths.document, 'DailyCopy');
+  // iCloud copies the documents directory, and the records must not leave the phone.
+  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'DailyCopy');
 }
 
 function getSequenceNumber(file) {
@@ -28,12 +31,18 @@ export const dailyCopyService = {
     return newestCopy ? new Date(newestCopy.lastModified) : null;
   },
 
+  /** Resolves to the `isCommitted` that the copy was written with, without reading the file. */
+  async isCommitted() {
+    const [newestCopy] = listCopies();
+    return newestCopy?.name.endsWith(COMMITTED_SUFFIX) ?? false;
+  },
+
   async read() {
     const [newestCopy] = listCopies();
     return newestCopy ? newestCopy.text() : null;
   },
 
-  async write(text) {
+  async write(text, { isCommitted = false } = {}) {
     const oldCopies = listCopies();
     const sequenceNumber = oldCopies.length > 0 ? getSequenceNumber(oldCopies[0]) + 1 : 1;
     const directory = getDirectory();
@@ -41,7 +50,7 @@ export const dailyCopyService = {
 
     const temporaryFile = new File(directory, 'copy.tmp');
     temporaryFile.write(text);
-    temporaryFile.rename(`${sequenceNumber}.json`);
+    temporaryFile.rename(`${sequenceNumber}${isCommitted ? COMMITTED_SUFFIX : '.json'}`);
     oldCopies.forEach((file) => file.delete());
   },
 

@@ -1,10 +1,23 @@
-import { loadDocument } from './loadDocument';
+import { hasAppDataShape, SCHEMA_VERSION } from '../../domain/document/appData';
+import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
+import { getSchemaVersionStatus, migrateAppData } from '../../domain/document/migrations';
+import { recoverDocument } from '../../domain/document/recovery/recoverDocument';
+import { summarizeAppData } from '../../domain/document/summary';
+import { addReadTimeout } from './addReadTimeout';
+import { createEarlierCopies } from './earlierCopies';
 import { createPagedDocument } from './pagedDocument';
-import { createReplacedCopies, isRetained } from './replacedCopies';
-import { APP_DATA_KEY, getUnusedSlot } from './storageKeys';
+import { createRawDocument, toStoredValues } from './rawDocument';
+import { salvageRawDocument, salvageText } from './salvage';
+import { APP_DATA_KEY } from './storageKeys';
+import { ignoreError } from './storageValues';
 import { createTaskQueue } from './taskQueue';
 
 const WRITABLE_STATUSES = ['empty', 'loaded'];
+
+function copyAppData(appData) {
+  const rawDocument = createRawDocument(DATED_COLLECTION_NAMES, appData);
+  return { ...rawDocument, summary: summarizeAppData(appData), isDamaged: false };
+}
 
 /**
  * Persists appData in storage, an asynchronous { get, set, remove }. Operations run one at a time,
@@ -12,95 +25,132 @@ const WRITABLE_STATUSES = ['empty', 'loaded'];
  */
 export function createAppDataRepository(storage, { onLoadError } = {}) {
   const queue = createTaskQueue();
-  const mainDocument = createPagedDocument(storage, APP_DATA_KEY);
-  const replacedCopies = createReplacedCopies(storage);
+  const timedStorage = addReadTimeout(storage);
+  const mainDocument = createPagedDocument(timedStorage, {
+    rootKey: APP_DATA_KEY,
+    collectionNames: DATED_COLLECTION_NAMES,
+  });
+  const earlierCopies = createEarlierCopies(timedStorage, DATED_COLLECTION_NAMES);
+  // The status after the last load, restore or reset, and null before any.
+  let status = null;
 
-  // { status, replacedSlot } after the last load, restore or reset, and null before any.
-  // replacedSlot names the copy that an undo restores. It is stored in the main root, so that one
-  // write commits both the restored data and the copy of what it replaced.
-  let state = null;
+  async function readAppData(onMigrate) {
+    const stored = await mainDocument.readRoot();
+    if (stored === null) return { status: 'empty', appData: null };
 
-  async function loadAppData() {
-    const { status, content = {}, error } = await loadDocument(mainDocument);
-    if (error) onLoadError?.(error);
-    const { replacedSlot, ...appData } = content;
-    state = { status, replacedSlot };
-    return { status, appData: status === 'loaded' ? appData : null };
+    // Checked before the pages are read, because a newer version may lay them out differently.
+    const versionStatus = getSchemaVersionStatus(stored.root);
+    if (versionStatus === 'newer') return { status: 'unsupportedSchemaVersion', appData: null };
+    if (versionStatus === 'invalid') throw new TypeError('meta.schemaVersion is invalid');
+
+    const isCurrentVersion = stored.root.meta.schemaVersion === SCHEMA_VERSION;
+    // In schemaVersion 1, the root named its earlier copy in replacedSlot.
+    const { replacedSlot, ...content } = await mainDocument.readContent(stored, {
+      canReusePages: isCurrentVersion,
+    });
+    if (!isCurrentVersion) await onMigrate?.();
+    const appData = migrateAppData(content);
+    if (!hasAppDataShape(appData)) throw new TypeError('A collection of appData is malformed');
+    return { status: 'loaded', appData };
   }
 
-  async function assertWritable() {
-    const hasLoaded = state !== null;
-    const { status } = state ?? (await loadAppData());
-    if (!WRITABLE_STATUSES.includes(status)) {
-      if (!hasLoaded) {
-        // The caller never saw this status and will not load again, so the next save does.
-        state = null;
-      }
-      throw new Error(`Cannot save appData while the stored document's status is ${status}`);
-    }
+  async function loadAppData({ onMigrate } = {}) {
+    const result = await readAppData(onMigrate).catch((error) => {
+      onLoadError?.(error);
+      return { status: 'unreadable', appData: null };
+    });
+    status = result.status;
+    return result;
   }
 
   async function saveAppData(appData) {
-    await assertWritable();
-    await mainDocument.writeContent({ ...appData, replacedSlot: state.replacedSlot });
-  }
-
-  async function getReplacedSlot() {
-    return state ? state.replacedSlot : (await mainDocument.readRoot()).root?.replacedSlot;
-  }
-
-  async function replaceAppData(appData, { replacedAppData = null, replacedAt } = {}) {
-    let replacedSlot;
-    if (replacedAppData !== null) {
-      replacedSlot = getUnusedSlot(await getReplacedSlot());
-      await replacedCopies.writeCopy(replacedSlot, replacedAppData, replacedAt);
+    // If this first read fails, status stays null, so that the next save reads again.
+    status ??= (await readAppData()).status;
+    if (!WRITABLE_STATUSES.includes(status)) {
+      throw new Error(`Cannot save appData while the stored document's status is ${status}`);
     }
-    await mainDocument.writeContent({ ...appData, replacedSlot });
-    state = { status: 'loaded', replacedSlot };
-    await replacedCopies.removeCopies(({ slot }) => slot !== replacedSlot);
+    await mainDocument.writeContent(appData);
   }
 
-  /** Like getReplacedSlot, but an unreadable root means that there is nothing to undo. */
-  function findReplacedSlot() {
-    return getReplacedSlot().catch(() => undefined);
+  async function recoverAppData({ salvage, otherDocuments = [] } = {}) {
+    const copies = await earlierCopies.listCopies();
+    return recoverDocument(salvage ?? salvageRawDocument(await mainDocument.inspectStorage()), [
+      ...otherDocuments,
+      ...copies.map(({ rootText }) => salvageText(rootText).content),
+    ]);
   }
 
-  async function getReplacedAt(now) {
-    if (state === null || WRITABLE_STATUSES.includes(state.status)) {
-      await replacedCopies.removeCopies(({ replacedAt }) => !isRetained(replacedAt, now));
+  /** Resolves to a copy of whatever is stored, or to null if nothing is. */
+  async function copyStoredDocument() {
+    const { hasFailedRead, ...rawDocument } = await mainDocument.inspectStorage();
+    if (hasFailedRead) throw new Error('Cannot copy the stored document: a read failed');
+    if (rawDocument.rootText === null && rawDocument.pages.length === 0) return null;
+    const summary = summarizeAppData(salvageRawDocument(rawDocument).content);
+    return { ...rawDocument, summary, isDamaged: true };
+  }
+
+  async function createCopies({ currentAppData, otherAppData }) {
+    const currentCopy = currentAppData ? copyAppData(currentAppData) : await copyStoredDocument();
+    return [otherAppData && copyAppData(otherAppData), currentCopy].filter(Boolean);
+  }
+
+  async function replaceAppData(appData, copyOptions = null) {
+    if (!WRITABLE_STATUSES.includes(status)) await mainDocument.inspectStorage();
+    const copies = copyOptions ? await createCopies(copyOptions) : [];
+    const addedCopies = [];
+    try {
+      for (const copy of copies) {
+        addedCopies.push(await earlierCopies.addCopy(copy, copyOptions.replacedAt));
+      }
+      await mainDocument.writeContent(appData);
+    } catch (error) {
+      // Until the write is rolled back, it may be committed, and then the copies are needed.
+      await mainDocument
+        .rollBackWrite()
+        .then(() => earlierCopies.removeCopies(addedCopies), ignoreError);
+      throw error;
     }
-    const slot = await findReplacedSlot();
-    if (!slot) {
-      return null;
-    }
-    const { replacedAt } = await replacedCopies.inspectCopy(slot);
-    return isRetained(replacedAt, now) ? replacedAt : null;
+    status = 'loaded';
   }
 
-  async function loadReplacedAppData() {
-    const slot = await findReplacedSlot();
-    return slot ? replacedCopies.loadCopy(slot) : null;
+  async function salvageEarlierCopy(key) {
+    return salvageRawDocument(await earlierCopies.readCopy(key));
+  }
+
+  async function listEarlierCopies() {
+    const copies = await earlierCopies.listCopies();
+    return Promise.all(
+      copies.map(async ({ key, replacedAt, isDamaged, summary }) => ({
+        key,
+        replacedAt,
+        isDamaged,
+        summary: summary ?? summarizeAppData((await salvageEarlierCopy(key)).content),
+      })),
+    );
   }
 
   async function dumpStoredValues() {
-    return Object.fromEntries([
-      ...(await mainDocument.dumpEntries()),
-      ...(await replacedCopies.dumpEntries()),
-    ]);
+    return toStoredValues(APP_DATA_KEY, await mainDocument.inspectStorage());
   }
 
   async function resetAppData() {
     await mainDocument.removeContent();
-    state = { status: 'empty' };
-    await replacedCopies.removeCopies(() => true);
+    status = 'empty';
+    await earlierCopies.removeAllCopies();
   }
+
+  const enqueueCalls =
+    (operation) =>
+    (...args) =>
+      queue.enqueueTask(() => operation(...args));
 
   return {
     /**
      * Resolves to { status, appData } and never rejects or writes. status is 'empty', 'loaded',
-     * 'unreadable' or 'unsupportedSchemaVersion'; appData is null unless it is 'loaded'.
+     * 'unreadable' or 'unsupportedSchemaVersion'; appData is null unless it is 'loaded'. The optional
+     * onMigrate() is awaited before an older document is migrated.
      */
-    loadAppData: () => queue.enqueueTask(loadAppData),
+    loadAppData: enqueueCalls(loadAppData),
 
     /**
      * Resolves once appData, or the argument of a later call, is committed. After an 'unreadable'
@@ -109,24 +159,28 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
     saveAppData: (appData) => queue.enqueueLatestTask(() => saveAppData(appData)),
 
     /**
-     * The confirmed restore, or its undo; allowed after any load. options.replacedAppData, unless
-     * null, becomes the data that an undo restores, with the ISO time options.replacedAt.
+     * Resolves to the result of recoverDocument for options.salvage, by default of the stored document.
+     * The earlier copies follow options.otherDocuments. It writes nothing.
      */
-    replaceAppData: (appData, options) => queue.enqueueTask(() => replaceAppData(appData, options)),
+    recoverAppData: enqueueCalls(recoverAppData),
 
     /**
-     * Resolves to the ISO time of the restore that can be undone at the Date now, or null, and
-     * removes replaced data that is over 7 days old. Never rejects.
+     * The confirmed restore; allowed after any load. With copyOptions, it first keeps earlier copies of
+     * any `otherAppData`, and of `currentAppData` or else whatever is stored, with the ISO time
+     * `replacedAt`. When it rejects, it has freed what it wrote.
      */
-    getReplacedAt: (now) => queue.enqueueTask(() => getReplacedAt(now)),
+    replaceAppData: enqueueCalls(replaceAppData),
 
-    /** Resolves to the data that the last restore replaced, or null if none can be read. */
-    loadReplacedAppData: () => queue.enqueueTask(loadReplacedAppData),
+    /** Resolves to a { key, replacedAt, isDamaged, summary } for each copy, newest first. */
+    listEarlierCopies,
+    salvageEarlierCopy: enqueueCalls(salvageEarlierCopy),
+    removeEarlierCopy: enqueueCalls(earlierCopies.removeCopy),
+    pruneEarlierCopies: enqueueCalls(earlierCopies.pruneCopies),
 
-    /** Resolves to { [key]: text } for each root and page that can be read. Never rejects. */
-    dumpStoredValues: () => queue.enqueueTask(dumpStoredValues),
+    /** Resolves to { [key]: text } for the root and each page that can be read. Never rejects. */
+    dumpStoredValues: enqueueCalls(dumpStoredValues),
 
-    /** The confirmed start over: removes the document and any replaced data, and allows saves. */
-    resetAppData: () => queue.enqueueTask(resetAppData),
+    /** The confirmed start over: removes the document and the earlier copies, and allows saves. */
+    resetAppData: enqueueCalls(resetAppData),
   };
 }

@@ -1,49 +1,41 @@
-import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
-import { createPageTable, listPages } from './pageTable';
-import { getPageKey, getUnusedSlot, SLOTS } from './storageKeys';
-import { probeKey } from './storageValues';
+import { createRange } from '../../utils/arrays';
+import { getPageKey, SLOTS } from './storageKeys';
+import { settleRead } from './storageValues';
 
-/** Page indexes read at a time. A batch without a page ends the scan; shorter gaps do not. */
-const BATCH_PAGE_COUNT = 10;
-
-function probeBatch(storage, rootKey, collectionName, startIndex) {
-  const pages = Array.from({ length: BATCH_PAGE_COUNT }).flatMap((_, offset) =>
-    SLOTS.map((slot) => ({ collectionName, pageIndex: startIndex + offset, slot })),
+/** Resolves to each of pages that exists or could not be read, with its `text` and `hasFailed`. */
+export async function readPages(storage, rootKey, pages) {
+  const results = await Promise.all(
+    pages.map(async (page) => ({
+      ...page,
+      ...(await settleRead(storage.get(getPageKey(rootKey, page)))),
+    })),
   );
-  return Promise.all(
-    pages.map(async (page) => ({ page, ...(await probeKey(storage, getPageKey(rootKey, page))) })),
-  );
+  return results.filter(({ text, hasFailed }) => text !== null || hasFailed);
 }
 
 /**
- * Finds the pages that follow those of pageTable by trying their keys, since storage cannot list
- * keys. Resolves to { probes, isComplete }: a { page, key, text, hasFailed } for each key that
- * exists or could not be read, in ascending order, and whether the end of each collection was seen.
+ * Like readPages, for the pages that follow those of pageTable, in ascending order. Storage cannot list
+ * its keys, so they are tried batchPageCount indexes at a time, until a batch has no page.
  */
-export async function scanPages(storage, rootKey, pageTable = createPageTable()) {
-  const probes = [];
-  let isComplete = true;
-  for (const collectionName of DATED_COLLECTION_NAMES) {
-    let startIndex = pageTable[collectionName].length;
-    let batch;
-    do {
-      batch = await probeBatch(storage, rootKey, collectionName, startIndex);
-      probes.push(...batch.filter(({ text, hasFailed }) => text !== null || hasFailed));
-      startIndex += BATCH_PAGE_COUNT;
-    } while (batch.some(({ text }) => text !== null));
-    isComplete &&= batch.some(({ hasFailed }) => !hasFailed);
+export async function scanPages(storage, rootKey, pageTable, batchPageCount = 10) {
+  async function scanCollection(collectionName, startIndex) {
+    const candidates = createRange(startIndex, batchPageCount).flatMap((pageIndex) =>
+      SLOTS.map((slot) => ({ collectionName, pageIndex, slot })),
+    );
+    const pages = await readPages(storage, rootKey, candidates);
+    if (pages.every(({ hasFailed }) => hasFailed)) return pages;
+    return [...pages, ...(await scanCollection(collectionName, startIndex + batchPageCount))];
   }
-  return { probes, isComplete };
+
+  const pagesByCollection = await Promise.all(
+    Object.entries(pageTable).map(([name, pages]) => scanCollection(name, pages.length)),
+  );
+  return pagesByCollection.flat();
 }
 
-/** Resolves to each page key that may exist but is not in pageTable, in ascending order. */
-export async function findUnlistedKeys(storage, rootKey, pageTable) {
-  const { probes, isComplete } = await scanPages(storage, rootKey, pageTable);
-  if (!isComplete) {
-    throw new Error(`Could not scan the pages of ${rootKey}: reads are failing`);
+/** Descending, so that an interruption leaves no gap that hides the rest from the next scan. */
+export async function removePages(storage, rootKey, ascendingPages) {
+  for (const page of [...ascendingPages].reverse()) {
+    await storage.remove(getPageKey(rootKey, page));
   }
-  const unusedSlotKeys = listPages(pageTable).map((page) =>
-    getPageKey(rootKey, { ...page, slot: getUnusedSlot(page.slot) }),
-  );
-  return [...unusedSlotKeys, ...probes.map(({ key }) => key)];
 }

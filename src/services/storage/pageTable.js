@@ -1,39 +1,39 @@
 /**
- * A page table maps the name of a dated collection to its pages, in order. A page is
+ * A page table maps the name of a paged collection to its pages, in order. A page is
  * { collectionName, pageIndex, slot, records }; records is absent until the page has been read.
  * In the root, the table is stored as pageSlots, one letter a page: { treatments: 'aab' }.
  */
 import { z } from 'zod';
 
-import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
+import { mapValues, pickBy } from '../../utils/objects';
 import { getUnusedSlot } from './storageKeys';
 
-const PAGE_RECORD_COUNT = 200;
+export const PAGE_RECORD_COUNT = 200;
 
 const rootSchema = z.object({
   meta: z.object({}),
-  pageSlots: z
-    .partialRecord(z.enum(DATED_COLLECTION_NAMES), z.string().regex(/^[ab]+$/))
-    .optional(),
+  pageSlots: z.record(z.string(), z.string().regex(/^[ab]+$/)).default({}),
 });
 
-/** Returns the table that holds each of pages at its pageIndex. */
-export function createPageTable(pages = []) {
-  const pageTable = Object.fromEntries(DATED_COLLECTION_NAMES.map((name) => [name, []]));
+/** Returns the table of collectionNames that holds each of pages at its pageIndex. */
+export function createPageTable(collectionNames, pages = []) {
+  const pageTable = Object.fromEntries(collectionNames.map((name) => [name, []]));
   for (const page of pages) {
     pageTable[page.collectionName][page.pageIndex] = page;
   }
   return pageTable;
 }
 
-/** Returns the table that root lists. Throws when root is malformed. */
-export function parsePageTable(root) {
-  const { pageSlots = {} } = rootSchema.parse(root);
-  return createPageTable(
-    Object.entries(pageSlots).flatMap(([collectionName, slots]) =>
-      [...slots].map((slot, pageIndex) => ({ collectionName, pageIndex, slot })),
-    ),
+/** Returns the table that root lists, or null when root is malformed. */
+export function parsePageTable(collectionNames, root) {
+  const pageSlots = rootSchema.safeParse(root).data?.pageSlots;
+  if (!pageSlots || !Object.keys(pageSlots).every((name) => collectionNames.includes(name))) {
+    return null;
+  }
+  const pages = Object.entries(pageSlots).flatMap(([collectionName, slots]) =>
+    [...slots].map((slot, pageIndex) => ({ collectionName, pageIndex, slot })),
   );
+  return createPageTable(collectionNames, pages);
 }
 
 export function listPages(pageTable) {
@@ -61,12 +61,11 @@ function hasSameRecords(pageRecords, records, startIndex) {
 
 /** Returns the table for content. It shares unchanged pages; a changed one gets its unused slot. */
 export function planPageTable(content, storedPageTable) {
-  const pageTable = createPageTable();
-  for (const collectionName of DATED_COLLECTION_NAMES) {
+  return mapValues(storedPageTable, (storedPages, collectionName) => {
     const records = content[collectionName] ?? [];
     const pageCount = Math.floor(records.length / PAGE_RECORD_COUNT);
-    pageTable[collectionName] = Array.from({ length: pageCount }, (_, pageIndex) => {
-      const storedPage = storedPageTable[collectionName][pageIndex];
+    return Array.from({ length: pageCount }, (_, pageIndex) => {
+      const storedPage = storedPages[pageIndex];
       const startIndex = pageIndex * PAGE_RECORD_COUNT;
       if (storedPage?.records && hasSameRecords(storedPage.records, records, startIndex)) {
         return storedPage;
@@ -78,25 +77,27 @@ export function planPageTable(content, storedPageTable) {
         records: records.slice(startIndex, startIndex + PAGE_RECORD_COUNT),
       };
     });
-  }
-  return pageTable;
+  });
 }
 
 function listPagedCollections(pageTable) {
   return Object.entries(pageTable).filter(([, pages]) => pages.length > 0);
 }
 
-/** Returns content without the records that are in pages, and with pageSlots if there are any. */
+/**
+ * Returns content without the records that are in pages, and with pageSlots if there are any. The
+ * paged collections come last, so that a truncated root loses nothing that their pages depend on.
+ */
 export function buildRoot(content, pageTable) {
-  const root = { ...content, pageSlots: undefined };
-  for (const [collectionName, pages] of listPagedCollections(pageTable)) {
-    root[collectionName] = content[collectionName].slice(pages.length * PAGE_RECORD_COUNT);
-    root.pageSlots = {
-      ...root.pageSlots,
-      [collectionName]: pages.map(({ slot }) => slot).join(''),
-    };
-  }
-  return root;
+  const pagesByName = Object.fromEntries(listPagedCollections(pageTable));
+  if (Object.keys(pagesByName).length === 0) return content;
+  return {
+    ...pickBy(content, (_, name) => !(name in pagesByName)),
+    ...mapValues(pagesByName, (pages, name) =>
+      content[name].slice(pages.length * PAGE_RECORD_COUNT),
+    ),
+    pageSlots: mapValues(pagesByName, (pages) => pages.map(({ slot }) => slot).join('')),
+  };
 }
 
 /** The inverse of buildRoot. Throws when a page or the root's remainder is incomplete. */

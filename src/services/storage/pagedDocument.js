@@ -1,4 +1,4 @@
-import { findUnlistedKeys, scanPages } from './pageScan';
+import { removePages, scanPages } from './pageScan';
 import {
   assembleContent,
   buildRoot,
@@ -8,8 +8,9 @@ import {
   planPageTable,
   subtractPages,
 } from './pageTable';
-import { getPageKey } from './storageKeys';
-import { probeKey, serializeValue } from './storageValues';
+import { getPageTable, readRawDocument } from './rawDocument';
+import { getPageKey, getUnusedSlot } from './storageKeys';
+import { ignoreError, serializeValue, settleRead } from './storageValues';
 
 /**
  * The root while there is no document but pages may exist: during a first write and a removal.
@@ -18,156 +19,142 @@ import { probeKey, serializeValue } from './storageValues';
 const EMPTY_ROOT_TEXT = '{"isEmpty":true}';
 
 /**
- * Stores one document as a root under rootKey and its pages. Writing the root is the commit.
- * The caller runs one operation at a time.
+ * Stores one document as a root under rootKey, and the overflow of collectionNames as pages. Writing
+ * the root is the commit. The caller runs one operation at a time.
  */
-export function createPagedDocument(storage, rootKey) {
-  // { pageTable, shouldWriteEmptyRoot } for what is stored, or null while that is unknown.
-  let layout = null;
-  // { rootText, layout } of a root write that reported failure, and may still have been committed.
-  let unconfirmedCommit = null;
+export function createPagedDocument(storage, location) {
+  const { rootKey, collectionNames } = location;
+  const emptyPageTable = createPageTable(collectionNames);
+
+  // The { rootText, pageTable } that is known to be stored, or null before it has been read.
+  let committed = null;
+  // A root write that reported failure may or may not have been stored. A read cannot tell, because
+  // iOS answers it from a cache of the attempt. Only writing the root again settles it.
+  let isRootUncertain = false;
   // An earlier process may have stopped before its clean-up.
-  let shouldScanForOrphanedPages = true;
+  let mayHaveOrphanedPages = true;
 
-  /** Resolves to { hasRootKey, root }; root is undefined without a document. Reads no page. */
+  async function readRootText() {
+    return isRootUncertain ? committed.rootText : ((await storage.get(rootKey)) ?? null);
+  }
+
+  /** Resolves to { root, rootText }, or to null without a document. Rejects when it is damaged. */
   async function readRoot() {
-    const rootText = (await storage.get(rootKey)) ?? null;
-    return {
-      hasRootKey: rootText !== null,
-      root: rootText === null || rootText === EMPTY_ROOT_TEXT ? undefined : JSON.parse(rootText),
-    };
+    if (!isRootUncertain) committed = null;
+    const rootText = await readRootText();
+    if (rootText !== null && rootText !== EMPTY_ROOT_TEXT) {
+      return { root: JSON.parse(rootText), rootText };
+    }
+    if (rootText === null && (await scanPages(storage, rootKey, emptyPageTable)).length > 0) {
+      throw new Error(`${rootKey} is absent, but may have pages`);
+    }
+    committed = { rootText, pageTable: emptyPageTable };
+    return null;
   }
 
-  /** Resolves to false only when it is certain that no page is stored. */
-  async function hasPages() {
-    const { probes } = await scanPages(storage, rootKey);
-    return probes.length > 0;
-  }
-
-  /** Resolves to the whole document of root. Rejects when a page is missing or malformed. */
-  async function readContent(root) {
+  /**
+   * Resolves to the whole document of a result of readRoot. Rejects when a page is missing or malformed.
+   * Unless canReusePages is true, the next write replaces every page, changed or not.
+   */
+  async function readContent({ root, rootText }, { canReusePages }) {
+    const listedPageTable = parsePageTable(collectionNames, root);
+    if (!listedPageTable) throw new TypeError(`${rootKey} has malformed pageSlots`);
     const pages = await Promise.all(
-      listPages(parsePageTable(root)).map(async (page) => ({
+      listPages(listedPageTable).map(async (page) => ({
         ...page,
         records: JSON.parse(await storage.get(getPageKey(rootKey, page))),
       })),
     );
-    const pageTable = createPageTable(pages);
+    const pageTable = createPageTable(collectionNames, pages);
     const content = assembleContent(root, pageTable);
-    setLayout({ pageTable, shouldWriteEmptyRoot: false });
+    committed = { rootText, pageTable: canReusePages ? pageTable : listedPageTable };
     return content;
   }
 
-  function setLayout(nextLayout) {
-    layout = nextLayout;
-    unconfirmedCommit = null;
-  }
-
-  /** Makes the next write trust nothing that was read or written before. */
-  function invalidateLayout() {
-    setLayout(null);
-    shouldScanForOrphanedPages = true;
-  }
-
-  /** Finds the slots in use, also in a damaged document, so that a failed write preserves them. */
-  async function discoverLayout() {
-    const rootProbe = await probeKey(storage, rootKey);
-    try {
-      return { pageTable: parsePageTable(JSON.parse(rootProbe.text)), shouldWriteEmptyRoot: false };
-    } catch {
-      const { probes, isComplete } = await scanPages(storage, rootKey);
-      const isEmpty = rootProbe.text === null && !rootProbe.hasFailed && probes.length === 0;
-      // After an incomplete scan any slot may be live, and the old root would load a mixture.
-      return {
-        pageTable: createPageTable(probes.map(({ page }) => page)),
-        shouldWriteEmptyRoot: isEmpty || !isComplete,
-      };
+  /**
+   * Resolves to the stored raw document, damaged or not, with `hasFailedRead`. After it, the next
+   * write reuses no page and overwrites none of those that it found.
+   */
+  async function inspectStorage() {
+    const { text: rootText, hasFailed } = await settleRead(readRootText());
+    const rawDocument =
+      rootText === EMPTY_ROOT_TEXT
+        ? { rootText: null, pages: [] }
+        : await readRawDocument(storage, location, rootText);
+    const hasFailedPageRead = rawDocument.pages.some((page) => page.hasFailed);
+    const pageTable = getPageTable(collectionNames, rawDocument);
+    if (!hasFailed) {
+      committed = { rootText, pageTable };
+    } else if (!hasFailedPageRead) {
+      committed ??= { rootText: EMPTY_ROOT_TEXT, pageTable };
     }
+    mayHaveOrphanedPages = true;
+    return { ...rawDocument, hasFailedRead: hasFailed || hasFailedPageRead };
   }
 
-  async function resolveLayout() {
-    if (layout === null) {
-      return discoverLayout();
-    }
-    if (unconfirmedCommit) {
-      const isCommitted = (await storage.get(rootKey)) === unconfirmedCommit.rootText;
-      setLayout(isCommitted ? unconfirmedCommit.layout : layout);
-    }
-    return layout;
+  async function commitRoot({ rootText, pageTable }) {
+    isRootUncertain = committed !== null;
+    await (rootText === null ? storage.remove(rootKey) : storage.set(rootKey, rootText));
+    isRootUncertain = false;
+    committed = { rootText, pageTable };
   }
 
-  async function commitRoot(rootText, pageTable) {
-    unconfirmedCommit = { rootText, layout: { pageTable, shouldWriteEmptyRoot: false } };
-    await storage.set(rootKey, rootText);
-    setLayout(unconfirmedCommit.layout);
+  function commitEmptyRoot() {
+    return commitRoot({ rootText: EMPTY_ROOT_TEXT, pageTable: emptyPageTable });
   }
 
-  // Descending, so that an interruption leaves no gap that hides the rest from the next scan.
-  async function removeKeys(ascendingKeys) {
-    for (const key of [...ascendingKeys].reverse()) {
-      await storage.remove(key);
-    }
+  /** Removes orphanedPages, or by default every page that the committed root does not list. */
+  async function removeOrphanedPages(orphanedPages) {
+    const { pageTable } = committed;
+    const pages = orphanedPages ?? [
+      ...listPages(pageTable).map((page) => ({ ...page, slot: getUnusedSlot(page.slot) })),
+      ...(await scanPages(storage, rootKey, pageTable)),
+    ];
+    await removePages(storage, rootKey, pages);
+    mayHaveOrphanedPages = false;
   }
 
-  /** Stores content. Rejects unless the commit is confirmed. */
+  /** Stores content, after one of the reads above. Rejects unless the commit is confirmed. */
   async function writeContent(content) {
-    const { pageTable: storedPageTable, shouldWriteEmptyRoot } = await resolveLayout();
+    if (isRootUncertain) await commitRoot(committed);
+    // When reads fail, any slot may be in use, and an interruption would leave a mixture to load.
+    if (committed === null) await commitEmptyRoot();
+
+    const storedPageTable = committed.pageTable;
     const pageTable = planPageTable(content, storedPageTable);
     const changedPages = subtractPages(pageTable, storedPageTable);
+    const orphanedPages = mayHaveOrphanedPages ? null : subtractPages(storedPageTable, pageTable);
     const rootText = serializeValue(buildRoot(content, pageTable));
+    const isFirstWrite = committed.rootText === null && listPages(storedPageTable).length === 0;
 
-    const mayHaveOrphanedPages = shouldScanForOrphanedPages;
-    shouldScanForOrphanedPages = true;
-    if (shouldWriteEmptyRoot && changedPages.length > 0) {
-      await storage.set(rootKey, EMPTY_ROOT_TEXT);
-    }
+    mayHaveOrphanedPages = true;
+    if (isFirstWrite && changedPages.length > 0) await commitEmptyRoot();
     for (const page of changedPages) {
       await storage.set(getPageKey(rootKey, page), serializeValue(page.records));
     }
-    await commitRoot(rootText, pageTable);
+    await commitRoot({ rootText, pageTable });
+    await removeOrphanedPages(orphanedPages).catch(ignoreError);
+  }
 
-    try {
-      await removeKeys(
-        mayHaveOrphanedPages
-          ? await findUnlistedKeys(storage, rootKey, pageTable)
-          : subtractPages(storedPageTable, pageTable).map((page) => getPageKey(rootKey, page)),
-      );
-      shouldScanForOrphanedPages = false;
-    } catch {
-      // The write is committed. The next one scans for what this one left.
-    }
+  /** After a failed write, makes sure that it is not committed, and frees what it wrote. */
+  async function rollBackWrite() {
+    if (isRootUncertain) await commitRoot(committed);
+    if (committed) await removeOrphanedPages();
   }
 
   /** Commits the absence of the document, then removes its keys. */
   async function removeContent() {
-    const pageTable = createPageTable();
-    shouldScanForOrphanedPages = true;
-    await commitRoot(EMPTY_ROOT_TEXT, pageTable);
-    invalidateLayout();
+    const { pages } = await inspectStorage();
+    mayHaveOrphanedPages = true;
+    await commitEmptyRoot();
     try {
-      await removeKeys(await findUnlistedKeys(storage, rootKey, pageTable));
-      await storage.remove(rootKey);
+      await removePages(storage, rootKey, pages);
+      await removeOrphanedPages();
+      await commitRoot({ rootText: null, pageTable: emptyPageTable });
     } catch {
       // The empty root stays, and the next write or removal scans for the pages.
     }
   }
 
-  /** Resolves to [key, text] for the root and each page that can be read. Never rejects. */
-  async function dumpEntries() {
-    const rootProbe = await probeKey(storage, rootKey);
-    const { probes } = await scanPages(storage, rootKey);
-    return [rootProbe, ...probes]
-      .filter(({ text }) => text !== null)
-      .map(({ key, text }) => [key, text]);
-  }
-
-  return {
-    readRoot,
-    hasPages,
-    readContent,
-    invalidateLayout,
-    writeContent,
-    removeContent,
-    dumpEntries,
-  };
+  return { readRoot, readContent, inspectStorage, writeContent, rollBackWrite, removeContent };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { addReadTimeout } from './addReadTimeout';
 import { PREFERENCES_KEY } from './storageKeys';
 import { createTaskQueue } from './taskQueue';
 
@@ -22,7 +23,7 @@ export function createPreferencesRepository(storage) {
   /** Rejects on a failed read or a corrupt value, since the defaults would turn the lock off. */
   function readPreferences() {
     return queue.enqueueTask(async () => {
-      const text = await storage.get(PREFERENCES_KEY);
+      const text = await addReadTimeout(storage).get(PREFERENCES_KEY);
       return preferencesSchema.parse(JSON.parse(text ?? '{}'));
     });
   }

@@ -1,25 +1,34 @@
+import { exceedsByteCount } from '../../utils/exceedsByteCount';
+
 /** Android writes a row over 2 MB without an error, and then cannot read it. */
 const MAX_VALUE_BYTES = 1_900_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** Returns value as JSON text. Throws RangeError when its UTF-8 size exceeds MAX_VALUE_BYTES. */
 export function serializeValue(value) {
   const text = JSON.stringify(value);
-  // Text of the usual length fits whatever its characters are, so it is not encoded.
-  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES) {
-    const byteCount = new TextEncoder().encode(text).length;
-    if (byteCount > MAX_VALUE_BYTES) {
-      throw new RangeError(`value must be at most ${MAX_VALUE_BYTES} bytes, received ${byteCount}`);
-    }
+  if (exceedsByteCount(text, MAX_VALUE_BYTES)) {
+    throw new RangeError(`value must serialize to at most ${MAX_VALUE_BYTES} bytes`);
   }
   return text;
 }
 
-/** Reads key and never rejects. text is null when the key is absent or the read has failed. */
-export async function probeKey(storage, key) {
+/** Returns the JSON value in text, or null when text is null or malformed. */
+export function parseValue(text) {
   try {
-    return { key, text: (await storage.get(key)) ?? null, hasFailed: false };
+    return JSON.parse(text);
   } catch {
-    return { key, text: null, hasFailed: true };
+    return null;
   }
 }
+
+/** Awaits the result of storage.get. text is null when the key is absent or the read has failed. */
+export async function settleRead(readPromise) {
+  try {
+    return { text: (await readPromise) ?? null, hasFailed: false };
+  } catch {
+    return { text: null, hasFailed: true };
+  }
+}
+
+/** For the rejection of a clean-up that a later operation repeats. */
+export function ignoreError() {}

@@ -4,13 +4,14 @@ import {
   InvalidBackupError,
   parseBackup,
   serializeBackup,
-  summarizeAppData,
+  serializeRestorableBackup,
 } from '../../../src/domain/document/backup';
 import { describeIssue } from '../../../src/presenters/describeIssue';
 import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
 const [{ appData: basicBackup }] = REFERENCE_FIXTURES;
 const backupText = serializeBackup(basicBackup);
+const OTHER_FILE_REASON = 'It is another kind of file, or it was not saved as UTF-8 text.';
 
 function getRejectionReason(text) {
   try {
@@ -40,8 +41,10 @@ describe('parseBackup', () => {
   test.each([
     ['an empty file', '', 'It is empty.'],
     ['a truncated file', backupText.slice(0, 5000), 'It is incomplete or damaged.'],
-    ['a CSV file', '\uFEFFdate,workplace\r\n2026-10-01,Hinoki\r\n', 'It is another kind of file.'],
-    ['an image', '\uFFFDPNG\r\n\u001A\n\u0000\u0000', 'It is another kind of file.'],
+    ['a CSV file', '\uFEFFdate,workplace\r\n2026-10-01,Hinoki\r\n', OTHER_FILE_REASON],
+    ['UTF-16', Buffer.from(`\uFEFF${backupText}`, 'utf16le').toString(), OTHER_FILE_REASON],
+    ['UTF-16 without a BOM', Buffer.from(backupText, 'utf16le').toString(), OTHER_FILE_REASON],
+    ['an image', '\uFFFDPNG\r\n\u001A\n\u0000\u0000', OTHER_FILE_REASON],
     [
       'a newer version',
       '{"meta":{"schemaVersion":999}}',
@@ -67,6 +70,12 @@ describe('parseBackup', () => {
     expect(getRejectionReason(text)).toBe('It has no Tedori backup version that this app knows.');
   });
 
+  test('rejects 400,000 empty treatments at the first', () => {
+    const text = serializeBackup({ ...basicBackup, treatments: Array(400_000).fill({}) });
+
+    expect(getRejectionReason(text)).toBe('Treatment 1 has a missing or invalid ID.');
+  });
+
   test('does not quote malformed text in the error message', () => {
     expect(() => parseBackup('{"name": Hinoki}')).toThrow(/^Backup text is not valid JSON$/);
   });
@@ -82,28 +91,27 @@ describe('assertBackupSize', () => {
   });
 });
 
-describe('summarizeAppData', () => {
-  test('counts workplaces, treatments and expenses', () => {
-    expect(summarizeAppData(basicBackup)).toMatchObject({
-      workplaceCount: 2,
-      treatmentCount: 30,
-      expenseCount: 6,
-    });
+describe('serializeRestorableBackup', () => {
+  const [treatment] = basicBackup.treatments;
+
+  test('returns the text of a valid document', () => {
+    expect(serializeRestorableBackup(basicBackup)).toBe(backupText);
   });
 
-  test.each(['treatments', 'expenses', 'attendances'])(
-    'finds the last date in unsorted %s',
-    (collectionName) => {
-      const appData = {
-        ...basicBackup,
-        [collectionName]: [{ date: '2030-05-02' }, { date: '2030-05-01' }],
-      };
+  test.each([{ startTime: '25:00' }, { payTermsId: 'unknown' }])(
+    'rejects a treatment with %j',
+    (fields) => {
+      const appData = { ...basicBackup, treatments: [{ ...treatment, ...fields }] };
 
-      expect(summarizeAppData(appData).lastRecordDate).toBe('2030-05-02');
+      expect(() => serializeRestorableBackup(appData)).toThrow(InvalidBackupError);
     },
   );
 
-  test('has a null lastRecordDate without records', () => {
-    expect(summarizeAppData(createEmptyAppData()).lastRecordDate).toBeNull();
+  test('rejects a document of over 50 MB in UTF-8', () => {
+    const treatments = Array(50_000).fill({ ...treatment, note: 'あ'.repeat(200) });
+
+    expect(() => serializeRestorableBackup({ ...basicBackup, treatments })).toThrow(
+      'at most 52428800 bytes',
+    );
   });
 });

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { getMonth, getYear } from '../../../src/domain/dates';
 import * as backups from '../../../src/domain/document/backup';
+import { summarizeAppData } from '../../../src/domain/document/summary';
 import { deleteAttendance, saveAttendance } from '../../../src/domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../../../src/domain/edits/expenses';
 import * as menu from '../../../src/domain/edits/menu';
@@ -90,7 +91,7 @@ function readDate(appData, { date, workplaceId }) {
 
 function runReaders(appData) {
   return [
-    backups.summarizeAppData(appData),
+    summarizeAppData(appData),
     [countDaysSinceBackup, isBackupOverdue].map((read) => read(appData, TODAY)),
     appData.treatments.map((treatment) => previewTreatment(appData, treatment)),
     [...appData.treatments, ...appData.expenses].map((record) => readDate(appData, record)),

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { createDeviceServices } from '../../../src/services/device/createDeviceServices';
 import { dailyCopyService } from '../../../src/services/device/dailyCopyService';
 import { createFakeServices } from '../../fakes/createFakeServices';
@@ -13,10 +11,8 @@ test('has the same services as createFakeServices', () => {
   expect(Object.keys(createDeviceServices())).toEqual(Object.keys(fakeServices));
 });
 
-test('has a daily copy only on Android', () => {
-  expect(createDeviceServices().dailyCopy).toBe(
-    Platform.select({ android: dailyCopyService, ios: null }),
-  );
+test('has a daily copy', () => {
+  expect(createDeviceServices().dailyCopy).toBe(dailyCopyService);
 });
 
 test('creates ids with expo-crypto', () => {

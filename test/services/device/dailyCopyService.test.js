@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { dailyCopyService } from '../../../src/services/device/dailyCopyService';
+
+const PARENT_DIRECTORY = Platform.select({ android: Paths.document, ios: Paths.cache });
 
 async function writeWithFailureIn(methodName, text) {
   jest.spyOn(File.prototype, methodName).mockImplementationOnce(() => {
@@ -25,11 +28,11 @@ test('takes the write time from the file', async () => {
   expect(await dailyCopyService.getWrittenAt()).toEqual(new Date('2026-10-23T12:40:00Z'));
 });
 
-test('keeps only the newest copy', async () => {
+test('keeps only the newest copy, where iCloud does not copy it', async () => {
   await dailyCopyService.write('old');
   await dailyCopyService.write('new');
 
-  const files = new Directory(Paths.document, 'DailyCopy').list();
+  const files = new Directory(PARENT_DIRECTORY, 'DailyCopy').list();
   expect(files.map((file) => file.textSync())).toEqual(['new']);
 });
 
@@ -56,4 +59,11 @@ test('reads null after remove', async () => {
   await dailyCopyService.remove();
 
   expect(await dailyCopyService.read()).toBeNull();
+});
+
+test.each([true, false])('remembers that isCommitted was %s', async (isCommitted) => {
+  await dailyCopyService.write('old', { isCommitted: !isCommitted });
+  await dailyCopyService.write('new', { isCommitted });
+
+  expect(await dailyCopyService.isCommitted()).toBe(isCommitted);
 });

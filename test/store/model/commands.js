@@ -6,9 +6,18 @@
 //   backupTexts       the backups that can be restored
 import * as fc from 'fast-check';
 
+import { createEmptyAppData } from '../../../src/domain/document/appData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
 import { dateArbitrary } from '../../domain/support/arbitraries';
-import { advanceClock, DAY_MS, HOUR_MS, launchStore, waitForStorage } from '../support';
+import {
+  advanceClock,
+  DAY_MS,
+  HOUR_MS,
+  launchStore,
+  readEarlierCopies,
+  waitForStorage,
+} from '../support';
+import { DAMAGE_FIELDS, damageStorage } from './damage';
 import { EDITS, selectItem } from './edits';
 import { expectModelMatch, expectOtherMonthsUnchanged, expectPlannedRecords } from './invariants';
 
@@ -24,13 +33,19 @@ async function recordSave(model, store, text) {
   recordWrite(model, model.current, isAcknowledged);
 }
 
-function getReplacedText({ replaced }, { clock }) {
-  return replaced && clock.getNow().getTime() <= replaced.expiryMs ? replaced.text : null;
+function isRetained({ expiryMs }, { clock }) {
+  return clock.getNow().getTime() <= expiryMs;
 }
 
-async function loadReplacedText({ getState, actions }) {
-  await actions.refreshReplacedAt();
-  return getState().replacedAt && serializeBackup(await actions.loadReplacedAppData());
+/** Returns the text that a document has after validation, which orders its keys. */
+function normalizeText(text) {
+  return serializeBackup({ ...createEmptyAppData(), ...parseBackup(text) });
+}
+
+async function listCopyTexts(store) {
+  store.storage.resumeCalls();
+  await store.actions.refreshEarlierCopies();
+  return (await readEarlierCopies(store)).map(serializeBackup);
 }
 
 async function applyEdit(model, { store }, values, createPlan) {
@@ -57,31 +72,39 @@ async function undoEdit(model, { store }) {
   model.undoText = null;
 }
 
-async function restoreText(model, store, backupText) {
+async function restoreText(model, store, backupText, failure) {
+  const oldestCopyText = (await listCopyTexts(store)).at(-1);
   const appData = parseBackup(backupText);
-  const text = serializeBackup(appData);
   const expiryMs = store.services.clock.getNow().getTime() + 7 * DAY_MS;
-  const version = { text, replaced: { text: model.current.text, expiryMs } };
+  const replaced = { text: normalizeText(model.current.text), expiryMs };
+  const version = { text: serializeBackup(appData), replaced };
+
+  if (failure) store.storage.stopAfterCalls(failure);
   const [{ status }] = await Promise.allSettled([store.actions.restoreAppData(appData)]);
   if (!store.storage.isStopped()) expect(status).toBe('fulfilled');
   recordWrite(model, version, status === 'fulfilled');
-  if (status === 'fulfilled') Object.assign(model, { current: version, undoText: null });
+  if (status === 'rejected') return;
+
+  Object.assign(model, { current: version, undoText: null });
+  const copyTexts = await listCopyTexts(store);
+  expect({
+    isNewestKept: copyTexts[0] === replaced.text,
+    isOldestKept: copyTexts.at(-1) === (oldestCopyText ?? replaced.text),
+    isWithinLimit: copyTexts.length <= 5,
+  }).toEqual({ isNewestKept: true, isOldestKept: true, isWithinLimit: true });
 }
 
 function createBackup(model) {
   model.backupTexts = [model.current.text, ...model.backupTexts];
 }
 
-function restoreBackup(model, { store }, { index }) {
-  return restoreText(model, store, selectItem(model.backupTexts, index));
+function restoreBackup(model, { store }, { index, failure }) {
+  return restoreText(model, store, selectItem(model.backupTexts, index), failure);
 }
 
-async function undoRestore(model, { store }, { failure }) {
-  store.storage.resumeCalls();
-  const text = await loadReplacedText(store);
-  expect(text === getReplacedText(model.current, store.services)).toBe(true);
-  if (failure) store.storage.stopAfterCalls(failure);
-  if (text) await restoreText(model, store, text);
+async function restoreEarlierCopy(model, { store }, { index, failure }) {
+  const text = selectItem(await listCopyTexts(store), index);
+  if (text) await restoreText(model, store, text, failure);
 }
 
 async function retrySave(model, { store }) {
@@ -99,9 +122,11 @@ async function restartApp(model, system) {
   services.storage.resumeCalls();
   system.store = await launchStore(services);
   const text = serializeBackup(system.store.getState().appData);
-  const replacedText = await loadReplacedText(system.store);
+  const copyTexts = await listCopyTexts(system.store);
+  const hasCopy = ({ replaced }) =>
+    !replaced || !isRetained(replaced, services) || copyTexts.includes(replaced.text);
   const loadedVersion = model.storableVersions.find(
-    (version) => version.text === text && getReplacedText(version, services) === replacedText,
+    (version) => version.text === text && hasCopy(version),
   );
 
   expect(loadedVersion).toBeDefined();
@@ -112,9 +137,35 @@ async function restartApp(model, system) {
   });
 }
 
-// A save makes a few storage calls. A restore, or the first save after a launch, makes hundreds.
+async function restoreAcrossRestarts(model, system, { indexes }) {
+  for (const index of indexes) {
+    await restoreBackup(model, system, { index });
+    await restartApp(model, system);
+  }
+}
+
+async function damageAndRecover(model, system, values) {
+  await restartApp(model, system);
+  const intactAppData = JSON.parse(normalizeText(model.current.text));
+  const damagedIds = damageStorage(system.memoryStorage, values);
+  const treatments = intactAppData.treatments.filter(({ id }) => !damagedIds.includes(id));
+  const text = serializeBackup({ ...intactAppData, treatments });
+
+  system.store = await launchStore(system.store.services);
+  const { appData, damage } = await system.store.actions.recoverCurrentData();
+  expect({
+    hasEveryIntactRecord: serializeBackup(appData) === text,
+    lostCount: damage?.lostCounts.treatments ?? 0,
+  }).toEqual({ hasEveryIntactRecord: true, lostCount: damagedIds.length });
+
+  // The copy of the damaged data recovers to the same text.
+  model.current = { ...model.current, text };
+  await restoreText(model, system.store, text);
+}
+
+// A save makes a few storage calls. A restore, or the first save after a launch, makes over 100.
 const failureArbitrary = fc.record({
-  callCount: fc.oneof({ arbitrary: fc.nat(4), weight: 3 }, fc.nat(350)),
+  callCount: fc.oneof({ arbitrary: fc.nat(4), weight: 3 }, fc.nat(30), fc.nat(150)),
   isFirstFailureApplied: fc.boolean(),
 });
 
@@ -147,7 +198,14 @@ export const commandArbitrary = fc.oneof(
   { weight: 3, arbitrary: createCommandArbitrary(undoEdit) },
   { weight: 1, arbitrary: createCommandArbitrary(createBackup) },
   { weight: 2, arbitrary: createCommandArbitrary(restoreBackup, { index: fc.nat(9) }) },
-  { weight: 2, arbitrary: createCommandArbitrary(undoRestore) },
+  { weight: 2, arbitrary: createCommandArbitrary(restoreEarlierCopy, { index: fc.nat(4) }) },
+  {
+    weight: 1,
+    arbitrary: createCommandArbitrary(restoreAcrossRestarts, {
+      indexes: fc.array(fc.nat(9), { minLength: 2, maxLength: 6 }),
+    }),
+  },
+  { weight: 3, arbitrary: createCommandArbitrary(damageAndRecover, DAMAGE_FIELDS) },
   { weight: 2, arbitrary: createCommandArbitrary(retrySave) },
   { weight: 2, arbitrary: createCommandArbitrary(advanceTime, { hourCount: fc.nat(300) }) },
   { weight: 3, arbitrary: createCommandArbitrary(restartApp) },

@@ -54,7 +54,7 @@ async function createInitialState(treatmentCount) {
 }
 
 test(
-  'no command sequence loses an acknowledged edit, changes another month or stores invalid data',
+  'no command sequence loses an acknowledged edit or an intact record, changes another month or stores invalid data',
   async () => {
     const property = fc.asyncProperty(
       fc.constantFrom(...TREATMENT_COUNTS),

@@ -1,26 +1,25 @@
-import { buildAppData, createHarness, failCalls, listKeys, REPLACED_AT } from './support';
+import {
+  buildAppData,
+  createHarness,
+  failCalls,
+  listKeys,
+  readEarlierCopies,
+  restoreAppData,
+} from './support';
 
 const oldAppData = buildAppData(450, 'old');
 const newAppData = buildAppData(250, 'new');
 const thirdAppData = buildAppData(210, 'third');
 
-function restoreAppData(repository, appData, replacedAppData) {
-  return repository.replaceAppData(appData, { replacedAppData, replacedAt: REPLACED_AT });
-}
-
 const saveOldAppData = (repository) => repository.saveAppData(oldAppData);
 const restoreNewAppData = (repository) => restoreAppData(repository, newAppData, oldAppData);
 
-function buildState(appData, replacedAppData = null) {
-  return { status: appData ? 'loaded' : 'empty', appData, replacedAppData };
+function buildState(appData) {
+  return { status: appData ? 'loaded' : 'empty', appData };
 }
 
-async function readState(values) {
-  const { repository } = createHarness(values);
-  return {
-    ...(await repository.loadAppData()),
-    replacedAppData: await repository.loadReplacedAppData(),
-  };
+function readState(values) {
+  return createHarness(values).repository.loadAppData();
 }
 
 describe.each([
@@ -50,30 +49,33 @@ describe.each([
     prepareStorage: saveOldAppData,
     runOperation: restoreNewAppData,
     oldState: buildState(oldAppData),
-    newState: buildState(newAppData, oldAppData),
+    newState: buildState(newAppData),
+    keptDocuments: [oldAppData],
   },
   {
     name: 'a second restore',
     prepareStorage: restoreNewAppData,
     runOperation: (repository) => restoreAppData(repository, thirdAppData, newAppData),
-    oldState: buildState(newAppData, oldAppData),
-    newState: buildState(thirdAppData, newAppData),
+    oldState: buildState(newAppData),
+    newState: buildState(thirdAppData),
+    keptDocuments: [newAppData],
   },
   {
     name: 'an undo',
     prepareStorage: restoreNewAppData,
     runOperation: (repository) => restoreAppData(repository, oldAppData, newAppData),
-    oldState: buildState(newAppData, oldAppData),
-    newState: buildState(oldAppData, newAppData),
+    oldState: buildState(newAppData),
+    newState: buildState(oldAppData),
+    keptDocuments: [newAppData],
   },
   {
     name: 'a reset',
     prepareStorage: restoreNewAppData,
     runOperation: (repository) => repository.resetAppData(),
-    oldState: buildState(newAppData, oldAppData),
+    oldState: buildState(newAppData),
     newState: buildState(null),
   },
-])('$name', ({ prepareStorage, runOperation, oldState, newState }) => {
+])('$name', ({ prepareStorage, runOperation, oldState, newState, keptDocuments = [] }) => {
   let initialValues;
   // What is stored after each set and remove. A stop after a get leaves the preceding snapshot.
   const snapshots = [];
@@ -104,12 +106,23 @@ describe.each([
     }
   });
 
+  test('holds what it replaces, as the document or as a copy, wherever it stops', async () => {
+    for (const values of snapshots) {
+      const { repository } = createHarness(values);
+      const { appData } = await repository.loadAppData();
+
+      expect([appData, ...(await readEarlierCopies(repository))]).toEqual(
+        expect.arrayContaining(keptDocuments),
+      );
+    }
+  });
+
   test('leaves no key that a later process fails to remove, wherever it stops', async () => {
     for (const values of snapshots) {
       const { storage, repository } = createHarness(values);
 
       await repository.saveAppData(buildAppData(1));
-      await repository.getReplacedAt(new Date('2027-02-01T00:00:00.000Z'));
+      await repository.pruneEarlierCopies(new Date('2027-02-01T00:00:00.000Z'));
 
       expect(listKeys(storage)).toEqual(['tedori/appData']);
     }

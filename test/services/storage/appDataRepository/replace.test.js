@@ -4,109 +4,116 @@ import {
   createSavedHarness,
   editTreatment,
   failAfterRootWrite,
+  failCalls,
+  FIRST_PAGE_KEY,
   listKeys,
+  loadAfterRestart,
+  readEarlierCopies,
   REPLACED_AT,
+  restoreAppData,
   ROOT_KEY,
+  truncateValue,
 } from './support';
 
 const oldAppData = buildAppData(450, 'old');
-const newAppData = buildAppData(50, 'new');
-const LAST_RETAINED_TIME = new Date('2027-01-16T12:00:00.000Z');
-const FIRST_EXPIRED_TIME = new Date('2027-01-16T12:00:00.001Z');
+const newAppData = buildAppData(450, 'new');
 
-/** Returns a restarted, loaded repository in which newAppData has replaced oldAppData. */
-async function createRestoredHarness() {
+describe('after a restore and a restart', () => {
+  let storage;
+  let repository;
+
+  beforeEach(async () => {
+    const harness = await createSavedHarness(oldAppData);
+    await restoreAppData(harness.repository, newAppData, oldAppData);
+    ({ storage, repository } = createHarness(harness.storage.values));
+  });
+
+  test('the copy is listed with its time and counts', async () => {
+    expect(await repository.listEarlierCopies()).toMatchObject([
+      { replacedAt: REPLACED_AT, isDamaged: false, summary: { treatmentCount: 450 } },
+    ]);
+  });
+
+  test('listing reads no page', async () => {
+    const getSpy = jest.spyOn(storage, 'get');
+
+    await repository.listEarlierCopies();
+
+    expect(getSpy).not.toHaveBeenCalledWith(expect.stringContaining('treatments'));
+  });
+
+  test('a save leaves the copy unchanged', async () => {
+    await repository.saveAppData(editTreatment(newAppData, 0));
+
+    expect(await readEarlierCopies(repository)).toEqual([oldAppData]);
+  });
+
+  test('a copy whose age cannot be read is not pruned', async () => {
+    storage.setReadFailure(true);
+    await repository.pruneEarlierCopies(new Date('2030-01-01'));
+    storage.setReadFailure(false);
+
+    expect(await readEarlierCopies(repository)).toEqual([oldAppData]);
+  });
+
+  test('removing the copy removes each of its keys', async () => {
+    await repository.removeEarlierCopy('tedori/replacedAppData/a');
+
+    expect(listKeys(storage).filter((key) => !key.startsWith(ROOT_KEY))).toEqual([]);
+  });
+});
+
+test('keeps damaged data as it is stored', async () => {
   const { storage, repository } = await createSavedHarness(oldAppData);
-  await repository.replaceAppData(newAppData, {
-    replacedAppData: oldAppData,
-    replacedAt: REPLACED_AT,
-  });
-  const harness = createHarness(storage.values);
-  await harness.repository.loadAppData();
-  return harness;
-}
-
-function undoRestore(repository) {
-  return repository.replaceAppData(oldAppData, {
-    replacedAppData: newAppData,
-    replacedAt: REPLACED_AT,
-  });
-}
-
-test('has no replaced data before a restore', async () => {
-  const { repository } = await createSavedHarness(oldAppData);
-
-  expect(await repository.getReplacedAt(LAST_RETAINED_TIME)).toBeNull();
-  expect(await repository.loadReplacedAppData()).toBeNull();
-});
-
-test('keeps the replaced data through a later save and a restart', async () => {
-  const { storage, repository } = await createRestoredHarness();
-
-  await repository.saveAppData(editTreatment(newAppData, 0));
-
-  expect(await createHarness(storage.values).repository.loadReplacedAppData()).toEqual(oldAppData);
-});
-
-test('reports the time of the restore for 7 days', async () => {
-  const { repository } = await createRestoredHarness();
-
-  expect(await repository.getReplacedAt(LAST_RETAINED_TIME)).toBe(REPLACED_AT);
-});
-
-test('reads no page to report the time of the restore', async () => {
-  const { storage, repository } = await createRestoredHarness();
-  const getSpy = jest.spyOn(storage, 'get');
-
-  await repository.getReplacedAt(LAST_RETAINED_TIME);
-
-  expect(getSpy).not.toHaveBeenCalledWith(expect.stringContaining('treatments'));
-});
-
-test('removes the replaced data once it is over 7 days old', async () => {
-  const { storage, repository } = await createRestoredHarness();
-
-  expect(await repository.getReplacedAt(FIRST_EXPIRED_TIME)).toBeNull();
-  expect(listKeys(storage)).toEqual([ROOT_KEY]);
-});
-
-test('keeps expired data while the main document is unreadable', async () => {
-  const { storage, repository } = await createRestoredHarness();
-  storage.values.set(ROOT_KEY, 'corrupt');
-  const expectedValues = new Map(storage.values);
+  truncateValue(storage, FIRST_PAGE_KEY, 20);
+  const damagedText = storage.values.get(FIRST_PAGE_KEY);
   await repository.loadAppData();
 
-  await repository.getReplacedAt(FIRST_EXPIRED_TIME);
+  await restoreAppData(repository, newAppData);
 
-  expect(storage.values).toEqual(expectedValues);
+  expect(storage.values.get('tedori/replacedAppData/a/treatments/0/a')).toBe(damagedText);
 });
 
-test('keeps replaced data whose age could not be read', async () => {
-  const { storage, repository } = await createRestoredHarness();
-  storage.setReadFailure(true);
-  await repository.getReplacedAt(LAST_RETAINED_TIME);
-  storage.setReadFailure(false);
+test.each([ROOT_KEY, FIRST_PAGE_KEY])(
+  'changes nothing when %s cannot be read for the copy',
+  async (failingKey) => {
+    const { storage, repository, setInterceptor } = await createSavedHarness(oldAppData);
+    const expectedValues = new Map(storage.values);
+    setInterceptor(failCalls(({ method, key }) => method === 'get' && key === failingKey));
+    await repository.loadAppData();
 
-  expect(await repository.loadReplacedAppData()).toEqual(oldAppData);
-});
+    await expect(restoreAppData(repository, newAppData)).rejects.toThrow('a read failed');
 
-test('removes the copy that an undo has restored', async () => {
-  const { storage, repository } = await createRestoredHarness();
+    expect(storage.values).toEqual(expectedValues);
+  },
+);
 
-  await undoRestore(repository);
-
-  expect(listKeys(storage).filter((key) => key.includes('replacedAppData'))).toEqual([
-    'tedori/replacedAppData/b',
-  ]);
-});
-
-test('keeps the replaced data when a save follows an undo that reported failure but committed', async () => {
-  const { storage, repository, setInterceptor } = await createRestoredHarness();
+test('keeps the copy when a failed root write cannot be rolled back', async () => {
+  const { repository, setInterceptor } = await createSavedHarness(oldAppData);
   setInterceptor(failAfterRootWrite);
-  await expect(undoRestore(repository)).rejects.toThrow();
-  setInterceptor(null);
 
-  await repository.saveAppData(editTreatment(newAppData, 0));
+  await expect(restoreAppData(repository, newAppData, oldAppData)).rejects.toThrow();
 
-  expect(await createHarness(storage.values).repository.loadReplacedAppData()).toEqual(oldAppData);
+  expect(await readEarlierCopies(repository)).toEqual([oldAppData]);
+});
+
+describe.each([1.5, 2.3])('in storage capped at %d times the data', (capacityRatio) => {
+  test('a failed restore frees what it wrote', async () => {
+    const { storage, repository } = await createSavedHarness(oldAppData);
+    const expectedValues = new Map(storage.values);
+    storage.setCapacity(JSON.stringify(oldAppData).length * capacityRatio);
+
+    await expect(restoreAppData(repository, newAppData, oldAppData)).rejects.toThrow();
+
+    expect(storage.values).toEqual(expectedValues);
+  });
+});
+
+test('a restore without a copy fits in 2.3 times the data', async () => {
+  const { storage, repository } = await createSavedHarness(oldAppData);
+  storage.setCapacity(JSON.stringify(oldAppData).length * 2.3);
+
+  await repository.replaceAppData(newAppData);
+
+  expect((await loadAfterRestart(storage)).appData).toEqual(newAppData);
 });

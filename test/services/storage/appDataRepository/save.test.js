@@ -114,6 +114,35 @@ describe('failed saves', () => {
   });
 });
 
+describe('when reads return a failed root write from a cache', () => {
+  let harness;
+
+  beforeEach(async () => {
+    harness = await createSavedHarness(oldAppData);
+    harness.storage.setWriteFailure(true, { key: ROOT_KEY, isCached: true });
+    await expect(harness.repository.saveAppData(editTreatment(oldAppData, 0))).rejects.toThrow();
+    await expect(harness.repository.saveAppData(newAppData)).rejects.toThrow();
+  });
+
+  test('a restart finds all of the old data', async () => {
+    harness.storage.clearCache();
+
+    expect((await loadAfterRestart(harness.storage)).appData).toEqual(oldAppData);
+  });
+
+  test('a load does not take the failed write for a commit', async () => {
+    expect((await harness.repository.loadAppData()).appData).toEqual(oldAppData);
+  });
+
+  test('a later save stores all of the new data', async () => {
+    harness.storage.setWriteFailure(false);
+    await harness.repository.saveAppData(newAppData);
+    harness.storage.clearCache();
+
+    expect((await loadAfterRestart(harness.storage)).appData).toEqual(newAppData);
+  });
+});
+
 describe('clean-up', () => {
   const failRemovals = failCalls(({ method }) => method === 'remove');
 

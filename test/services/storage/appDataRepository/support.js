@@ -75,3 +75,20 @@ export function loadAfterRestart(storage) {
 export function listKeys(storage) {
   return [...storage.values.keys()].sort();
 }
+
+/** Restores appData over currentAppData, or over whatever is stored, and keeps a copy of that. */
+export function restoreAppData(repository, appData, currentAppData = null) {
+  return repository.replaceAppData(appData, { currentAppData, replacedAt: REPLACED_AT });
+}
+
+/** Resolves to the unvalidated document of each earlier copy, newest first. */
+export async function readEarlierCopies(repository) {
+  const copies = await repository.listEarlierCopies();
+  return Promise.all(
+    copies.map(async ({ key }) => (await repository.salvageEarlierCopy(key)).content),
+  );
+}
+
+export function truncateValue({ values }, key, removedLength) {
+  values.set(key, values.get(key).slice(0, -removedLength));
+}

@@ -5,17 +5,12 @@ import {
   FIRST_PAGE_KEY,
   listKeys,
   loadAfterRestart,
-  REPLACED_AT,
   ROOT_KEY,
 } from './support';
 
 const oldAppData = buildAppData(650, 'old');
 const newAppData = buildAppData(250, 'new');
 const failRootWrite = failCalls(({ method, key }) => method === 'set' && key === ROOT_KEY);
-
-function restoreAppData(repository, appData) {
-  return repository.replaceAppData(appData, { replacedAppData: null, replacedAt: REPLACED_AT });
-}
 
 describe.each([
   ['a corrupt root', (values) => values.set(ROOT_KEY, 'corrupt')],
@@ -33,7 +28,7 @@ describe.each([
   test('replaceAppData rewrites even the records that were saved before', async () => {
     const { storage, repository } = await createDamagedHarness();
 
-    await restoreAppData(repository, oldAppData);
+    await repository.replaceAppData(oldAppData);
 
     expect((await loadAfterRestart(storage)).appData).toEqual(oldAppData);
   });
@@ -41,7 +36,7 @@ describe.each([
   test('replaceAppData removes the pages of the damaged document', async () => {
     const { storage, repository } = await createDamagedHarness();
 
-    await restoreAppData(repository, newAppData);
+    await repository.replaceAppData(newAppData);
 
     expect(listKeys(storage)).toEqual([ROOT_KEY, `${ROOT_KEY}/treatments/0/b`]);
   });
@@ -51,7 +46,7 @@ describe.each([
     const expectedValues = Object.fromEntries(storage.values);
     setInterceptor(failRootWrite);
 
-    await expect(restoreAppData(repository, newAppData)).rejects.toThrow();
+    await expect(repository.replaceAppData(newAppData)).rejects.toThrow();
 
     expect(Object.fromEntries(storage.values)).toMatchObject(expectedValues);
   });
@@ -59,10 +54,10 @@ describe.each([
   test('a failed replaceAppData can be retried', async () => {
     const { storage, repository, setInterceptor } = await createDamagedHarness();
     setInterceptor(failRootWrite);
-    await expect(restoreAppData(repository, newAppData)).rejects.toThrow();
+    await expect(repository.replaceAppData(newAppData)).rejects.toThrow();
     setInterceptor(null);
 
-    await restoreAppData(repository, newAppData);
+    await repository.replaceAppData(newAppData);
 
     expect((await loadAfterRestart(storage)).appData).toEqual(newAppData);
   });
@@ -77,7 +72,7 @@ describe.each([
   });
 
   test.each([
-    ['replaceAppData', (repository) => restoreAppData(repository, buildAppData(1))],
+    ['replaceAppData', (repository) => repository.replaceAppData(buildAppData(1))],
     ['resetAppData', (repository) => repository.resetAppData()],
   ])('%s allows saves again', async (_name, recoverRepository) => {
     const { storage, repository } = await createDamagedHarness();
@@ -100,16 +95,13 @@ describe('dumpStoredValues', () => {
     expect(await repository.dumpStoredValues()).toEqual(Object.fromEntries(storage.values));
   });
 
-  test('includes the data that a restore replaced', async () => {
-    const { repository } = await createSavedHarness(oldAppData);
-    await repository.replaceAppData(newAppData, {
-      replacedAppData: oldAppData,
-      replacedAt: REPLACED_AT,
-    });
+  test('returns the 65 pages that remain after pages 10 to 19 of 75 are lost', async () => {
+    const { storage, repository } = await createSavedHarness(buildAppData(15000));
+    for (let pageIndex = 10; pageIndex < 20; pageIndex += 1) {
+      storage.values.delete(`${ROOT_KEY}/treatments/${pageIndex}/a`);
+    }
 
-    expect(await repository.dumpStoredValues()).toHaveProperty([
-      'tedori/replacedAppData/a/treatments/2/a',
-    ]);
+    expect(Object.keys(await repository.dumpStoredValues())).toHaveLength(1 + 65);
   });
 
   test('skips the keys whose reads fail', async () => {

@@ -1,0 +1,42 @@
+import { formatInteger, formatQuantity } from '../utils/formatText';
+import { RECORD_LABELS } from './describeIssue';
+
+/** { treatments: 2, payouts: 1 } → '2 treatments, 1 payout' */
+export function formatRecordCounts(counts) {
+  return Object.entries(counts)
+    .map(([name, count]) => formatQuantity(count, RECORD_LABELS[name].toLowerCase()))
+    .join(', ');
+}
+
+function describeTreatments({ treatments }, { lostCounts, estimatedNames }) {
+  const sentence = `${formatQuantity(treatments.length, 'treatment')} can be recovered.`;
+  if (!lostCounts.treatments) return sentence;
+  const prefix = estimatedNames.includes('treatments') ? 'About ' : '';
+  return `${sentence} ${prefix}${formatInteger(lostCounts.treatments)} cannot.`;
+}
+
+/**
+ * Describes a result of recoverDocument that has `damage`. Returns a `message` about treatments, and a
+ * `{ title, caption }` in `details` for everything else that is left out or changed.
+ */
+export function describeDamage({ appData, damage }) {
+  const { treatments, ...otherLostCounts } = damage.lostCounts;
+  const lostText = formatRecordCounts(otherLostCounts);
+  const rebuiltText = formatRecordCounts(damage.rebuiltCounts);
+  const truncatedText = damage.truncatedNames
+    .map((name) => `${RECORD_LABELS[name].toLowerCase()}s`)
+    .join(', ');
+  const details = [
+    lostText && { title: 'Cannot be recovered', caption: lostText },
+    truncatedText && { title: 'May be missing', caption: `An unknown number of ${truncatedText}` },
+    rebuiltText && {
+      title: 'Rebuilt from other records',
+      caption: `${rebuiltText}. Check your rates and menu afterwards.`,
+    },
+    damage.duplicateCount > 0 && {
+      title: 'Stored twice',
+      caption: `${formatQuantity(damage.duplicateCount, 'record')}, now counted once`,
+    },
+  ];
+  return { message: describeTreatments(appData, damage), details: details.filter(Boolean) };
+}
