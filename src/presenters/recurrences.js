@@ -30,7 +30,7 @@ export function formatNextOccurrence(recurrence) {
 }
 
 export function formatDuplicateWarning({ duplicateDate }) {
-  return `Same as one on ${formatDayAndMonth(duplicateDate)}, so it will be skipped.`;
+  return `Will be skipped: the same as one on ${formatDayAndMonth(duplicateDate)}`;
 }
 
 /** Returns the `{ caption, buttonLabel, resultMessage }` for a result of findDueOccurrences. */

@@ -165,7 +165,7 @@ describe('a month that was also logged by hand', () => {
   });
 
   test('is pointed out', () => {
-    expectText('Same as one on 28 September, so it will be skipped.');
+    expectText('Will be skipped: the same as one on 28 September');
   });
 
   test('is not added with the others', async () => {
@@ -207,7 +207,7 @@ describe('with nothing due', () => {
 
     await openSetting('Every month');
 
-    expectText('Paused while archived · Salon Hinoki');
+    expectText('Paused while its workplace is archived');
   });
 
   test('the expense’s own switch stops its repeat', async () => {

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { findRecurrence, isLatestOccurrence } from '../../domain/edits/recurrences';
+import { findRecurrence, isLatestOccurrence, isUnrepeated } from '../../domain/edits/recurrences';
 import { useAppData } from '../../hooks/useAppStore';
 import { formatNextOccurrence, RECURRENCE_LABEL } from '../../presenters/recurrences';
 import ListCard from '../common/ListCard';
@@ -12,12 +12,12 @@ export default function RecurrenceField({ storedRecord }) {
   const recurrence = findRecurrence(useAppData(), storedRecord?.recurrenceId);
 
   function getCaption() {
-    if (!recurrence) {
-      return isRecurring
-        ? `${formatNextOccurrence({ startDate: date })}. The calendar asks before it adds one.`
-        : 'For an amount that repeats.';
+    if (!isRecurring) {
+      return recurrence ? 'Saving stops the repeat. What it added stays.' : 'For an amount that repeats.';
     }
-    if (!isRecurring) return 'Saving stops the repeat. What it added stays.';
+    if (!recurrence || isUnrepeated(recurrence)) {
+      return `${formatNextOccurrence({ startDate: date })}. The calendar asks before it adds one.`;
+    }
     return isLatestOccurrence(recurrence, storedRecord)
       ? `${formatNextOccurrence(recurrence)}, with the details above.`
       : 'A change here is for this month only.';

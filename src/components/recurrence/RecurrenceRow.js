@@ -13,10 +13,10 @@ export default function RecurrenceRow({ recurrence }) {
   const { id, workplaceId, entry } = recurrence;
   const { title, icon, tone, caption } = describeEntry(entry, formatYen);
   const { archived } = useWorkplace(workplaceId);
-  const scheduleCaption = joinCaption(
-    archived ? 'Paused while archived' : formatNextOccurrence(recurrence),
-    useWorkplaceCaption(workplaceId),
-  );
+  const captionLines = [
+    joinCaption(useWorkplaceCaption(workplaceId), caption),
+    archived ? 'Paused while its workplace is archived' : formatNextOccurrence(recurrence),
+  ];
   const stopButton = (
     <InlineAction
       label="Stop"
@@ -30,7 +30,7 @@ export default function RecurrenceRow({ recurrence }) {
       icon={icon}
       tone={tone}
       title={joinCaption(title, formatYen(entry.amountYen))}
-      caption={[caption, scheduleCaption].filter(Boolean).join('\n')}
+      caption={captionLines.filter(Boolean).join('\n')}
       trailing={stopButton}
     />
   );

@@ -10,11 +10,13 @@ const PAYMENT_CHOICE_LABELS = { cash: 'Cash', card: 'Card or QR', split: 'Both' 
 function CardSalesField() {
   const { formatYen } = useYenFormatter();
   const preview = useTreatmentPreview();
+  const isBlank = useWatch({ name: 'cardSalesYen' }) === '';
   return (
     <LimitedAmountField
       name="cardSalesYen"
       label="Paid by card or QR"
-      hint={preview && `The other ${formatYen(preview.cashSalesYen)} is cash.`}
+      autoFocus={isBlank}
+      hint={preview && !isBlank && `The other ${formatYen(preview.cashSalesYen)} is cash.`}
     />
   );
 }

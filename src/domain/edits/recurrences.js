@@ -25,6 +25,11 @@ export function isLatestOccurrence(recurrence, record) {
   return recurrence.resolvedMonths.every((month) => month <= getMonth(record.date));
 }
 
+/** Returns true until a month after the first is resolved. Until then, `startDate` follows its record. */
+export function isUnrepeated(recurrence) {
+  return recurrence.resolvedMonths.length === 1;
+}
+
 function updateRecurrence(appData, recurrenceId, fields) {
   return { ...appData, recurrences: updateById(appData.recurrences, recurrenceId, fields) };
 }
@@ -71,9 +76,13 @@ export function saveRepeatableEntry(appData, collectionName, { isRecurring, ...f
   const nextAppData = saveDatedEntry(appData, collectionName, fields, context);
   if (!recurrence) return nextAppData;
   if (isRecurring === false) return deleteRecurrence(nextAppData, recurrenceId);
-  return isLatestOccurrence(recurrence, stored)
-    ? updateRecurrence(nextAppData, recurrenceId, pickRepeatedFields(collectionName, fields))
-    : nextAppData;
+  if (!isLatestOccurrence(recurrence, stored)) return nextAppData;
+
+  const { date } = fields;
+  return updateRecurrence(nextAppData, recurrenceId, {
+    ...pickRepeatedFields(collectionName, fields),
+    ...(isUnrepeated(recurrence) && { startDate: date, resolvedMonths: [getMonth(date)] }),
+  });
 }
 
 export function getEntryCollectionName(entry) {

@@ -3,7 +3,7 @@ import { getMonth, getYear, listMonths, offsetPeriod } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { getEntryCollectionName, getOccurrenceDate, listRecurrences } from '../edits/recurrences';
 
-/** So many can be read before they are added together. The rest follow once these are resolved. */
+/** Limits what one tap adds to a readable list. The rest are listed once these are resolved. */
 const MAX_LISTED_COUNT = 12;
 
 function listUnresolvedMonths({ startDate, resolvedMonths }, today) {

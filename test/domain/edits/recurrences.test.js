@@ -105,6 +105,12 @@ describe('a record of a recurrence', () => {
     expect(listDueValues(appData, 'businessUsePct')).toEqual([40]);
   });
 
+  test('moves the start with its date while it is the only one', () => {
+    const appData = editExpense(withAugust, 0, { date: '2026-09-10' });
+
+    expect(listDueValues(appData, 'date')).toEqual(['2026-10-10']);
+  });
+
   test('starts no second recurrence when it is saved again', () => {
     expect(editExpense(withSeptember, 0, { isRecurring: true }).recurrences).toHaveLength(1);
   });
