@@ -47,3 +47,22 @@ test('a double tap on Undo on a day of five adds nothing', async ({ page }) => {
 
   await expect(getControl(page, 'heading', '5 treatments')).toBeVisible();
 });
+
+test('a double tap on Date leaves its picker open', async ({ page }) => {
+  await openApp(page, { appData: buildAppData() });
+  await pressButtons(page, 'Add treatment');
+
+  await doubleTapButton(page, /^Date,/);
+
+  await expect(getControl(page, 'radio', 'Friday 23 October')).toBeChecked();
+});
+
+test('a double tap on Yesterday does not pick the course that moves up', async ({ page }) => {
+  const appData = buildAppData({ courses: [{}, { name: 'Long 90' }] });
+  await openApp(page, { appData, now: new Date('2026-10-24T02:00:00+09:00') });
+  await pressButtons(page, 'Add treatment');
+
+  await doubleTapButton(page, 'Yesterday');
+
+  await expect(getControl(page, 'radio', /^Standard 60/)).toBeChecked();
+});

@@ -13,7 +13,9 @@ export default function RecurrenceField({ storedRecord }) {
 
   function getCaption() {
     if (!isRecurring) {
-      return recurrence ? 'Saving stops the repeat. What it added stays.' : 'For an amount that repeats.';
+      return recurrence
+        ? 'Saving stops the repeat. What it added stays.'
+        : 'For an amount that repeats.';
     }
     if (!recurrence || isUnrepeated(recurrence)) {
       return `${formatNextOccurrence({ startDate: date })}. The calendar asks before it adds one.`;
