@@ -1,14 +1,6 @@
 // Empty, busy and error states. Each is `{ getAppOptions(), runSteps(page) }`, where the options are
 // those of openApp. `expectsError` marks a scene that makes the app log an error.
-import { serializeBackup } from '../../../src/domain/document/backup';
-import { APP_DATA_KEY } from '../../../src/services/storage/storageKeys';
-import {
-  fillFields,
-  getControl,
-  openTab,
-  pressButtons,
-  uploadFile,
-} from '../../../test/e2e/support/actions';
+import { fillFields, getControl, openTab, pressButtons } from '../../../test/e2e/support/actions';
 import {
   openFromTab,
   openMenuSection,
@@ -16,7 +8,8 @@ import {
   openYearReport,
   TODAY_CELL,
 } from '../../../test/e2e/support/routes';
-import { createTemplateAppData, createTemplateScene, createTypicalAppData } from './sceneData';
+import { createTemplateAppData, createTemplateScene } from './sceneData';
+import { BACKUP_STATE_SCENES } from './states/backupStates';
 import { DAY_STATE_SCENES } from './states/dayStates';
 import { RECORD_FORM_STATE_SCENES } from './states/recordFormStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
@@ -39,21 +32,12 @@ const PLAIN_DAY = {
   expenses: [{ amountYen: 596, memo: 'Train, round trip' }],
 };
 
-function createRecoveryScene(runSteps) {
-  return { getAppOptions: () => ({ storedValues: { [APP_DATA_KEY]: '{"meta":' } }), runSteps };
-}
-
 function waitForButton(page, name) {
   return getControl(page, 'button', name).waitFor();
 }
 
-async function restoreFromSettings(page, text) {
-  await openTab(page, 'Settings');
-  await uploadFile(page, /^Restore,/, text);
-  await page.getByRole('alertdialog').waitFor();
-}
-
 export const STATE_SCENES = {
+  ...BACKUP_STATE_SCENES,
   ...DAY_STATE_SCENES,
   ...RECORD_FORM_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
@@ -148,22 +132,6 @@ export const STATE_SCENES = {
     await openTab(page, 'Settings');
     await pressButtons(page, /^Export CSV/, 'Export');
   }),
-  'restore-dialog': createTemplateScene(PLAIN_DAY, (page) =>
-    restoreFromSettings(page, serializeBackup(createTypicalAppData())),
-  ),
-  'restore-undoable': createTemplateScene({}, async (page) => {
-    await restoreFromSettings(page, serializeBackup(createTemplateAppData(PLAIN_DAY)));
-    await pressButtons(page, 'Restore');
-    await waitForButton(page, /^Undo last restore/);
-  }),
-  'restore-invalid': createTemplateScene({}, (page) => restoreFromSettings(page, 'date,workplace')),
-  'restore-busy': createTemplateScene({}, async (page) => {
-    await openTab(page, 'Settings');
-    // The picker stays open, so the busy state does too.
-    await Promise.all([page.waitForEvent('filechooser'), pressButtons(page, /^Restore,/)]);
-  }),
-  recovery: createRecoveryScene((page) => pressButtons(page, 'Try again')),
-  'recovery-start-over': createRecoveryScene((page) => pressButtons(page, 'Start over', 'Erase')),
   lock: createTemplateScene({}, (page) => waitForButton(page, 'Unlock'), {
     preferences: { isAppLockEnabled: true },
   }),

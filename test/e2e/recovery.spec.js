@@ -1,0 +1,53 @@
+import { createLargeAppData } from '../../dev/sampleData/createLargeAppData';
+import { DEFAULT_NOW } from '../fakes/createFakeClock';
+import { downloadFile, getControl, pressButtons, uploadFile } from './support/actions';
+import { openApp } from './support/openApp';
+import { openFromTab } from './support/routes';
+import { expect, test } from './support/test';
+
+const PAGE_KEY = 'tedori/appData/treatments/40/a';
+const LAST_INDEX_OF_PAGE = 8199;
+
+async function cutPageAndReload(page) {
+  await getControl(page, 'tab', 'Settings').waitFor();
+  await page.evaluate(async (key) => {
+    const { storage } = globalThis.devServices;
+    await storage.set(key, (await storage.get(key)).slice(0, -20));
+  }, PAGE_KEY);
+  await page.reload();
+}
+
+async function downloadBackupText(page) {
+  await openFromTab(page, 'Settings', /^Back up,/);
+  return (await downloadFile(page, 'Create backup file')).text;
+}
+
+async function eraseStorageAndReload(page) {
+  await page.addScriptTag({ path: require.resolve('idb-keyval/dist/umd.js') });
+  await page.evaluate(() => window.idbKeyval.clear());
+  await page.reload();
+  await getControl(page, 'button', 'Start tracking').waitFor();
+}
+
+test('ten years with a cut page are recovered, backed up, and restored on an empty install', async ({
+  page,
+}) => {
+  test.slow();
+  const appData = createLargeAppData({ treatmentCount: 15600, now: DEFAULT_NOW });
+  await openApp(page, { appData });
+  await cutPageAndReload(page);
+
+  await pressButtons(page, 'Recover what can be read');
+  await expect(page.getByText('15,599 treatments can be recovered. 1 cannot.')).toBeVisible();
+  await pressButtons(page, 'Recover');
+  const backupText = await downloadBackupText(page);
+  await eraseStorageAndReload(page);
+  await uploadFile(page, 'Restore from a backup', backupText);
+  await pressButtons(page, 'Restore');
+
+  expect(JSON.parse(await downloadBackupText(page))).toEqual({
+    ...appData,
+    meta: { ...appData.meta, lastBackupAt: expect.any(String) },
+    treatments: appData.treatments.toSpliced(LAST_INDEX_OF_PAGE, 1),
+  });
+});
