@@ -1,5 +1,8 @@
+/** Totals call this for each treatment. Without a JIT, an indexed loop beats reduce and for...of. */
 export function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+  let sum = 0;
+  for (let index = 0; index < items.length; index += 1) sum += getValue(items[index]);
+  return sum;
 }
 
 /** Like flatMap, which takes about ten times as long under node --jitless. */

@@ -1,4 +1,4 @@
-import { findById, sortBy } from '../../utils/arrays';
+import { concatBy, findById, sortBy } from '../../utils/arrays';
 import { selectRecords, sortByCreation } from '../document/datedRecords';
 import { toShiftMinutes } from '../times';
 import { getPayTermsForDate } from './payTermsHistory';
@@ -15,6 +15,20 @@ function createEmptyDay({ date, workplaceId }) {
   };
 }
 
+/** `daysByDate` maps a date to its days, which are kept in order of workplaceId. */
+function findOrAddDay(daysByDate, record) {
+  const dateDays = daysByDate.get(record.date);
+  const storedDay = dateDays?.find((day) => day.workplaceId === record.workplaceId);
+  if (storedDay) return storedDay;
+
+  const newDay = createEmptyDay(record);
+  daysByDate.set(
+    record.date,
+    dateDays ? sortBy([...dateDays, newDay], (day) => day.workplaceId) : [newDay],
+  );
+  return newDay;
+}
+
 /** A treatment or an attendance makes a day worked. An expense or a pay item does not. */
 export function isWorkedDay(day) {
   return day.treatments.length > 0 || day.attendance !== undefined;
@@ -26,25 +40,28 @@ export function isWorkedDay(day) {
  * particular order, and `payTerms` is null for a day that was not worked.
  */
 export function listDays(appData, scope) {
-  const daysByKey = new Map();
-  function getRecordDay(record) {
-    const key = `${record.date} ${record.workplaceId}`;
-    if (!daysByKey.has(key)) daysByKey.set(key, createEmptyDay(record));
-    return daysByKey.get(key);
-  }
-
+  const daysByDate = new Map();
   for (const collectionName of ['treatments', 'expenses', 'payItems']) {
-    for (const record of selectRecords(appData, collectionName, scope)) {
-      getRecordDay(record)[collectionName].push(record);
+    let day;
+    const records = selectRecords(appData, collectionName, scope);
+    for (let index = 0; index < records.length; index += 1) {
+      const record = records[index];
+      // Neighbouring records mostly share a day, which saves the lookup.
+      if (record.date !== day?.date || record.workplaceId !== day.workplaceId) {
+        day = findOrAddDay(daysByDate, record);
+      }
+      day[collectionName].push(record);
     }
   }
   for (const attendance of selectRecords(appData, 'attendances', scope)) {
-    getRecordDay(attendance).attendance = attendance;
+    findOrAddDay(daysByDate, attendance).attendance = attendance;
   }
-  for (const day of daysByKey.values()) {
+
+  const days = concatBy([...daysByDate.keys()].sort(), (date) => daysByDate.get(date));
+  days.forEach((day) => {
     if (isWorkedDay(day)) day.payTerms = getPayTermsForDate(appData, day);
-  }
-  return [...daysByKey.keys()].sort().map((key) => daysByKey.get(key));
+  });
+  return days;
 }
 
 /** Returns `day` with its treatments in shift order, and its other records in order of entry. */

@@ -1,3 +1,4 @@
+// Loops that run for each treatment or day avoid for...of, whose iterator is slow without a JIT.
 import { groupBy, sumBy } from '../../utils/arrays';
 import { calculateBusinessAmount } from './businessUse';
 import { getTreatmentMinutes } from './commission';
@@ -43,67 +44,91 @@ function deriveTotals(sums) {
 
 /** Adds a worked day's treatments and rules to `sums`, and returns its scaled withholding. */
 function addWork(sums, appData, day) {
+  // Most treatments have the terms of their day, so that income is collected and scaled once.
+  let dayTermsIncomeYen = 0;
   let scaledWithholding = 0;
-  for (const treatment of day.treatments) {
-    const terms = getRecordPayTerms(appData, treatment);
+  const { treatments } = day;
+  for (let index = 0; index < treatments.length; index += 1) {
+    const treatment = treatments[index];
+    let terms = day.payTerms;
+    if (treatment.payTermsId === terms.id) {
+      dayTermsIncomeYen += treatment.commissionYen;
+    } else {
+      terms = getRecordPayTerms(appData, treatment);
+      scaledWithholding += calculateScaledWithholding(treatment.commissionYen, terms);
+    }
     sums.salesYen += calculateSales(treatment, terms);
-    sums.treatmentCount += 1;
     sums.treatmentMinutes += getTreatmentMinutes(treatment);
     if (isNomination(treatment)) sums.nominationCount += 1;
     if (isRegular(treatment)) sums.regularCount += 1;
-    scaledWithholding += calculateScaledWithholding(treatment.commissionYen, terms);
   }
+  sums.treatmentCount += treatments.length;
 
   const dayPay = calculateDayPay(day);
   sums.commissionYen += dayPay.commissionYen;
   sums.dayFeeYen += dayPay.salonFeeYen;
-  for (const name of DAY_INCOME_NAMES) {
+  DAY_INCOME_NAMES.forEach((name) => {
     sums[name] += dayPay[name];
-    scaledWithholding += calculateScaledWithholding(dayPay[name], day.payTerms);
-  }
-  return scaledWithholding;
+    dayTermsIncomeYen += dayPay[name];
+  });
+  return scaledWithholding + calculateScaledWithholding(dayTermsIncomeYen, day.payTerms);
 }
 
-function addPayItemsAndExpenses(sums, { payItems, expenses }) {
-  for (const { kind, amountYen, withholdingYen } of payItems) {
+/** Adds all of a day but the withholding on its work, which it returns scaled. */
+function addDay(sums, appData, day) {
+  day.payItems.forEach(({ kind, amountYen, withholdingYen }) => {
     sums[PAY_ITEM_TOTAL_NAMES[kind]] += amountYen;
     sums.withholdingYen += withholdingYen;
-  }
-  for (const expense of expenses) sums.expensesYen += calculateBusinessAmount(expense);
+  });
+  sums.expensesYen += sumBy(day.expenses, calculateBusinessAmount);
+  return isWorkedDay(day) ? addWork(sums, appData, day) : 0;
+}
+
+/** Adds the days of one payment to `sums`. Its withholding is floored once. */
+function addPayment(sums, appData, days) {
+  const scaledWithholding = sumBy(days, (day) => addDay(sums, appData, day));
+  sums.withholdingYen += floorScaledWithholding(scaledWithholding);
 }
 
 function isPaidDaily(day) {
   return day.payTerms?.payCycle === 'daily';
 }
 
-/** Adds the days of one payment to `sums`. Its withholding is floored once, and it is rounded last. */
-function addPayment(sums, appData, days) {
+/** Adds a daily-paid day to `sums`. Its amount due is rounded last. */
+function addDailyPayment(sums, appData, day) {
+  if (day.payTerms.roundingUnitYen === 1) {
+    addPayment(sums, appData, [day]);
+    return;
+  }
   const previousDueYen = deriveTotals(sums).expectedPayoutYen;
-  let scaledWithholding = 0;
-  for (const day of days) {
-    if (isWorkedDay(day)) scaledWithholding += addWork(sums, appData, day);
-    addPayItemsAndExpenses(sums, day);
-  }
-  sums.withholdingYen += floorScaledWithholding(scaledWithholding);
-
-  if (isPaidDaily(days[0])) {
-    const dueYen = deriveTotals(sums).expectedPayoutYen - previousDueYen;
-    sums.roundingYen += calculateRounding(days[0].payTerms, dueYen);
-  }
+  addPayment(sums, appData, [day]);
+  const dueYen = deriveTotals(sums).expectedPayoutYen - previousDueYen;
+  sums.roundingYen += calculateRounding(day.payTerms, dueYen);
 }
 
-/** One payment covers a daily-paid day, or else a workplace's other days of one month. */
-function getPaymentKey(day, closingDay) {
-  return `${isPaidDaily(day) ? day.date : getClosingMonth(day.date, closingDay)} ${day.workplaceId}`;
+/** Adds days that are not paid daily to `sums`, as one payment for each workplace and month. */
+function addMonthlyPayments(sums, appData, { days, closingDay }) {
+  for (const workplaceDays of groupBy(days, (day) => day.workplaceId).values()) {
+    const payments = groupBy(workplaceDays, (day) => getClosingMonth(day.date, closingDay));
+    for (const paymentDays of payments.values()) addPayment(sums, appData, paymentDays);
+  }
 }
 
 /** Returns the totals of `days`, which are entries of listDays. By default a month is a calendar month. */
 export function sumDays(appData, days, { closingDay = null } = {}) {
   const sums = { ...ZERO_SUMS };
-  const payments = groupBy(days, (day) => getPaymentKey(day, closingDay));
-  for (const paymentDays of payments.values()) addPayment(sums, appData, paymentDays);
-  const workedDayCount = new Set(days.filter(isWorkedDay).map((day) => day.date)).size;
-  return { ...sums, ...deriveTotals(sums), workedDayCount };
+  const workedDates = new Set();
+  const monthlyPaidDays = [];
+  for (const day of days) {
+    if (isWorkedDay(day)) workedDates.add(day.date);
+    if (isPaidDaily(day)) {
+      addDailyPayment(sums, appData, day);
+    } else {
+      monthlyPaidDays.push(day);
+    }
+  }
+  addMonthlyPayments(sums, appData, { days: monthlyPaidDays, closingDay });
+  return Object.assign(sums, deriveTotals(sums), { workedDayCount: workedDates.size });
 }
 
 /** Returns the totals of the pay period of one workplace and month. */
