@@ -1,11 +1,10 @@
-import dayjs from 'dayjs';
-
 import { getPayPeriodRange } from '../domain/pay/payPeriods';
 import { listStatementRanges } from '../domain/reports/statementDays';
+import { formatDayAndMonth } from '../utils/formatDate';
 
 function formatRange({ firstDate, lastDate }) {
   const dates = [...new Set([firstDate, lastDate])];
-  return dates.map((date) => dayjs(date).format('D MMMM')).join(' to ');
+  return dates.map(formatDayAndMonth).join(' to ');
 }
 
 /** 'Covers 16 September to 15 October', or null when a month's pay period is the calendar month. */

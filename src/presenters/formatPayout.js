@@ -8,6 +8,11 @@ function formatMoreOrLess(amountYen, formatYen) {
   return `${formatYen(Math.abs(amountYen))} ${amountYen < 0 ? 'less' : 'more'}`;
 }
 
+/** 'Paid ¥7,000 less', for a `differenceYen` other than 0. */
+export function formatPayoutDifference(differenceYen, formatYen) {
+  return `Paid ${formatMoreOrLess(differenceYen, formatYen)}`;
+}
+
 /** '12 of 14 days', for a month's check. */
 export function formatCheckedDays({ dayChecks, uncheckedDates }) {
   const dayCount = dayChecks.length + uncheckedDates.length;
@@ -23,7 +28,7 @@ function describeDifference(payoutCheck, formatYen) {
   const text =
     expectedYen < 0 && receivedYen <= 0
       ? `You paid the salon ${formatMoreOrLess(-differenceYen, formatYen)} than your records`
-      : `Paid ${formatMoreOrLess(differenceYen, formatYen)} than your records`;
+      : `${formatPayoutDifference(differenceYen, formatYen)} than your records`;
   return { status: 'mismatch', text };
 }
 

@@ -2,4 +2,4 @@ export { appendRecords, buildTreatmentDraft } from './appendRecords';
 export { appendWorkplace, buildAppData } from './buildAppData';
 export { createContext } from './createContext';
 export { changePaySettings, editTreatment } from './edits';
-export { getByName, getScope, getTotals, listTreatmentValues } from './queries';
+export { getByName, getLedger, getScope, getTotals, listTreatmentValues } from './queries';

@@ -1,5 +1,7 @@
 import { sortByCreation } from '../../src/domain/document/datedRecords';
+import { listDays } from '../../src/domain/pay/days';
 import { calculateTotals } from '../../src/domain/pay/totals';
+import { buildDaysLedger } from '../../src/presenters/ledger';
 
 /** Returns the workplace, course or option called `name`. */
 export function getByName(records, name) {
@@ -16,6 +18,10 @@ export function getScope(appData, period) {
 /** Returns the totals of the active workplace. */
 export function getTotals(appData, period) {
   return calculateTotals(appData, getScope(appData, period));
+}
+
+export function getLedger(appData, scope) {
+  return buildDaysLedger(appData, listDays(appData, scope), calculateTotals(appData, scope));
 }
 
 /** Returns one field of every treatment, in the order in which they were logged. */

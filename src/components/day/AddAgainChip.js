@@ -16,6 +16,7 @@ const LINE_PROPS = { isCompact: true, numberOfLines: 1, ellipsizeMode: 'middle' 
 export default function AddAgainChip({ combination: { course, customerType, options }, onPress }) {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON;
   const customerLabel = CUSTOMER_TYPE_LABELS[customerType];
   const optionsText = joinCaption(...options.map((option) => option.name));
   return (
@@ -24,13 +25,13 @@ export default function AddAgainChip({ combination: { course, customerType, opti
       onPress={onPress}
       style={tw`grow flex-row items-center gap-1 rounded-field border border-border px-2 py-1`}
     >
-      {width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON && <Icon name="add" size={16} />}
+      {hasIcon && <Icon name="add" size={16} />}
       <View style={tw`flex-1`}>
         <AppText variant="caption" {...LINE_PROPS}>
           {course.name}
         </AppText>
         <AppText variant="small" color="muted" {...LINE_PROPS}>
-          {customerLabel}
+          {hasIcon ? customerLabel : `+ ${customerLabel}`}
         </AppText>
         {options.length > 0 && (
           <AppText variant="small" color="muted" {...LINE_PROPS}>

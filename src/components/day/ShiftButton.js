@@ -22,7 +22,7 @@ export default function ShiftButton({ day }) {
     <Touchable
       aria-label={shiftText ? `Shift hours, ${shiftText}` : promptText}
       onPress={() => navigation.navigate('ShiftForm', { workplaceId, date })}
-      style={tw`shrink flex-row items-center gap-1`}
+      style={tw`-my-2.5 shrink flex-row items-center gap-1`}
     >
       <Icon name="time-outline" size={17} />
       <AppText color="accent" style={tw`shrink`}>

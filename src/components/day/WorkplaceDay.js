@@ -14,20 +14,15 @@ import PayItemRow from './PayItemRow';
 import SettlementCard from './SettlementCard';
 import ShiftButton from './ShiftButton';
 import TreatmentRow from './TreatmentRow';
-import WorkplaceHeading from './WorkplaceHeading';
 
 /** One workplace's records, shift, settlement and totals. `section` is from buildDayOverview. */
-export default function WorkplaceDay({ section, hasHeading, canAddRecords }) {
+export default function WorkplaceDay({ section: { day, settlement }, canAddRecords }) {
   const { tw } = useTheme();
-  const { workplace, day, takeHomeYen, settlement } = section;
   const { treatments, payItems, expenses } = day;
   const hasTreatments = treatments.length > 0;
   return (
-    <View style={tw.style('gap-3', hasHeading && 'pb-4')}>
-      {hasHeading && <WorkplaceHeading workplace={workplace} takeHomeYen={takeHomeYen} />}
-      <View
-        style={tw`-my-2.5 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-0.5`}
-      >
+    <>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-0.5`}>
         <AppText role="heading" variant="title">
           {hasTreatments ? formatQuantity(treatments.length, 'treatment') : 'Treatments'}
         </AppText>
@@ -59,6 +54,6 @@ export default function WorkplaceDay({ section, hasHeading, canAddRecords }) {
           <DayLedger day={day} />
         </Disclosure>
       )}
-    </View>
+    </>
   );
 }

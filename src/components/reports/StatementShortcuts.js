@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listStatements } from '../../domain/reports/workplacePayouts';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describePayoutCheck } from '../../presenters/formatPayout';
+import { describePayoutCheck, formatPayoutDifference } from '../../presenters/formatPayout';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Grid from '../common/Grid';
 import Icon from '../common/Icon';
@@ -16,8 +16,16 @@ const STATUS_CAPTIONS = {
   unchecked: { caption: 'Not checked yet' },
   match: { caption: 'Matches', captionColor: 'accent' },
   partialMatch: { caption: 'Matches so far', captionColor: 'info' },
-  mismatch: { caption: 'Payout differs', captionColor: 'warning' },
+  mismatch: { caption: 'Some days differ', captionColor: 'warning' },
 };
+
+function getCheckCaption(payoutCheck, formatYen) {
+  if (!payoutCheck) return STATUS_CAPTIONS.unchecked;
+  const { differenceYen } = payoutCheck;
+  if (differenceYen === 0)
+    return STATUS_CAPTIONS[describePayoutCheck(payoutCheck, formatYen).status];
+  return { caption: formatPayoutDifference(differenceYen, formatYen), captionColor: 'warning' };
+}
 
 /**
  * Opens a month's statement and payout check. When several workplaces have one, each gets a tile for
@@ -28,7 +36,7 @@ export default function StatementShortcuts({ scope }) {
   const { formatYen } = useYenFormatter();
   const statements = listStatements(useAppData(), scope).map(({ payoutCheck, ...statement }) => ({
     ...statement,
-    status: payoutCheck ? describePayoutCheck(payoutCheck, formatYen).status : 'unchecked',
+    checkCaption: getCheckCaption(payoutCheck, formatYen),
   }));
   if (statements.length === 0) return null;
 
@@ -45,25 +53,21 @@ export default function StatementShortcuts({ scope }) {
         <ShortcutTile
           leading={<Icon name="checkmark-circle-outline" size={16} />}
           title="Payout check"
-          {...STATUS_CAPTIONS[statement.status]}
+          {...statement.checkCaption}
           onPress={() => navigation.navigate('PayoutForm', statement.scope)}
         />
       </Grid>
     );
   }
 
-  function renderWorkplaceTile({ workplace, status, scope: workplaceScope }) {
+  function renderWorkplaceTile({ workplace, checkCaption, scope: workplaceScope }) {
     return (
       <ShortcutTile
         key={workplace.id}
-        aria-label={joinAccessibilityLabel(
-          'Pay statement',
-          workplace.name,
-          STATUS_CAPTIONS[status].caption,
-        )}
+        aria-label={joinAccessibilityLabel('Pay statement', workplace.name, checkCaption.caption)}
         leading={<WorkplaceMarker workplace={workplace} size={8} />}
         title={workplace.name}
-        {...(status === 'mismatch' ? STATUS_CAPTIONS.mismatch : { caption: 'Pay statement' })}
+        {...(checkCaption.captionColor === 'warning' ? checkCaption : { caption: 'Pay statement' })}
         onPress={() => navigation.navigate('Statement', workplaceScope)}
       />
     );

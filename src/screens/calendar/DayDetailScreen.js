@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
 import Notice from '../../components/common/Notice';
 import AddPayItemButton from '../../components/day/AddPayItemButton';
@@ -6,6 +6,7 @@ import DayFooter from '../../components/day/DayFooter';
 import DayHeader from '../../components/day/DayHeader';
 import DayHero from '../../components/day/DayHero';
 import WorkplaceDay from '../../components/day/WorkplaceDay';
+import WorkplaceHeading from '../../components/day/WorkplaceHeading';
 import Screen from '../../components/layout/Screen';
 import { getMaxRecordDate } from '../../domain/dates';
 import { listDayWorkplaces, suggestWorkplace } from '../../domain/reports/dayWorkplaces';
@@ -51,13 +52,17 @@ export default function DayDetailScreen({ navigation, route }) {
       hero={<DayHero date={date} overview={overview} onDateChange={selectDate} />}
       footer={footer}
     >
-      {overview.sections.map((section) => (
-        <WorkplaceDay
-          key={section.workplace.id}
-          section={section}
-          hasHeading={workplaces.length > 1}
-          canAddRecords={canAddRecords}
-        />
+      {overview.sections.map((section, index) => (
+        <Fragment key={section.workplace.id}>
+          {isAllWorkplaces && (
+            <WorkplaceHeading
+              section={section}
+              isFirst={index === 0}
+              hasAmount={workplaces.length > 1}
+            />
+          )}
+          <WorkplaceDay section={section} canAddRecords={canAddRecords} />
+        </Fragment>
       ))}
       {canAddRecords && (
         <AddPayItemButton

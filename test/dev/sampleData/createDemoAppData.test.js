@@ -4,8 +4,7 @@ import { getActiveWorkplace } from '../../../src/domain/edits/workplaces';
 import { getDay, listDays } from '../../../src/domain/pay/days';
 import { checkPayout } from '../../../src/domain/reports/payoutCheck';
 import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
-import { buildLedger } from '../../../src/presenters/ledger';
-import { getByName, getScope } from '../../builders';
+import { getByName, getLedger, getScope } from '../../builders';
 import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 
 const appData = createDemoAppData(DEFAULT_NOW);
@@ -55,7 +54,7 @@ test.each([
 });
 
 test('uses the salon rules at Salon Hinoki', () => {
-  const ledger = buildLedger(appData, getScope(appData, '2026'));
+  const ledger = getLedger(appData, getScope(appData, '2026'));
   const lines = [...ledger.earningLines, ...ledger.supplementLines, ...ledger.deductionLines];
   expect(lines.map((line) => line.label)).toEqual([
     'Courses',
@@ -78,7 +77,7 @@ test('uses the salon rules at Salon Hinoki', () => {
 });
 
 test('has only other pay beside commission at the hourly workplace', () => {
-  const ledger = buildLedger(appData, { period: '2026', workplaceId: midoriId });
+  const ledger = getLedger(appData, { period: '2026', workplaceId: midoriId });
   expect(ledger.supplementLines.map((line) => line.label)).toEqual(['Other pay']);
 });
 

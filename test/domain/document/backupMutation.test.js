@@ -10,6 +10,7 @@ import { deletePayout, savePayout } from '../../../src/domain/edits/payouts';
 import { recalculateFromDate } from '../../../src/domain/edits/recalculation';
 import { deleteTreatment } from '../../../src/domain/edits/treatments';
 import * as workplaces from '../../../src/domain/edits/workplaces';
+import { getDay } from '../../../src/domain/pay/days';
 import { getCurrentPayTerms } from '../../../src/domain/pay/payTerms';
 import { countDaysSinceBackup, isBackupOverdue } from '../../../src/domain/reports/backupReminder';
 import { calculateExample, getExampleCourse } from '../../../src/domain/reports/payExample';
@@ -20,8 +21,8 @@ import { previewTreatment } from '../../../src/domain/reports/treatmentPreview';
 import * as suggestions from '../../../src/domain/reports/treatmentSuggestions';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import * as breakdowns from '../../../src/presenters/breakdownRows';
+import { listDayLedgerLines } from '../../../src/presenters/dayLines';
 import { describeIssue } from '../../../src/presenters/describeIssue';
-import { buildLedger, listTakeHomeLines } from '../../../src/presenters/ledger';
 import { buildSettlement } from '../../../src/presenters/settlement';
 import { buildStatement } from '../../../src/presenters/statement';
 import { buildTaxSummary } from '../../../src/presenters/taxSummary';
@@ -67,7 +68,7 @@ function readDate(appData, { date, workplaceId }) {
     workplaceId,
   }));
   return [
-    listTakeHomeLines(buildLedger(appData, day)),
+    listDayLedgerLines(appData, getDay(appData, { date, workplaceId })),
     buildSettlement(appData, day),
     [buildStatement, buildStatementDays].map((read) => read(appData, month)),
     [buildRecordsCsv, ...Object.values(breakdowns)].map((read) => read(appData, year)),

@@ -9,7 +9,6 @@ import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions'
 import { calculateTotals, calculateTotalsByDate } from '../../../src/domain/pay/totals';
 import { checkPayout } from '../../../src/domain/reports/payoutCheck';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
-import { buildLedger } from '../../../src/presenters/ledger';
 import { sortBy, sumBy } from '../../../src/utils/arrays';
 import {
   appendRecords,
@@ -17,6 +16,7 @@ import {
   buildAppData,
   buildTreatmentDraft,
   createContext,
+  getLedger,
   getScope,
   getTotals,
 } from '../../builders';
@@ -41,7 +41,7 @@ function sumTotals(totalsList) {
 
 function listPastFigures(appData) {
   return PAST_MONTHS.map((month) => getScope(appData, month)).map((scope) => ({
-    ledger: buildLedger(appData, scope),
+    ledger: getLedger(appData, scope),
     totalsByDate: calculateTotalsByDate(appData, scope),
     treatments: selectRecords(appData, 'treatments', scope),
     payoutCheck: checkPayout(appData, scope),
