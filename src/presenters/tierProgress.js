@@ -7,7 +7,7 @@ const REMAINING_NOUNS = {
 };
 
 /** '+7%', '+¥500 each' or '+7% and +¥500 each'; empty for a step that adds nothing. */
-function formatBonus({ bonusPct, bonusYen }, formatYen) {
+export function formatTierBonus({ bonusPct, bonusYen }, formatYen) {
   return [bonusPct > 0 && `+${bonusPct}%`, bonusYen > 0 && `+${formatYen(bonusYen)} each`]
     .filter(Boolean)
     .join(' and ');
@@ -18,7 +18,7 @@ export function describeTierProgress({ tierBasis, tierMeasure, reachedTier, next
   const isSales = tierBasis === 'sales';
   const formatMeasure = isSales ? formatYen : formatInteger;
   const measureText = `${formatMeasure(tierMeasure)} of ${formatMeasure((nextTier ?? reachedTier).minimum)}`;
-  const reachedBonusText = reachedTier && formatBonus(reachedTier, formatYen);
+  const reachedBonusText = reachedTier && formatTierBonus(reachedTier, formatYen);
   if (!nextTier) {
     return { title: joinCaption('Top step reached', reachedBonusText), caption: measureText };
   }
@@ -28,7 +28,7 @@ export function describeTierProgress({ tierBasis, tierMeasure, reachedTier, next
     : formatQuantity(nextTier.remainingMeasure, REMAINING_NOUNS[tierBasis]);
   const gainText = nextTier.gainYen > 0 && 'raises this month’s earlier treatments too';
   return {
-    title: `${remainingText} to ${formatBonus(nextTier, formatYen) || 'the next step'}`,
+    title: `${remainingText} to ${formatTierBonus(nextTier, formatYen) || 'the next step'}`,
     caption: joinCaption(measureText, reachedBonusText ? `${reachedBonusText} reached` : gainText),
   };
 }

@@ -17,6 +17,7 @@ import {
   openTab,
   openYearReport,
   pickBackupFile,
+  pickWorkplace,
   pressButtons,
   renderApp,
   renderWorkplaceEditor,
@@ -250,7 +251,8 @@ test('a backup brings back the records of a deleted workplace', async () => {
     meta: { ...appData.meta, lastBackupAt: services.clock.getNow().toISOString() },
   });
   await openTab('Calendar');
-  expectLabels('Workplace, Salon Hinoki', 'October take-home, 4,000 yen');
+  await pickWorkplace('Salon Hinoki');
+  expectLabels('October take-home, 4,000 yen');
 });
 
 test('a file that is not JSON is refused and changes nothing', async () => {

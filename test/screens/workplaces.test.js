@@ -143,14 +143,14 @@ describe('adding and switching', () => {
     expectLabels(`Workplace, ${SECOND_NAME}`);
   });
 
-  test('the switcher adds a workplace and activates it', async () => {
+  test('the switcher adds a workplace, whose rates the calendar then offers', async () => {
     await renderApp({ appData: buildAppData({ treatments: [{}] }) });
 
     await pressButtons(/^Workplace, /, 'Add workplace');
     await fillFields({ 'Workplace name': 'Lavender' });
     await pressButtons('Add workplace');
 
-    expectLabels('Workplace, Lavender', 'October take-home, 0 yen');
+    expectLabels('Check these rates against your salon’s, Lavender · Share of sales · 50–60%');
   });
 
   test('Settings adds a workplace from a template', async () => {
@@ -277,6 +277,7 @@ describe('deleting', () => {
 describe('moving a record', () => {
   beforeEach(async () => {
     await renderApp({ appData: buildTwoWorkplaces() });
+    await pickWorkplace('Salon Hinoki');
     await openDay();
   });
 
@@ -289,6 +290,7 @@ describe('moving a record', () => {
 
     expect(listTreatmentLabels()).toEqual(['15:00, Body 60, Walk-in, 1,600 yen']);
     await pressButtons('Back');
+    await pickWorkplace('Salon Hinoki');
     expectLabels('October take-home, 4,000 yen');
   });
 
@@ -309,6 +311,7 @@ describe('moving a record', () => {
 
     expectLabels('Take-home, minus 1,000 yen');
     await pressButtons('Back');
+    await pickWorkplace('Salon Hinoki');
     expectLabels('October take-home, 10,000 yen');
   });
 });

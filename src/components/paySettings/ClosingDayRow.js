@@ -25,7 +25,7 @@ export default function ClosingDayRow() {
     return showDialog({
       title: 'Change the closing day?',
       message:
-        'Past statements will cover other days too. Once you save, these payouts will compare differently.',
+        'It also moves the days of past statements. Once you save, these payouts will compare differently.',
       content: <SettingLines lines={listPayoutChangeLines(payoutChanges, formatYen)} />,
       confirmLabel: 'Change',
     });

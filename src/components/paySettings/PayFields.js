@@ -15,10 +15,7 @@ export default function PayFields() {
   return (
     <>
       {workplace.hasReviewedRates === false && (
-        <Notice
-          icon="calculator-outline"
-          message="These rates are a template’s. Change them, or confirm them."
-        >
+        <Notice icon="calculator-outline" message="These are example rates. Are they your salon’s?">
           <InlineAction label="Confirm" color="warning" onPress={submitForm} />
         </Notice>
       )}

@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import LabelledGroup from '../common/LabelledGroup';
 
-/** `lines` are `{ label, text }`. An edited one also has a `previousText`. */
+/** `lines` are `{ label, text }`. An edited one also has a `previousText`. Long parts wrap whole. */
 export default function SettingLines({ lines }) {
   const { tw } = useTheme();
   return (
@@ -13,12 +13,16 @@ export default function SettingLines({ lines }) {
         <LabelledGroup
           key={index}
           label={previousText ? `${label}, from ${previousText} to ${text}` : `${label}, ${text}`}
-          style={tw`flex-row flex-wrap gap-x-3`}
+          style={tw`flex-row flex-wrap justify-end gap-x-1`}
         >
-          <AppText style={tw`shrink`}>{label}</AppText>
-          <AppText style={tw`shrink grow text-right`}>
-            {previousText && `${previousText} → `}
-            <AppText variant="strong">{text}</AppText>
+          <AppText style={tw`shrink grow pr-2`}>{label}</AppText>
+          {previousText && (
+            <AppText color="muted" style={tw`shrink text-right`}>
+              {previousText}
+            </AppText>
+          )}
+          <AppText variant="strong" style={tw`shrink text-right`}>
+            {previousText ? `→ ${text}` : text}
           </AppText>
         </LabelledGroup>
       ))}

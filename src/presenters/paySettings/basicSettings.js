@@ -36,7 +36,7 @@ export function createFixedPaySetting(course) {
       if (!differsByCustomerType(fixedPayYen)) return formatYen(fixedPayYen.free);
       return Object.entries(CUSTOMER_TYPE_LABELS)
         .map(([customerType, label]) => `${label} ${formatYen(fixedPayYen[customerType])}`)
-        .join(', ');
+        .join('\n');
     },
   };
 }

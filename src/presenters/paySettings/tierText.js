@@ -1,6 +1,7 @@
 import { getTierBonus, getTierMinimum, normalizeTiers } from '../../domain/pay/tiers';
 import { calculateExample } from '../../domain/reports/payExample';
 import { formatQuantity } from '../../utils/formatText';
+import { formatTierBonus } from '../tierProgress';
 
 export const TIER_BASIS_CHOICES = {
   allNominations: { title: 'Nominations', caption: '指名本数: nominated and regular customers' },
@@ -21,20 +22,15 @@ function formatMinimum(tier, { terms, formatYen }) {
   return formatQuantity(minimum, MEASURE_NOUNS[terms.tierBasis]);
 }
 
-function listBonusTexts(tier, { terms, formatYen }) {
-  const { bonusPct, bonusYen } = getTierBonus(tier, terms);
-  return [bonusPct > 0 && `+${bonusPct}%`, bonusYen > 0 && `+${formatYen(bonusYen)}`].filter(
-    Boolean,
-  );
-}
-
-/** '+5% from 3 nominations, +8% from 10 nominations', or null when no tier adds anything. */
+/** One line for each tier, like '+5% from 3 nominations'. It is null when no tier adds anything. */
 export function formatTiers(context) {
-  const tiers = normalizeTiers(context.terms.tiers, context.terms.tierBasis);
-  if (tiers.every((tier) => listBonusTexts(tier, context).length === 0)) return null;
-  const formatTier = (tier) =>
-    `${listBonusTexts(tier, context).join(' and ') || 'nothing'} from ${formatMinimum(tier, context)}`;
-  return tiers.map(formatTier).join(', ');
+  const { terms, formatYen } = context;
+  const tiers = normalizeTiers(terms.tiers, terms.tierBasis);
+  const formatBonus = (tier) => formatTierBonus(getTierBonus(tier, terms), formatYen);
+  if (tiers.every((tier) => formatBonus(tier) === '')) return null;
+  return tiers
+    .map((tier) => `${formatBonus(tier) || 'Nothing'} from ${formatMinimum(tier, context)}`)
+    .join('\n');
 }
 
 /** Shows what the highest tier of `context.terms`, which has at least one, does to a nomination. */

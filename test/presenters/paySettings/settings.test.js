@@ -77,7 +77,7 @@ test('steps are worded lowest first, with each of their bonuses', () => {
     { minMonthlySalesYen: 500000, bonusPct: 0, bonusYen: 300 },
   ];
   expect(listEdits({ tierBasis: 'sales', tiers })).toEqual([
-    'Steps: +¥300 from ¥500,000 of sales, +7% and +¥500 from ¥800,000 of sales',
+    'Steps: +¥300 each from ¥500,000 of sales\n+7% and +¥500 each from ¥800,000 of sales',
   ]);
 });
 
@@ -85,7 +85,7 @@ test('fixed pay that differs by customer type names each amount', () => {
   const fixedPayYen = { free: 5000, nominated: 5500, regular: 6000 };
   expect(listEdits({ fixedPayByCourseId: { [appData.courses[0].id]: fixedPayYen } })).toEqual([
     'How you are paid: Fixed pay',
-    'Standard 60: Walk-in ¥5,000, Nominated ¥5,500, Regular ¥6,000',
+    'Standard 60: Walk-in ¥5,000\nNominated ¥5,500\nRegular ¥6,000',
   ]);
 });
 

@@ -5,6 +5,7 @@ import {
   listLabels,
   loadStoredAppData,
   logTreatment,
+  openTab,
   pressButtons,
   renderWorkplaceEditor,
   selectRadio,
@@ -70,14 +71,14 @@ describe.each([
     fields: { 'Guarantee a day': '20000' },
     example: 'A day with ¥5,000 of commission is topped up by ¥15,000.',
     value: '¥20,000 a day',
-    takeHomeLabel: 'Take-home, 20,000 yen',
+    ledgerLabels: ['Minimum guarantee, 15,000 yen', 'Take-home, 20,000 yen'],
   },
   {
     label: 'Transport allowance',
     fields: { 'Allowance a day': '500' },
     example: '20 days of work add ¥10,000.',
     value: '¥500 a day',
-    takeHomeLabel: 'Take-home, 5,500 yen',
+    ledgerLabels: ['Transport allowance, 500 yen', 'Take-home, 5,500 yen'],
   },
   {
     label: 'Salon fee',
@@ -89,7 +90,7 @@ describe.each([
     },
     example: 'A day with 3 × Standard 60 costs you ¥2,000.',
     value: '¥500 a day + ¥300 a treatment + 10% of commission, up to ¥2,000 a day',
-    takeHomeLabel: 'Take-home, 3,700 yen',
+    ledgerLabels: ['Salon fee, minus 1,300 yen', 'Take-home, 3,700 yen'],
   },
   {
     label: 'Paid extension',
@@ -97,9 +98,9 @@ describe.each([
     example: 'Standard 60 with 30 more minutes pays ¥7,500.',
     value: '¥4,000 for 30 min, you get ¥2,500',
     extensionLabel: '60 min',
-    takeHomeLabel: 'Take-home, 10,000 yen',
+    ledgerLabels: ['Commission, 10,000 yen', 'Take-home, 10,000 yen'],
   },
-])('$label', ({ label, fields, example, value, extensionLabel, takeHomeLabel }) => {
+])('$label', ({ label, fields, example, value, extensionLabel, ledgerLabels }) => {
   beforeEach(async () => {
     await renderRule(label);
     await fillFields(fields);
@@ -115,14 +116,17 @@ describe.each([
     expectLabels(`${label}, Not saved, ${value}`);
   });
 
-  test('changes the take-home of a day with one walk-in', async () => {
+  test('shows in Day detail and in the report after one walk-in', async () => {
     await saveRule();
 
     await pressButtons('Add treatment');
     if (extensionLabel) await selectRadio(extensionLabel);
     await pressButtons('Save');
 
-    expectLabels(takeHomeLabel);
+    expectLabels(...ledgerLabels);
+    await pressButtons('Back');
+    await openTab('Reports');
+    expectLabels(...ledgerLabels);
   });
 });
 
@@ -225,6 +229,30 @@ test('a regular pays the fee that is set beside the nomination fee', async () =>
   await logTreatment('Regular');
 
   expect(listTreatmentPay()).toEqual(['Standard 60, Regular, 8,600 yen']);
+});
+
+test('the end of the day is saved without a question, since it changes no figure', async () => {
+  const services = await renderRule('Shifts past midnight', { treatments: [{}] });
+
+  await selectRadio('05:00');
+  await saveRule();
+
+  expect((await loadStoredAppData(services)).workplaces[0].dayCutoffHour).toBe(5);
+});
+
+test('under daily pay, a bill paid partly by card leaves the salon owing ¥10,000', async () => {
+  await renderWorkplaceEditor({ courses: [{ priceYen: 20000 }] });
+  await fillFields({ Fee: '1000' });
+  await selectRadio('Daily');
+  await saveDraft();
+
+  await pressButtons('Add treatment');
+  await selectRadio('Nominated');
+  await selectRadio('Both');
+  await fillFields({ 'Paid by card or QR': '18000' });
+  await pressButtons('Save');
+
+  expect(listLabels(/owes/)).toEqual(['The salon owes you, 10,000 yen']);
 });
 
 test('a salon fee cannot be limited to 0', async () => {

@@ -38,7 +38,7 @@ export const WORKPLACE_STATE_SCENES = {
   ),
   'pay-fixed': createScene(FIXED_PAY_SALON, (page) => openWorkplaceEditor(page)),
   'pay-fixed-by-type': createScene(FIXED_PAY_SALON, (page) =>
-    openWorkplaceEditor(page, 'Pay differs by customer type', 'Change your rate'),
+    openWorkplaceEditor(page, 'Pay differs by customer type'),
   ),
   'pay-steps-by-sales': createScene(
     {
