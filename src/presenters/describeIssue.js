@@ -41,6 +41,7 @@ const FIELD_LABELS = [
   [/^(note|memo)$/, 'note'],
   [/^(date|period)$/, 'date'],
   [/At$/, 'time of entry'],
+  [/^paymentMethod$/, 'payment method'],
   [/Method$/, 'pay method'],
   [/^(name|courseNameSnap)$/, 'name'],
   [/price/i, 'price'],
@@ -57,6 +58,8 @@ function getFieldLabel(fieldName) {
 function describeFieldIssue(code, fieldName) {
   const fieldLabel = getFieldLabel(fieldName);
   switch (code) {
+    case 'other_date_format':
+      return 'has a date that is not written as YYYY-MM-DD';
     case 'duplicate_id':
       return 'has the same ID as an earlier one';
     case 'duplicate_value':

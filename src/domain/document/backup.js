@@ -4,6 +4,9 @@ import { findIntegrityIssue } from './integrity';
 import { MAX_BACKUP_BYTES } from './limits';
 import { getCollections, getSchemaVersionStatus, migrateAppData } from './migrations';
 
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const JSON_OBJECT_START_PATTERN = /^\{\s*("|$)/;
+
 /** `message` holds field paths and no value from the file. `issue` is `{ code, path }`. */
 export class InvalidBackupError extends Error {
   constructor(message, issue) {
@@ -39,7 +42,7 @@ function parseJson(text) {
   } catch {
     // The SyntaxError is not kept as the cause, because its message quotes the file.
     throw new InvalidBackupError('Backup text is not valid JSON', {
-      code: /^\{\s*("|$)/.test(jsonText) ? 'malformed_json' : 'not_json',
+      code: JSON_OBJECT_START_PATTERN.test(jsonText) ? 'malformed_json' : 'not_json',
     });
   }
 }
@@ -61,7 +64,9 @@ function parseValue(schema, value, ...path) {
   const { success, data, error } = schema.safeParse(value);
   if (success) return data;
   const [issue] = error.issues;
-  throw createIssueError({ code: issue.code, path: [...path, ...issue.path] });
+  const isOtherDateFormat = issue.format === 'date' && !DATE_PATTERN.test(value[issue.path[0]]);
+  const code = isOtherDateFormat ? 'other_date_format' : issue.code;
+  throw createIssueError({ code, path: [...path, ...issue.path] });
 }
 
 /** Stops at the first invalid record. One schema for the document would list every issue of each. */

@@ -5,7 +5,7 @@
  */
 import { z } from 'zod';
 
-import { mapValues, pickBy } from '../../utils/objects';
+import { mapValues } from '../../utils/objects';
 import { getUnusedSlot } from './storageKeys';
 
 export const PAGE_RECORD_COUNT = 200;
@@ -84,20 +84,17 @@ function listPagedCollections(pageTable) {
   return Object.entries(pageTable).filter(([, pages]) => pages.length > 0);
 }
 
-/**
- * Returns content without the records that are in pages, and with pageSlots if there are any. The
- * paged collections come last, so that a truncated root loses nothing that their pages depend on.
- */
+/** Returns content without the records that are in pages, and with pageSlots if there are any. */
 export function buildRoot(content, pageTable) {
-  const pagesByName = Object.fromEntries(listPagedCollections(pageTable));
-  if (Object.keys(pagesByName).length === 0) return content;
-  return {
-    ...pickBy(content, (_, name) => !(name in pagesByName)),
-    ...mapValues(pagesByName, (pages, name) =>
-      content[name].slice(pages.length * PAGE_RECORD_COUNT),
-    ),
-    pageSlots: mapValues(pagesByName, (pages) => pages.map(({ slot }) => slot).join('')),
-  };
+  const root = { ...content, pageSlots: undefined };
+  for (const [collectionName, pages] of listPagedCollections(pageTable)) {
+    root[collectionName] = content[collectionName].slice(pages.length * PAGE_RECORD_COUNT);
+    root.pageSlots = {
+      ...root.pageSlots,
+      [collectionName]: pages.map(({ slot }) => slot).join(''),
+    };
+  }
+  return root;
 }
 
 /** The inverse of buildRoot. Throws when a page or the root's remainder is incomplete. */

@@ -67,6 +67,12 @@ describe('parseBackup record validation', () => {
 
   test.each([
     ['treatments.11.date', '2026-02-30', 'Treatment 12 has a date that does not exist.'],
+    [
+      'treatments.0.date',
+      '2026/10/01',
+      'Treatment 1 has a date that is not written as YYYY-MM-DD.',
+    ],
+    ['treatments.0.paymentMethod', 'Card', 'Treatment 1 has a missing or invalid payment method.'],
     ['courses.0.priceYen', -1, 'Course 1 has a missing or invalid price.'],
     ['options.1.priceYen', 10.5, 'Option 2 has a missing or invalid price.'],
     ['treatments.0.coursePriceSnap', 10000000, 'Treatment 1 has a missing or invalid price.'],

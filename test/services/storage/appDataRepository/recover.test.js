@@ -76,8 +76,8 @@ test('the pages beyond a gap of ten are found without pageSlots', async () => {
 });
 
 test('a root that is cut within its treatments says that more may be missing', async () => {
-  const { appData, damage } = await recoverAfter((storage) =>
-    truncateValue(storage, ROOT_KEY, 100),
+  const { appData, damage } = await recoverAfter(({ values }) =>
+    values.set(ROOT_KEY, values.get(ROOT_KEY).split('treatment-1480')[0]),
   );
 
   expect(appData.treatments).toHaveLength(1480);
