@@ -7,9 +7,17 @@ import { hasAmount } from './ledger';
 
 const RECENT_MONTH_COUNT = 3;
 
-function describeRemainder({ remainingYen, remainingDayCount }, formatYen) {
+function describeProgress({ progressPct, goalYen, hasOtherWorkplaces }, formatYen) {
+  const percentText = `${formatInteger(progressPct)}%`;
+  return hasOtherWorkplaces
+    ? `All workplaces: ${percentText} of ${formatYen(goalYen)}`
+    : `${percentText} of your ${formatYen(goalYen)} goal`;
+}
+
+function describeRemainder({ remainingYen, remainingDayCount, isMonthOver }, formatYen) {
   if (remainingYen === 0) return 'Goal reached';
-  if (remainingDayCount === null) return `${formatYen(remainingYen)} short`;
+  if (isMonthOver) return `${formatYen(remainingYen)} short`;
+  if (remainingDayCount === null) return `${formatYen(remainingYen)} to go`;
   return `About ${formatQuantity(remainingDayCount, 'more day')}`;
 }
 
@@ -21,7 +29,7 @@ function describePace({ progressPct, pacePct }) {
 /** Words a result of calculateGoalProgress. `paceText` is the text alternative of the pace mark. */
 export function describeGoalProgress(progress, formatYen) {
   return {
-    progressText: `${formatInteger(progress.progressPct)}% of your ${formatYen(progress.goalYen)} goal`,
+    progressText: describeProgress(progress, formatYen),
     remainderText: describeRemainder(progress, formatYen),
     paceText: describePace(progress),
   };

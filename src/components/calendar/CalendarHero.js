@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { getMonth } from '../../domain/dates';
-import { calculateGoalProgress } from '../../domain/reports/goalProgress';
+import { getGoalYen } from '../../domain/edits/goals';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatMonthName } from '../../utils/formatDate';
@@ -29,13 +29,17 @@ function SetGoalButton({ onPress }) {
   );
 }
 
-export default function CalendarHero({ month, today, totals, datedAheadYen }) {
+export default function CalendarHero({ scope, today, calendarMonth: { totals, datedAheadYen } }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const goalProgress = calculateGoalProgress(useAppData(), { month, today });
-  // A past month keeps its goal, and a later one inherits this month's.
-  const isGoalEditable = month === getMonth(today);
-  const openGoalForm = () => navigation.navigate('GoalForm', { startMonth: month });
+  const appData = useAppData();
+  const month = scope.period;
+  const currentMonth = getMonth(today);
+  // With a current goal every month has a bar, so that the arrows below it stay under the finger.
+  const hasGoalBar = [month, currentMonth].some((period) => getGoalYen(appData, period) !== null);
+  // A past month keeps its goal, and a later one inherits the current month's.
+  const isGoalEditable = month === currentMonth;
+  const openGoalForm = () => navigation.navigate('GoalForm', { startMonth: currentMonth });
 
   return (
     <Hero isOverlapped>
@@ -53,10 +57,14 @@ export default function CalendarHero({ month, today, totals, datedAheadYen }) {
         />
       </View>
       <DatedAheadNote amountYen={datedAheadYen} />
-      {goalProgress && (
-        <GoalProgress progress={goalProgress} onPress={isGoalEditable ? openGoalForm : undefined} />
+      {hasGoalBar && (
+        <GoalProgress
+          scope={scope}
+          today={today}
+          onPress={isGoalEditable ? openGoalForm : undefined}
+        />
       )}
-      {!goalProgress && isGoalEditable && <SetGoalButton onPress={openGoalForm} />}
+      {!hasGoalBar && isGoalEditable && <SetGoalButton onPress={openGoalForm} />}
     </Hero>
   );
 }

@@ -1,57 +1,41 @@
-import { View } from 'react-native';
-
+import { calculateGoalProgress } from '../../domain/reports/goalProgress';
+import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { describeGoalProgress } from '../../presenters/goal';
+import { formatMonthName } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
-import Caption from '../common/Caption';
 import LabelledGroup from '../common/LabelledGroup';
 import Touchable from '../common/Touchable';
+import GoalBar from './GoalBar';
 
 /**
- * Shows a result of calculateGoalProgress, and is a control when it has `onPress`. While amounts are
+ * The progress of the month of `scope`, which is a control when it has `onPress`. While amounts are
  * hidden it renders nothing, since the bar alone would tell how the month is going.
  */
-export default function GoalProgress({ progress, onPress }) {
+export default function GoalProgress({ scope, today, onPress }) {
   const { tw } = useTheme();
+  const appData = useAppData();
   const { areAmountsHidden, formatYen, formatSpokenYen } = useYenFormatter();
   if (areAmountsHidden) return null;
 
-  const { progressPct, pacePct } = progress;
+  const progress = calculateGoalProgress(appData, scope, today);
+  if (!progress) return <GoalBar startText={`No goal for ${formatMonthName(scope.period)}`} />;
+
   const { progressText, remainderText } = describeGoalProgress(progress, formatYen);
   const label = joinAccessibilityLabel(
     ...Object.values(describeGoalProgress(progress, formatSpokenYen)),
   );
-  const content = (
-    <>
-      <View style={tw`mb-1.5 h-2 rounded-full bg-headerRule`}>
-        <View
-          style={[
-            tw`h-full rounded-full bg-headerProgress`,
-            { width: `${Math.min(100, progressPct)}%` },
-          ]}
-        />
-        {pacePct !== null && (
-          <View
-            style={[
-              tw`absolute -top-1 -ml-0.5 h-4 w-0.5 rounded-full bg-onPrimary`,
-              { left: `${pacePct}%` },
-            ]}
-          />
-        )}
-      </View>
-      <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
-        <Caption color="headerLabel" isCompact>
-          {progressText}
-        </Caption>
-        <Caption color="headerLabel" isCompact>
-          {remainderText}
-        </Caption>
-      </View>
-    </>
+  const bar = (
+    <GoalBar
+      progressPct={progress.progressPct}
+      pacePct={progress.pacePct}
+      startText={progressText}
+      endText={remainderText}
+    />
   );
 
-  if (!onPress) return <LabelledGroup label={label}>{content}</LabelledGroup>;
+  if (!onPress) return <LabelledGroup label={label}>{bar}</LabelledGroup>;
   return (
     <Touchable
       aria-label={label}
@@ -59,7 +43,7 @@ export default function GoalProgress({ progress, onPress }) {
       onPress={onPress}
       style={tw`-my-1.5 py-1.5`}
     >
-      {content}
+      {bar}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -34,6 +34,11 @@ export default function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
+  const bodyRef = useRef(null);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) bodyRef.current.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   // The views that follow the keyboard set up many worklets, so only a form mounts them.
   const isForm = useFormContext() !== null;
   const Body = isForm ? KeyboardAwareScrollView : ScrollView;
@@ -54,7 +59,7 @@ export default function Screen({
           children
         ) : (
           <Body
-            key={scrollResetKey}
+            ref={bodyRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`grow`}
             {...bodyProps}

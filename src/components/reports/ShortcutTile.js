@@ -7,18 +7,12 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
 /** A compact card that opens a screen. `leading` is the icon or marker before its title. */
-export default function ShortcutTile({
-  leading,
-  title,
-  caption,
-  captionColor = 'muted',
-  ...props
-}) {
+export default function ShortcutTile({ leading, title, caption, hasAlert, ...props }) {
   const { tw } = useTheme();
   return (
     <Touchable
       aria-label={joinAccessibilityLabel(title, caption)}
-      style={tw`grow rounded-card border border-border bg-surface px-2.5 py-2`}
+      style={tw`grow rounded-card border border-border bg-surface py-2 pl-2.5 pr-1.5`}
       {...props}
     >
       <View style={tw`flex-row items-center gap-1`}>
@@ -26,13 +20,15 @@ export default function ShortcutTile({
         <AppText variant="label" color="accent" numberOfLines={1} style={tw`flex-1`}>
           {title}
         </AppText>
+        <Icon
+          name={hasAlert ? 'alert-circle' : 'chevron-forward'}
+          size={16}
+          color={hasAlert ? 'warning' : 'muted'}
+        />
       </View>
-      <View style={tw`flex-row items-center`}>
-        <AppText variant="small" color={captionColor} style={tw`flex-1`}>
-          {caption}
-        </AppText>
-        <Icon name="chevron-forward" size={14} color="muted" />
-      </View>
+      <AppText variant="small" color="muted" numberOfLines={1}>
+        {caption}
+      </AppText>
     </Touchable>
   );
 }

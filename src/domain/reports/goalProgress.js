@@ -15,11 +15,12 @@ function countRemainingDays(appData, { days, today, remainingYen }) {
 }
 
 /**
- * Returns `{ goalYen, remainingYen, progressPct, pacePct, remainingDayCount }` over all workplaces, or
- * null for a month without a goal. `pacePct` is the elapsed part of the month, and `remainingDayCount`
- * the working days still needed. Both are null unless `month` is in progress and short of its goal.
+ * Returns a month's `{ goalYen, remainingYen, progressPct }`, or null when it has no goal. They count
+ * every workplace, and `hasOtherWorkplaces` says when that includes records outside the scope.
+ * `pacePct` is the elapsed part of the month, and `remainingDayCount` the working days still needed.
+ * Both are null unless the month is in progress and short of its goal.
  */
-export function calculateGoalProgress(appData, { month, today }) {
+export function calculateGoalProgress(appData, { period: month, workplaceId }, today) {
   const goalYen = getGoalYen(appData, month);
   if (goalYen === null) return null;
 
@@ -30,6 +31,8 @@ export function calculateGoalProgress(appData, { month, today }) {
   return {
     goalYen,
     remainingYen,
+    hasOtherWorkplaces: workplaceId !== null && days.some((day) => day.workplaceId !== workplaceId),
+    isMonthOver: month < getMonth(today),
     // Floored, so that 100 means reached.
     progressPct: Math.max(0, Math.floor((takeHomeYen * 100) / goalYen)),
     pacePct: isOpen ? Math.round((getDayOfMonth(today) * 100) / listDates(month).length) : null,

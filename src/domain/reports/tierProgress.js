@@ -1,8 +1,8 @@
-import { changeRecords } from '../document/datedRecords';
+import { listDays } from '../pay/days';
 import { calculateMonthTierMeasures, listCommissionChanges } from '../pay/monthCommissions';
 import { getCurrentPayTerms } from '../pay/payTerms';
 import { findNextTier, findReachedTier, getTierBonus, getTierMinimum } from '../pay/tiers';
-import { calculateTotals } from '../pay/totals';
+import { sumDays } from '../pay/totals';
 
 function summarizeTier(tier, terms) {
   return tier ? { minimum: getTierMinimum(tier), ...getTierBonus(tier, terms) } : null;
@@ -11,8 +11,13 @@ function summarizeTier(tier, terms) {
 /** Income, not commission: on a guaranteed day, more commission only shrinks the top-up. */
 function calculateGain(appData, scope, assumedMeasures) {
   const changes = listCommissionChanges(appData, scope, assumedMeasures);
-  const nextAppData = changeRecords(appData, 'treatments', changes);
-  return calculateTotals(nextAppData, scope).incomeYen - calculateTotals(appData, scope).incomeYen;
+  const raisedTreatments = new Map(changes.map(({ before, after }) => [before, after]));
+  const days = listDays(appData, scope);
+  const raisedDays = days.map((day) => ({
+    ...day,
+    treatments: day.treatments.map((treatment) => raisedTreatments.get(treatment) ?? treatment),
+  }));
+  return sumDays(appData, raisedDays).incomeYen - sumDays(appData, days).incomeYen;
 }
 
 /**

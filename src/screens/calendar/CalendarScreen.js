@@ -21,14 +21,11 @@ export default function CalendarScreen() {
   const [month, selectMonth] = useCalendarMonth(today);
   const scope = { period: month, workplaceId };
   const calendarMonth = buildCalendarMonth(useAppData(), scope, today);
-  const { totals, datedAheadYen } = calendarMonth;
 
   return (
     <Screen
       header={<CalendarHeader />}
-      hero={
-        <CalendarHero month={month} today={today} totals={totals} datedAheadYen={datedAheadYen} />
-      }
+      hero={<CalendarHero scope={scope} today={today} calendarMonth={calendarMonth} />}
       footer={<TodayBar workplaceId={workplaceId} today={today} />}
     >
       <RatesCheckCard workplaceId={workplaceId} />
@@ -40,7 +37,7 @@ export default function CalendarScreen() {
         onMonthChange={selectMonth}
       />
       <DueRecurrencesCard />
-      {totals.treatmentCount === 0 && (
+      {calendarMonth.totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
       {month === getMonth(today) && <TierProgressCards scope={scope} />}
