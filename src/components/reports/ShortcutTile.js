@@ -7,11 +7,11 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
 /** A compact card that opens a screen. `leading` is the icon or marker before its title. */
-export default function ShortcutTile({ leading, title, caption, hasAlert, ...props }) {
+export default function ShortcutTile({ leading, title, caption, warning, ...props }) {
   const { tw } = useTheme();
   return (
     <Touchable
-      aria-label={joinAccessibilityLabel(title, caption)}
+      aria-label={joinAccessibilityLabel(title, caption, warning)}
       style={tw`grow rounded-card border border-border bg-surface py-2 pl-2.5 pr-1.5`}
       {...props}
     >
@@ -20,15 +20,18 @@ export default function ShortcutTile({ leading, title, caption, hasAlert, ...pro
         <AppText variant="label" color="accent" numberOfLines={1} style={tw`flex-1`}>
           {title}
         </AppText>
-        <Icon
-          name={hasAlert ? 'alert-circle' : 'chevron-forward'}
-          size={16}
-          color={hasAlert ? 'warning' : 'muted'}
-        />
+        <Icon name="chevron-forward" size={14} color="muted" />
       </View>
-      <AppText variant="small" color="muted" numberOfLines={1}>
-        {caption}
-      </AppText>
+      {caption && (
+        <AppText variant="small" color="muted" numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
+      {warning && (
+        <AppText variant="smallStrong" color="warning">
+          {warning}
+        </AppText>
+      )}
     </Touchable>
   );
 }

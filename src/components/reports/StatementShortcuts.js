@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { listStatements } from '../../domain/reports/workplacePayouts';
 import { useAppData } from '../../hooks/useAppStore';
@@ -10,21 +11,21 @@ import Icon from '../common/Icon';
 import WorkplaceMarker from '../workplace/WorkplaceMarker';
 import ShortcutTile from './ShortcutTile';
 
-const MAX_COLUMN_COUNT = 3;
+// The window width that each workplace's tile needs for its title.
+const MIN_COLUMN_WIDTH = 124;
 
-const STATUS_CAPTIONS = {
-  unchecked: { caption: 'Not checked yet' },
-  match: { caption: 'Matches', captionColor: 'accent' },
-  partialMatch: { caption: 'Matches so far', captionColor: 'info' },
-  mismatch: { caption: 'Some days differ', captionColor: 'warning' },
+const STATUS_SUMMARIES = {
+  match: { caption: 'Matches' },
+  partialMatch: { caption: 'Matches so far' },
+  mismatch: { warning: 'Some days differ' },
 };
 
-function getCheckCaption(payoutCheck, formatYen) {
-  if (!payoutCheck) return STATUS_CAPTIONS.unchecked;
+/** Returns a tile's `{ caption }`, or its `{ warning }`, for a result of checkPayout. */
+function summarizeCheck(payoutCheck, formatYen) {
+  if (!payoutCheck) return { caption: 'Not checked yet' };
   const { differenceYen } = payoutCheck;
-  if (differenceYen === 0)
-    return STATUS_CAPTIONS[describePayoutCheck(payoutCheck, formatYen).status];
-  return { caption: formatPayoutDifference(differenceYen, formatYen), captionColor: 'warning' };
+  if (differenceYen !== 0) return { warning: formatPayoutDifference(differenceYen, formatYen) };
+  return STATUS_SUMMARIES[describePayoutCheck(payoutCheck, formatYen).status];
 }
 
 /**
@@ -33,10 +34,11 @@ function getCheckCaption(payoutCheck, formatYen) {
  */
 export default function StatementShortcuts({ scope }) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { formatYen } = useYenFormatter();
   const statements = listStatements(useAppData(), scope).map(({ payoutCheck, ...statement }) => ({
     ...statement,
-    checkCaption: getCheckCaption(payoutCheck, formatYen),
+    summary: summarizeCheck(payoutCheck, formatYen),
   }));
   if (statements.length === 0) return null;
 
@@ -51,31 +53,33 @@ export default function StatementShortcuts({ scope }) {
           onPress={() => navigation.navigate('Statement', statement.scope)}
         />
         <ShortcutTile
-          leading={<Icon name="checkmark-circle-outline" size={16} />}
+          leading={<Icon name="wallet-outline" size={16} />}
           title="Payout check"
-          {...statement.checkCaption}
+          {...statement.summary}
           onPress={() => navigation.navigate('PayoutForm', statement.scope)}
         />
       </Grid>
     );
   }
 
-  function renderWorkplaceTile({ workplace, checkCaption, scope: workplaceScope }) {
-    return (
-      <ShortcutTile
-        key={workplace.id}
-        aria-label={joinAccessibilityLabel('Pay statement', workplace.name, checkCaption.caption)}
-        leading={<WorkplaceMarker workplace={workplace} size={8} />}
-        title={workplace.name}
-        {...(checkCaption.captionColor === 'warning' ? checkCaption : { caption: 'Pay statement' })}
-        onPress={() => navigation.navigate('Statement', workplaceScope)}
-      />
-    );
-  }
-
+  const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
   return (
-    <Grid columnCount={Math.min(statements.length, MAX_COLUMN_COUNT)}>
-      {statements.map(renderWorkplaceTile)}
+    <Grid columnCount={Math.min(statements.length, maxColumnCount)}>
+      {statements.map(({ workplace, summary, scope: workplaceScope }) => (
+        <ShortcutTile
+          key={workplace.id}
+          aria-label={joinAccessibilityLabel(
+            'Pay statement',
+            workplace.name,
+            summary.warning ?? summary.caption,
+          )}
+          leading={<WorkplaceMarker workplace={workplace} size={8} />}
+          title="Statement"
+          caption={workplace.name}
+          warning={summary.warning}
+          onPress={() => navigation.navigate('Statement', workplaceScope)}
+        />
+      ))}
     </Grid>
   );
 }
