@@ -6,7 +6,7 @@ import { listEarnings } from '../domain/reports/earnings';
 import { formatInteger } from '../utils/formatText';
 import { EARNING_LABELS, TOTAL_LABELS } from './labels';
 
-const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
+export const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
 const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', ...SALON_FEE_NAMES, 'expensesYen'];
 
 export function createTotalLine(totals, name, role = 'item') {
@@ -20,6 +20,19 @@ export function hasAmount(line) {
 
 export function listLinesWithAmount(totals, names) {
   return names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
+}
+
+/** Takes an entry of listEarnings. */
+export function createEarningLine({ kind, count, amountYen }) {
+  return { label: EARNING_LABELS[kind], detail: formatInteger(count), amountYen, role: 'item' };
+}
+
+export function createWithholdingLine(appData, days, totals) {
+  const withholdingPct = findCommonWithholdingPct(appData, days);
+  return {
+    ...createTotalLine(totals, 'withholdingYen'),
+    detail: withholdingPct ? `${withholdingPct}%` : undefined,
+  };
 }
 
 /** Returns the `totals` of `days` with the lines that explain them. A rule that is off has no line. */
