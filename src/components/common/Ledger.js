@@ -6,6 +6,15 @@ import LedgerRow from './LedgerRow';
 
 const SUM_ROLES = ['subtotal', 'total'];
 
+function hasParts(line) {
+  return line.parts?.length > 0 || Boolean(line.listParts);
+}
+
+function hasAdjacentControls(lines) {
+  const isControl = (line) => Boolean(line.onPress) || hasParts(line);
+  return lines.some((line, index) => index > 0 && isControl(line) && isControl(lines[index - 1]));
+}
+
 function ExpandableRow({ line, ...rowProps }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -30,15 +39,16 @@ function ExpandableRow({ line, ...rowProps }) {
  */
 export default function Ledger({ lines, ruleColor = 'border', hasChevronColumn }) {
   const { tw } = useTheme();
+  const isDense = !hasChevronColumn && !hasAdjacentControls(lines);
   return (
     <View style={tw`py-2`}>
       {lines.map((line, index) => {
-        const Row = line.parts?.length > 0 || line.listParts ? ExpandableRow : LedgerRow;
+        const Row = hasParts(line) ? ExpandableRow : LedgerRow;
         const hasRule = index > 0 && SUM_ROLES.includes(line.role);
         return (
           <Fragment key={index}>
             {hasRule && <View style={tw`my-1 h-px bg-${ruleColor}`} />}
-            <Row line={line} hasChevronColumn={hasChevronColumn} />
+            <Row line={line} isDense={isDense} hasChevronColumn={hasChevronColumn} />
           </Fragment>
         );
       })}

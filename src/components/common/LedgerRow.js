@@ -26,15 +26,16 @@ function getChevronName(isOpen) {
 
 /**
  * Shows one ledger line, `{ label, detail, amountYen, role, onPress }`. `isOpen` is set only for a
- * line that opens its parts.
+ * line that opens its parts. A dense row is lower than a touch target, so the target of a dense
+ * control overlaps the plain rows beside it.
  */
-export default function LedgerRow({ line, isOpen, hasChevronColumn }) {
+export default function LedgerRow({ line, isOpen, isDense = true, hasChevronColumn }) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
   const { label, detail, amountYen, role, onPress } = line;
   const { classes, variant, color, amountColor = color } = ROLE_STYLES[role];
   const accessibilityLabel = joinAccessibilityLabel(label, detail, formatSpokenYen(amountYen));
-  const rowStyle = tw`flex-row items-center gap-3 ${classes}`;
+  const rowStyle = tw.style('flex-row items-center gap-3', classes, !isDense && 'min-h-11');
   const chevron = onPress && <Icon name={getChevronName(isOpen)} size={16} color="muted" />;
   const content = (
     <>
@@ -66,8 +67,7 @@ export default function LedgerRow({ line, isOpen, hasChevronColumn }) {
       aria-label={accessibilityLabel}
       aria-expanded={isOpen}
       onPress={onPress}
-      // Among plain rows, the touch target overlaps its neighbours so that the spacing stays even.
-      style={[rowStyle, !hasChevronColumn && tw`z-10 -my-[5px]`]}
+      style={[rowStyle, isDense && tw`z-10 -my-[5px]`]}
     >
       {content}
     </Touchable>

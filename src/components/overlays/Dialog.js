@@ -20,10 +20,10 @@ function normalizeTypedText(text) {
 }
 
 /**
- * Without a `confirmLabel` the dialog only informs. `isCancelDefault` makes cancelling the prominent
- * choice. `confirmationText` must be typed before the dialog confirms. With `choices` (see
- * DialogChoices), confirming passes the selected value to `onClose` instead of true. `dangerAction`,
- * a `{ label, value }`, is a third button that passes its value.
+ * Without a `confirmLabel` the dialog only informs. `confirmationText` must be typed before the
+ * dialog confirms. With `choices` (see DialogChoices), of which the first starts selected, confirming
+ * passes the selected value to `onClose` instead of true. `dangerAction`, a `{ label, value }`, is a
+ * third button that passes its value.
  */
 export default function Dialog({
   icon,
@@ -33,16 +33,14 @@ export default function Dialog({
   message,
   content,
   choices,
-  initialValue = choices?.[0].value,
   confirmLabel,
   cancelLabel = confirmLabel ? 'Cancel' : 'OK',
-  isCancelDefault = !confirmLabel,
   confirmationText,
   dangerAction,
   onClose,
 }) {
   const { tw } = useTheme();
-  const [selectedValue, setSelectedValue] = useState(initialValue);
+  const [selectedValue, setSelectedValue] = useState(choices?.[0].value);
   const [typedText, setTypedText] = useState('');
   const [errorMessage, setErrorMessage] = useState();
   const cancelDialog = () => onClose(false);
@@ -70,9 +68,9 @@ export default function Dialog({
   }
 
   const cancelButton = { label: cancelLabel, onPress: cancelDialog };
-  const confirmButton = confirmLabel && { label: confirmLabel, onPress: confirmDialog };
-  const primaryButton = isCancelDefault ? cancelButton : confirmButton;
-  const secondaryButton = isCancelDefault ? confirmButton : cancelButton;
+  const primaryButton = confirmLabel
+    ? { label: confirmLabel, onPress: confirmDialog }
+    : cancelButton;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`absolute inset-0 bg-backdrop`}>
@@ -114,7 +112,7 @@ export default function Dialog({
               />
             )}
             <ButtonRow>
-              {secondaryButton && <Button variant="outline" {...secondaryButton} />}
+              {confirmLabel && <Button variant="outline" {...cancelButton} />}
               <Button variant={isDestructive ? 'danger' : 'primary'} {...primaryButton} />
             </ButtonRow>
             {dangerAction && (
