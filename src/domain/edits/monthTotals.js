@@ -2,9 +2,9 @@
 // other pay on the month's last day, and `isMonthTotal` tells it from a bonus on the same date.
 import { sumBy } from '../../utils/arrays';
 import { getMonth, listDates, listMonths } from '../dates';
-import { selectRecords, sortByCreation } from '../document/datedRecords';
+import { changeRecords, selectRecords, sortByCreation } from '../document/datedRecords';
 import { calculateTotals } from '../pay/totals';
-import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
+import { saveDatedEntry } from './datedEntries';
 
 /** A month has several `payItems` only after one was moved into it from another month or workplace. */
 function getMonthTotal(appData, scope) {
@@ -37,20 +37,16 @@ function saveMonthTotal(appData, draft, context) {
   const stored = getMonthTotal(appData, { period, workplaceId });
   if (stored.amountYen === amountYen && stored.withholdingYen === withholdingYen) return appData;
 
-  let nextAppData = appData;
-  for (const { id } of stored.payItems) nextAppData = deleteDatedEntry(nextAppData, 'payItems', id);
+  const keptItem = amountYen > 0 ? stored.payItems[0] : undefined;
+  const deletions = stored.payItems
+    .filter((item) => item !== keptItem)
+    .map((before) => ({ before }));
+  const nextAppData = changeRecords(appData, 'payItems', deletions);
   if (amountYen === 0) return nextAppData;
 
-  const fields = {
-    workplaceId,
-    date: listDates(period).at(-1),
-    kind: 'otherIncome',
-    amountYen,
-    withholdingYen,
-    memo: stored.payItems[0]?.memo ?? memo,
-    isMonthTotal: true,
-  };
-  return saveDatedEntry(nextAppData, 'payItems', fields, context);
+  const date = listDates(period).at(-1);
+  const item = keptItem ?? { workplaceId, date, kind: 'otherIncome', memo, isMonthTotal: true };
+  return saveDatedEntry(nextAppData, 'payItems', { ...item, amountYen, withholdingYen }, context);
 }
 
 /**
