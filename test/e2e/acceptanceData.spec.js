@@ -67,7 +67,7 @@ test('CSV export downloads the month’s rows after a BOM', async ({ page }) => 
   await openFromTab(page, 'Settings', /^Export CSV/);
 
   expect(await downloadFile(page, 'Export')).toEqual({
-    fileName: 'tedori-records-2026-10-Salon-Hinoki.csv',
+    fileName: 'tedori-records-2026-10-all-workplaces.csv',
     text: [
       '\uFEFFdate,workplace,type,course,customer type,options,sales,commission,expense',
       '2026-10-23,Salon Hinoki,treatment,Standard 60,Walk-in,,10000,5000,',

@@ -3,8 +3,8 @@ import { SCREEN_SCENES } from '../../dev/screenshots/scenes/screenScenes';
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
-// '¥500', '500 yen', '25k', and a grouped number that is not a record count.
-const AMOUNT_PATTERN = /¥\s*\d+|\d+ yen|\d[kM]\b|\d,\d{3}\b(?! treatments)/g;
+// '¥500', '500 yen', '25k', and a grouped number that does not count treatments or hours.
+const AMOUNT_PATTERN = /¥\s*\d+|\d+ yen|\d[kM]\b|\d,\d{3}\b(?! treatments| h\b)/g;
 
 /** Returns the amounts in the page's text, accessibility labels and yen inputs. */
 async function findAmounts(page) {
