@@ -1,15 +1,15 @@
 // The figures of Day detail. `day` is a result of getDay.
 import { sumDays, SUPPLEMENT_NAMES } from '../domain/pay/totals';
-import { sumBy } from '../utils/arrays';
-import { buildDaysLedger, createTotalLine, hasAmount } from './ledger';
+import {
+  buildDaysLedger,
+  collapseLines,
+  createTotalLine,
+  hasAmount,
+  listLinesWithAmount,
+  SALON_FEE_NAMES,
+} from './ledger';
 
-const COST_NAMES = ['withholdingYen', 'dayFeeYen', 'salonChargeYen', 'expensesYen'];
-
-/** Returns at most one line for the totals in `names`. A sole amount keeps its own label. */
-function mergeTotals(totals, names, label) {
-  const lines = names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
-  return lines.length > 1 ? [{ label, amountYen: sumBy(lines, (line) => line.amountYen) }] : lines;
-}
+const COST_NAMES = ['withholdingYen', ...SALON_FEE_NAMES, 'expensesYen'];
 
 /** Returns two groups of `{ label, amountYen }`: sales and commission, then what changes take-home. */
 export function listDaySummaryGroups(totals) {
@@ -18,8 +18,8 @@ export function listDaySummaryGroups(totals) {
     createTotalLine(totals, 'commissionYen'),
   ];
   const otherLines = [
-    ...mergeTotals(totals, SUPPLEMENT_NAMES, 'Extra pay'),
-    ...mergeTotals(totals, COST_NAMES, 'Costs'),
+    ...collapseLines('Extra pay', listLinesWithAmount(totals, SUPPLEMENT_NAMES)),
+    ...collapseLines('Costs', listLinesWithAmount(totals, COST_NAMES)),
   ];
   return [treatmentLines, otherLines];
 }

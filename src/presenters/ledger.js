@@ -3,6 +3,7 @@
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { findCommonWithholdingPct } from '../domain/pay/withholding';
 import { listEarnings } from '../domain/reports/earnings';
+import { sumBy } from '../utils/arrays';
 import { formatInteger } from '../utils/formatText';
 import { EARNING_LABELS, TOTAL_LABELS } from './labels';
 
@@ -20,6 +21,13 @@ export function hasAmount(line) {
 
 export function listLinesWithAmount(totals, names) {
   return names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
+}
+
+/** Replaces two or more `lines` with one that opens them. */
+export function collapseLines(label, lines) {
+  if (lines.length < 2) return lines;
+  const amountYen = sumBy(lines, (line) => line.amountYen);
+  return [{ label, amountYen, role: 'item', listParts: () => lines }];
 }
 
 /** Takes an entry of listEarnings. */

@@ -1,22 +1,15 @@
 // A report's short ledger. A line's `listParts` computes its detail only when that is opened.
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { listEarnings } from '../domain/reports/earnings';
-import { sumBy } from '../utils/arrays';
 import { listTakeHomeByWorkplace } from './breakdownRows';
 import {
+  collapseLines,
   createEarningLine,
   createTotalLine,
   createWithholdingLine,
   listLinesWithAmount,
   SALON_FEE_NAMES,
 } from './ledger';
-
-/** Replaces two or more `lines` with one that opens them. */
-function collapseLines(label, lines) {
-  if (lines.length < 2) return lines;
-  const amountYen = sumBy(lines, (line) => line.amountYen);
-  return [{ label, amountYen, role: 'item', listParts: () => lines }];
-}
 
 function listCommissionParts(appData, days) {
   return listEarnings(appData, days)

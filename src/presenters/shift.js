@@ -4,7 +4,7 @@ import { sumDays } from '../domain/pay/totals';
 import { calculateAverages } from '../domain/reports/averages';
 import { MINUTES_PER_HOUR } from '../domain/times';
 import { joinCaption } from '../utils/formatText';
-import { createTotalLine, hasAmount } from './ledger';
+import { listLinesWithAmount } from './ledger';
 
 /** '18:00–02:00 · ¥3,962 an hour', or null for a day without shift hours. */
 export function describeShift(appData, day, formatYen) {
@@ -26,10 +26,9 @@ export function describeShiftLength(day) {
 
 /** Returns the ledger lines that the hours of `day` decide. */
 export function listShiftLines(appData, day) {
-  const guaranteeLine = createTotalLine(sumDays(appData, [day]), 'guaranteeYen');
   const hourlyYen = calculateAverages(appData, [day]).takeHomePerShiftHourYen;
   return [
-    ...[guaranteeLine].filter(hasAmount),
+    ...listLinesWithAmount(sumDays(appData, [day]), ['guaranteeYen']),
     { label: 'Take-home an hour', amountYen: hourlyYen, role: 'total' },
   ];
 }

@@ -4,10 +4,10 @@ import { getMonth } from '../domain/dates';
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { formatAbbreviatedDate, formatDayOfMonth } from '../utils/formatDate';
 import { TOTAL_LABELS } from './labels';
-import { createTotalLine } from './ledger';
+import { createTotalLine, SALON_FEE_NAMES } from './ledger';
 import { PAYOUT_LABELS } from './payoutLines';
 
-const RULE_NAMES = [...SUPPLEMENT_NAMES, 'withholdingYen', 'dayFeeYen', 'salonChargeYen'];
+const RULE_NAMES = [...SUPPLEMENT_NAMES, 'withholdingYen', ...SALON_FEE_NAMES];
 const COLUMN_HEADINGS = { ...TOTAL_LABELS, treatmentCount: 'Treatments', expectedPayoutYen: 'Due' };
 
 /** Dates name their month only when some of `dates` lie outside the statement's `month`. */
