@@ -14,8 +14,8 @@ import TotalsCard from './TotalsCard';
 
 const BOTTOM_PADDING = 16;
 
-/** In screen heights. The default of 21 would render over 200 rows after each keystroke. */
-const WINDOW_SIZE = 7;
+/** In screen heights. The default of 21 would render over 100 rows after each keystroke. */
+const WINDOW_SIZE = 5;
 
 /** Shows a result of useRecordSearch. */
 export default function EntryList({ result, isSearching, onClearFilter }) {

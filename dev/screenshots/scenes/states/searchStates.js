@@ -1,10 +1,12 @@
 import { fillFields, pressButtons } from '../../../../test/e2e/support/actions';
-import { createTemplateAppData } from '../sceneData';
+import { openYearReport } from '../../../../test/e2e/support/routes';
+import { createExtremeAppData, createTemplateAppData } from '../sceneData';
 
 const LONG_NOTE =
   '在宅勤務が続いていて眠りが浅いとのこと。オイルは無香料、圧はやや強め。前回より右の肩コリが軽くなった。次回は120分でヘッドも追加したいそうです。';
 
 const EVERY_TYPE = {
+  workplace: { dailyGuaranteeYen: 10000, dailyAllowanceYen: 500 },
   treatments: [
     { courseName: 'Standard 90', customerType: 'regular', note: '肩こり、強め希望' },
     { date: '2026-10-14', courseName: 'Long 120', customerType: 'regular', note: LONG_NOTE },
@@ -29,9 +31,13 @@ const EVERY_TYPE = {
   payouts: [{ period: '2026-09', receivedYen: 21000 }],
 };
 
-function createSearchScene(description, query = '') {
+function createEveryTypeAppData() {
+  return createTemplateAppData(EVERY_TYPE);
+}
+
+function createSearchScene(createAppData, query = '') {
   return {
-    getAppOptions: () => ({ appData: createTemplateAppData(description) }),
+    getAppOptions: () => ({ appData: createAppData() }),
     runSteps: async (page) => {
       await pressButtons(page, 'Search records');
       await fillFields(page, { Search: query });
@@ -40,8 +46,13 @@ function createSearchScene(description, query = '') {
 }
 
 export const SEARCH_STATE_SCENES = {
-  'records-empty': createSearchScene({}),
-  'records-all': createSearchScene(EVERY_TYPE),
-  'records-text-match': createSearchScene(EVERY_TYPE, '肩こり'),
-  'records-amount-match': createSearchScene(EVERY_TYPE, '８８００円'),
+  'records-empty': createSearchScene(createTemplateAppData),
+  'records-all': createSearchScene(createEveryTypeAppData),
+  'records-text-match': createSearchScene(createEveryTypeAppData, '肩こり'),
+  'records-amount-match': createSearchScene(createEveryTypeAppData, '８８００円'),
+  'records-extreme-match': createSearchScene(createExtremeAppData, 'ぷれみあむ'),
+  'records-income': {
+    getAppOptions: () => ({ appData: createEveryTypeAppData() }),
+    runSteps: (page) => openYearReport(page, /^Tax summary/, /^Salon Hinoki, /),
+  },
 };
