@@ -1,5 +1,5 @@
 import { isAmountMatch } from '../domain/reports/recordSearch';
-import { splitByMatches, splitCharacters } from '../domain/reports/searchText';
+import { normalizeSearchText, splitByMatches, splitCharacters } from '../domain/reports/searchText';
 import { joinCaption } from '../utils/formatText';
 import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
 import { PAY_ITEM_KIND_LABELS, TOTAL_LABELS } from './labels';
@@ -44,16 +44,32 @@ export function getEntrySearchText({ type, record }) {
   return `${title} ${details.join(' ')}`;
 }
 
-/** Shortens the long stretches between matches, so that every match of a long note is in view. */
-function createExcerpt(segments) {
-  if (segments.length === 1) return segments;
-  return segments.map((segment, index) => {
-    const characters = splitCharacters(segment.text);
-    if (segment.isMatch || characters.length <= 2 * CONTEXT_LENGTH) return segment;
-    const head = index > 0 ? characters.slice(0, CONTEXT_LENGTH) : [];
-    const tail = index < segments.length - 1 ? characters.slice(-CONTEXT_LENGTH) : [];
-    return { ...segment, text: [...head, '…', ...tail].join('') };
+function shortenText(text, { headLength, tailLength }) {
+  const characters = splitCharacters(text);
+  if (characters.length <= 2 * CONTEXT_LENGTH) return text;
+  const head = characters.slice(0, headLength);
+  const tail = characters.slice(characters.length - tailLength);
+  return [...head, '…', ...tail].join('');
+}
+
+/** Shortens a long `text` around the first match of each of `words`, so that those are in view. */
+function createExcerpt(text, words) {
+  const segments = splitByMatches(text, words);
+  const firstMatchIndexes = words.map((word) =>
+    segments.findIndex((segment) => normalizeSearchText(segment.text).includes(word)),
+  );
+  const endIndex = Math.max(-1, ...firstMatchIndexes) + 1;
+  if (endIndex === 0) return text;
+
+  const parts = segments.slice(0, endIndex).map((segment, index) => {
+    const lengths = { headLength: index === 0 ? 0 : CONTEXT_LENGTH, tailLength: CONTEXT_LENGTH };
+    return segment.isMatch ? segment.text : shortenText(segment.text, lengths);
   });
+  const remainingText = segments
+    .slice(endIndex)
+    .map((segment) => segment.text)
+    .join('');
+  return parts.join('') + shortenText(remainingText, { headLength: CONTEXT_LENGTH, tailLength: 0 });
 }
 
 /** A treatment's sales appear only when they are the reason that it was found. */
@@ -75,7 +91,7 @@ export function describeEntry(entry, { terms, formatYen }) {
     title,
     caption,
     titleSegments: splitByMatches(title, words),
-    captionSegments: createExcerpt(splitByMatches(caption, captionWords)),
+    captionSegments: splitByMatches(createExcerpt(caption, captionWords), captionWords),
     isAmountMatch: terms.some((term) => isAmountMatch(term, entry.amountYen)),
   };
 }

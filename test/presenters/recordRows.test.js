@@ -58,7 +58,9 @@ describe('matches', () => {
   });
 
   test('keeps a short note whole', () => {
-    expect(markCaption({ treatments: [{ note: '右の肩コリと腰' }] }, 'こり')).toBe('右の肩[コリ]と腰');
+    expect(markCaption({ treatments: [{ note: '右の肩コリと腰' }] }, 'こり')).toBe(
+      '右の肩[コリ]と腰',
+    );
   });
 
   test('shortens a long note on both sides of its match', () => {
@@ -71,6 +73,12 @@ describe('matches', () => {
     const note = `肩${LONG_TEXT}腰`;
 
     expect(markCaption({ treatments: [{ note }] }, '腰 肩')).toBe('[肩]abcdefghij…qrstuvwxyz[腰]');
+  });
+
+  test('ends an excerpt after the first match of a word that repeats', () => {
+    const note = `肩と肩${LONG_TEXT}肩`;
+
+    expect(markCaption({ treatments: [{ note }] }, '肩')).toBe('[肩]と[肩]abcdefgh…');
   });
 
   test('marks a matched amount', () => {

@@ -8,15 +8,25 @@ import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
 /**
- * A treatment, an expense or a pay item. The amount wraps below a title that leaves it no room, and `children`
- * follow both. `label` is read before the amount.
+ * A record in a list. The amount wraps below a title that leaves it no room, and `children` follow
+ * both. `label` is read before the amount, which is omitted when `amountYen` is null.
  */
-export default function RecordRow({ label, leading, title, amountYen, onPress, children }) {
+export default function RecordRow({
+  label,
+  leading,
+  title,
+  amountYen,
+  amountColor = amountYen < 0 ? 'warning' : 'text',
+  isAmountHighlighted,
+  onPress,
+  children,
+}) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
+  const hasAmount = amountYen !== null;
   return (
     <Touchable
-      aria-label={joinAccessibilityLabel(label, formatSpokenYen(amountYen))}
+      aria-label={joinAccessibilityLabel(label, hasAmount && formatSpokenYen(amountYen))}
       onPress={onPress}
       style={tw`flex-row items-center gap-3 py-2.5`}
     >
@@ -26,11 +36,11 @@ export default function RecordRow({ label, leading, title, amountYen, onPress, c
           <AppText variant="strong" style={tw`shrink grow`}>
             {title}
           </AppText>
-          <Amount
-            amountYen={amountYen}
-            variant="title"
-            color={amountYen < 0 ? 'warning' : 'text'}
-          />
+          {hasAmount && (
+            <View style={tw.style('max-w-full', isAmountHighlighted && 'bg-highlight')}>
+              <Amount amountYen={amountYen} variant="title" color={amountColor} />
+            </View>
+          )}
         </View>
         {children}
       </View>
