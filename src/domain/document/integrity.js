@@ -53,6 +53,10 @@ function createReferenceRules({ references = {} }, appData) {
   });
 }
 
+function hasExcessiveWithholding({ kind, amountYen, withholdingYen }) {
+  return withholdingYen > (kind === 'otherIncome' ? amountYen : 0);
+}
+
 /** Rules between the fields of a record. They run after its references have been checked. */
 const RECORD_RULES = {
   nominationTiers: [
@@ -108,8 +112,14 @@ const RECORD_RULES = {
     {
       code: 'excessive_withholding',
       fieldName: 'withholdingYen',
-      isViolatedBy: ({ kind, amountYen, withholdingYen }) =>
-        withholdingYen > (kind === 'otherIncome' ? amountYen : 0),
+      isViolatedBy: hasExcessiveWithholding,
+    },
+  ],
+  recurrences: [
+    {
+      code: 'excessive_withholding',
+      fieldName: 'entry',
+      isViolatedBy: (recurrence) => hasExcessiveWithholding(recurrence.entry),
     },
   ],
 };
