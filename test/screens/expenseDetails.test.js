@@ -62,8 +62,8 @@ describe('the payee', () => {
     expect(listLabels(/^Paid to /)).toEqual(['Paid to JR東日本', 'Paid to 東京メトロ']);
   });
 
-  test('is suggested from every category by typed text of any width', async () => {
-    await fillFields({ 'Paid to': 'ﾏﾂ' });
+  test('is suggested from every category by its reading in hiragana', async () => {
+    await fillFields({ 'Paid to': 'まつ' });
 
     expect(listLabels(/^Paid to /)).toEqual(['Paid to マツキヨ']);
   });

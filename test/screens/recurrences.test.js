@@ -1,3 +1,4 @@
+import { serializeBackup } from '../../src/domain/document/backup';
 import { archiveWorkplace } from '../../src/domain/edits/workplaces';
 import { appendWorkplace, buildAppData, getTotals } from '../builders';
 import {
@@ -10,6 +11,7 @@ import {
   openDay,
   openSetting,
   openTab,
+  pickBackupFile,
   pressButtons,
   pressButtonTwice,
   renderApp,
@@ -91,6 +93,18 @@ describe('with two months due', () => {
 
   test('adding again after Undo adds each once', async () => {
     await pressButtons('Add 2 records', 'Undo', 'Add 2 records');
+
+    expect(await listStoredAmounts(services)).toEqual([8000, 8000, 8000]);
+  });
+
+  test('adding again after restoring an earlier backup adds each once', async () => {
+    const backupText = serializeBackup(await loadStoredAppData(services));
+    await pressButtons('Add 2 records');
+    await pickBackupFile(services, backupText);
+    await pressButtons('Restore');
+    await openTab('Calendar');
+
+    await pressButtons('Add 2 records');
 
     expect(await listStoredAmounts(services)).toEqual([8000, 8000, 8000]);
   });

@@ -1,22 +1,24 @@
+import { View } from 'react-native';
+
 import { useWorkplace } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { describeEntry, formatNextOccurrence } from '../../presenters/recurrences';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
+import Caption from '../common/Caption';
 import InlineAction from '../common/InlineAction';
 import ListRow from '../common/ListRow';
 import { useRecurrenceDeletion } from './useRecurrenceDeletion';
 import { useWorkplaceCaption } from './useWorkplaceCaption';
 
 export default function RecurrenceRow({ recurrence }) {
+  const { tw } = useTheme();
   const { formatYen } = useYenFormatter();
   const stopRecurrence = useRecurrenceDeletion();
   const { id, workplaceId, entry } = recurrence;
   const { title, icon, tone, caption } = describeEntry(entry, formatYen);
   const { archived } = useWorkplace(workplaceId);
-  const captionLines = [
-    joinCaption(useWorkplaceCaption(workplaceId), caption),
-    archived ? 'Paused while its workplace is archived' : formatNextOccurrence(recurrence),
-  ];
+  const detail = joinCaption(useWorkplaceCaption(workplaceId), caption);
   const stopButton = (
     <InlineAction
       label="Stop"
@@ -26,12 +28,21 @@ export default function RecurrenceRow({ recurrence }) {
     />
   );
   return (
-    <ListRow
-      icon={icon}
-      tone={tone}
-      title={joinCaption(title, formatYen(entry.amountYen))}
-      caption={captionLines.filter(Boolean).join('\n')}
-      trailing={stopButton}
-    />
+    <View>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={`${title} ${formatYen(entry.amountYen)}`}
+        caption={
+          archived ? 'Paused while its workplace is archived' : formatNextOccurrence(recurrence)
+        }
+        trailing={stopButton}
+      />
+      {detail !== '' && (
+        <Caption numberOfLines={3} style={tw`-mt-3 mb-3 ml-13`}>
+          {detail}
+        </Caption>
+      )}
+    </View>
   );
 }

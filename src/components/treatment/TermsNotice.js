@@ -22,7 +22,7 @@ export default function TermsNotice({ termsDifference }) {
   }
 
   return (
-    <Notice icon="time-outline" tone="info" message={message}>
+    <Notice icon="time-outline" tone="info" message={message} isCompact>
       <InlineAction label={actionLabel} color="info" onPress={switchTerms} />
     </Notice>
   );
