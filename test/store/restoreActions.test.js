@@ -1,4 +1,5 @@
 import { parseBackup } from '../../src/domain/document/backup';
+import { createRange } from '../../src/utils/arrays';
 import { buildAppData } from '../builders';
 import {
   addExpense,
@@ -8,6 +9,7 @@ import {
   listCopiedExpenseAmounts,
   listExpenseAmounts,
   loadStoredAppData,
+  readEarlierCopies,
   startStore,
   suspendNextWrite,
 } from './support';
@@ -141,4 +143,17 @@ describe('resetAppData', () => {
     await expect(actions.resetAppData()).rejects.toThrow('Simulated write failure');
     expect(parseBackup(await services.dailyCopy.read())).toEqual(appData);
   });
+});
+
+test('an old backup supplies the workplace for pages whose root was lost', async () => {
+  const [expense] = appData.expenses;
+  const expenses = createRange(0, 250).map((index) => ({ ...expense, id: `expense-${index}` }));
+  const store = await startStore({
+    appData: { ...appData, expenses },
+    storedValues: { 'tedori/appData': '' },
+  });
+
+  await store.actions.restoreAppData(appData);
+
+  expect(await readEarlierCopies(store)).toMatchObject([{ expenses: expenses.slice(0, 200) }]);
 });

@@ -11,6 +11,7 @@ import { joinAccessibilityLabel } from '../../utils/formatText';
 import IconButton from '../common/IconButton';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
+import Section from '../common/Section';
 import { createDeletionDialog } from '../overlays/createDeletionDialog';
 import { useRestore } from './useRestore';
 
@@ -32,7 +33,13 @@ function CopyRow({ title, badge, caption, onRestore, onDelete }) {
   return (
     <View style={tw`-mr-3 flex-row items-center`}>
       <View style={tw`flex-1`}>
-        <ListRow title={title} badge={badge} caption={caption} onPress={onRestore} />
+        <ListRow
+          title={title}
+          badge={badge}
+          caption={caption}
+          trailing={null}
+          onPress={onRestore}
+        />
       </View>
       <IconButton
         icon="trash-outline"
@@ -76,18 +83,20 @@ export default function CopyList({ onRestored }) {
   if (!dailyCopy && earlierCopies.length === 0) return null;
 
   return (
-    <ListCard>
-      {dailyCopy && <DailyCopyRow writtenAt={dailyCopy.writtenAt} onRestore={restoreDailyCopy} />}
-      {earlierCopies.map((copy) => (
-        <CopyRow
-          key={copy.key}
-          title={formatDateAndTime(copy.replacedAt)}
-          badge={copy.isDamaged ? { label: 'Did not open', tone: 'warning' } : undefined}
-          caption={formatSummary(copy.summary)}
-          onRestore={() => restoreEarlierCopy(copy)}
-          onDelete={() => removeEarlierCopy(copy.key)}
-        />
-      ))}
-    </ListCard>
+    <Section title="Tap a copy to restore it">
+      <ListCard>
+        {dailyCopy && <DailyCopyRow writtenAt={dailyCopy.writtenAt} onRestore={restoreDailyCopy} />}
+        {earlierCopies.map((copy) => (
+          <CopyRow
+            key={copy.key}
+            title={formatDateAndTime(copy.replacedAt)}
+            badge={copy.isDamaged ? { label: 'Did not open', tone: 'warning' } : undefined}
+            caption={formatSummary(copy.summary)}
+            onRestore={() => restoreEarlierCopy(copy)}
+            onDelete={() => removeEarlierCopy(copy.key)}
+          />
+        ))}
+      </ListCard>
+    </Section>
   );
 }

@@ -13,7 +13,7 @@ export const NOTHING_RECOVERABLE_DIALOG = {
   ...WARNING,
   title: 'Nothing can be recovered yet',
   message:
-    'No workplace or rates could be read. Nothing was changed. Restore any backup, however old, and try this again: its rates may open these records.',
+    'No workplace or rates could be read. Nothing was changed. Restore any backup, however old, then try again from Earlier copies in Settings. Its rates may open these records.',
 };
 
 export const NO_DAMAGE_DIALOG = {
@@ -47,7 +47,7 @@ export function createBackupFailureDialog(issue) {
     return {
       ...WARNING,
       title: 'Too many records for one backup',
-      message: `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB, about 80,000 treatments, so no file was made. Export a workplace that you have left as CSV, then delete it.`,
+      message: `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB, about 70,000 treatments, so no file was made. Export a workplace that you have left as CSV, then delete it.`,
     };
   }
   return {
@@ -59,10 +59,11 @@ export function createBackupFailureDialog(issue) {
   };
 }
 
-function describeConsequence({ status, earlierCopies }) {
+function describeConsequence({ status, earlierCopies }, isRecovery) {
   if (status === 'empty') return '';
-  const sentence =
-    'This replaces everything on this phone. For 7 days you can undo it in Settings.';
+  const sentence = isRecovery
+    ? 'The damaged data is kept for 7 days, under Earlier copies in Settings.'
+    : 'This replaces everything on this phone. For 7 days you can undo it in Settings.';
   if (earlierCopies.length < MAX_COPY_COUNT) return sentence;
   const { replacedAt } = earlierCopies.at(-2);
   return `${sentence} The copy from ${formatDateAndTime(replacedAt)} is deleted to make room.`;
@@ -71,8 +72,9 @@ function describeConsequence({ status, earlierCopies }) {
 /**
  * Confirms replacing `current`, which is `{ status, appData, earlierCopies }`, with `recovery`, a result of
  * recoverDocument. `replacedAt` is the time of the earlier copy that is being restored, if one is.
+ * `isRecovery` says that `recovery` was made from the current data.
  */
-export function createRestoreDialog({ title, recovery, current, replacedAt }) {
+export function createRestoreDialog({ title, recovery, current, replacedAt, isRecovery }) {
   const { appData, damage } = recovery;
   const { message = '', details = [] } = damage ? describeDamage(recovery) : {};
   const rows = [
@@ -85,13 +87,14 @@ export function createRestoreDialog({ title, recovery, current, replacedAt }) {
       title: damage ? 'After recovering' : 'After restoring',
       caption: formatAppDataSummary(appData),
     },
-    current.appData && describeRemovedRecords(current.appData, appData, replacedAt),
+    current.appData && !isRecovery && describeRemovedRecords(current.appData, appData, replacedAt),
   ];
   return {
     icon: damage ? 'bandage-outline' : 'refresh-outline',
     tone: damage ? 'warning' : 'accent',
     title: damage ? 'Recover what can be read?' : title,
-    message: [message, describeConsequence(current)].filter(Boolean).join('\n\n') || undefined,
+    message:
+      [message, describeConsequence(current, isRecovery)].filter(Boolean).join('\n\n') || undefined,
     content: <RestoreComparison rows={rows.filter(Boolean)} />,
     confirmLabel: damage ? 'Recover' : 'Restore',
   };

@@ -23,6 +23,14 @@ export const READ_RECORDS_TASK = {
 };
 const WRITE_TASK = { label: 'Restoring your records…', errorMessage: SAVE_ERROR_MESSAGE };
 
+async function readBackupText(file) {
+  assertBackupSize(file.sizeBytes);
+  const text = await file.readText();
+  // An Android provider may report no size.
+  assertBackupSize(text.length);
+  return text;
+}
+
 /** The ways to replace all data. Each reads and validates first, then asks, then writes. */
 export function useRestore({ onRestored } = {}) {
   const { files } = useServices();
@@ -45,15 +53,15 @@ export function useRestore({ onRestored } = {}) {
     });
   }
 
-  async function confirmRestore(recovery, { title, replacedAt, isRecovery }) {
+  async function confirmRestore(recovery, options) {
     if (!recovery.appData) {
       await showDialog(NOTHING_RECOVERABLE_DIALOG);
       return;
     }
     const current = { status, appData: currentAppData, earlierCopies };
-    if (!(await showDialog(createRestoreDialog({ title, recovery, current, replacedAt })))) return;
+    if (!(await showDialog(createRestoreDialog({ ...options, recovery, current })))) return;
 
-    const isRestored = await writeAppData(recovery.appData, { isRecovery });
+    const isRestored = await writeAppData(recovery.appData, { isRecovery: options.isRecovery });
     if (!isRestored && hasDataToKeep && (await showDialog(WITHOUT_COPY_DIALOG))) {
       await writeAppData(recovery.appData, { shouldKeepCopy: false });
     }
@@ -65,8 +73,7 @@ export function useRestore({ onRestored } = {}) {
     if (!file) return null;
     let text = '';
     try {
-      assertBackupSize(file.sizeBytes);
-      text = await file.readText();
+      text = await readBackupText(file);
       return { recovery: { appData: parseBackup(text), damage: null } };
     } catch (error) {
       if (!(error instanceof InvalidBackupError)) throw error;

@@ -37,7 +37,7 @@ export default function DataSection() {
           <ListRow
             icon="arrow-undo-outline"
             title="Undo last restore"
-            caption={`Bring back what was replaced on ${formatDateWithYear(newestCopy.replacedAt)}`}
+            caption={`Back to how it was on ${formatDateWithYear(newestCopy.replacedAt)}`}
             onPress={() => undoRestore(newestCopy)}
           />
         )}

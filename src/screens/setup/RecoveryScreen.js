@@ -87,7 +87,6 @@ function UnsavedRecords() {
       title="Some records were not saved"
       message="The daily copy has records that this phone’s storage does not. Restore it to get them back."
     >
-      <CopyList />
       <Button label="Restore the daily copy" onPress={restoreDailyCopy} />
       <Button variant="text" label="Not now" onPress={declineDailyCopy} />
     </StatusLayout>

@@ -19,6 +19,19 @@ function copyAppData(appData) {
   return { ...rawDocument, summary: summarizeAppData(appData), isDamaged: false };
 }
 
+/** Takes a result of inspectStorage. Returns null if nothing is stored. */
+function copyStoredDocument({ hasFailedRead, ...rawDocument }) {
+  if (hasFailedRead) throw new Error('Cannot copy the stored document: a read failed');
+  if (rawDocument.rootText === null && rawDocument.pages.length === 0) return null;
+  const summary = summarizeAppData(salvageRawDocument(rawDocument).content);
+  return { ...rawDocument, summary, isDamaged: true };
+}
+
+function createCopies({ currentAppData, otherAppData }, stored) {
+  const currentCopy = currentAppData ? copyAppData(currentAppData) : copyStoredDocument(stored);
+  return [otherAppData && copyAppData(otherAppData), currentCopy].filter(Boolean);
+}
+
 /**
  * Persists appData in storage, an asynchronous { get, set, remove }. Operations run one at a time,
  * in the order of the calls. docs/data-formats.md describes the keys.
@@ -80,23 +93,10 @@ export function createAppDataRepository(storage, { onLoadError } = {}) {
     ]);
   }
 
-  /** Resolves to a copy of whatever is stored, or to null if nothing is. */
-  async function copyStoredDocument() {
-    const { hasFailedRead, ...rawDocument } = await mainDocument.inspectStorage();
-    if (hasFailedRead) throw new Error('Cannot copy the stored document: a read failed');
-    if (rawDocument.rootText === null && rawDocument.pages.length === 0) return null;
-    const summary = summarizeAppData(salvageRawDocument(rawDocument).content);
-    return { ...rawDocument, summary, isDamaged: true };
-  }
-
-  async function createCopies({ currentAppData, otherAppData }) {
-    const currentCopy = currentAppData ? copyAppData(currentAppData) : await copyStoredDocument();
-    return [otherAppData && copyAppData(otherAppData), currentCopy].filter(Boolean);
-  }
-
   async function replaceAppData(appData, copyOptions = null) {
-    if (!WRITABLE_STATUSES.includes(status)) await mainDocument.inspectStorage();
-    const copies = copyOptions ? await createCopies(copyOptions) : [];
+    const isStorageKnown = WRITABLE_STATUSES.includes(status) && copyOptions?.currentAppData;
+    const stored = isStorageKnown ? null : await mainDocument.inspectStorage();
+    const copies = copyOptions ? createCopies(copyOptions, stored) : [];
     const addedCopies = [];
     try {
       for (const copy of copies) {

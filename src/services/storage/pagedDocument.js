@@ -145,7 +145,6 @@ export function createPagedDocument(storage, location) {
   /** Commits the absence of the document, then removes its keys. */
   async function removeContent() {
     const { pages } = await inspectStorage();
-    mayHaveOrphanedPages = true;
     await commitEmptyRoot();
     try {
       await removePages(storage, rootKey, pages);
