@@ -1,23 +1,22 @@
-const AMOUNT_SELECTOR = '[data-testid=amount]';
+const VISIBLE_AMOUNT_SELECTOR = '[data-testid=amount]:not([aria-hidden=true] *)';
 // Absorbs the rounding of glyph widths to device pixels.
 const ROUNDING_MARGIN = 0.5;
 const SUBPIXEL_TOLERANCE = 0.02;
 
-function getTextWidth(element) {
-  const range = document.createRange();
+function getTextWidth(element, range) {
   range.selectNodeContents(element);
   return range.getBoundingClientRect().width;
 }
 
 /** Measures every amount before it resizes any, so that the page is laid out once. */
-function fitAmounts() {
-  const elements = [...document.querySelectorAll(AMOUNT_SELECTOR)];
+function fitAmounts(range) {
+  const elements = [...document.querySelectorAll(VISIBLE_AMOUNT_SELECTOR)];
   elements.forEach((element) => element.style.removeProperty('font-size'));
   const overflows = elements
     .map((element) => ({
       element,
       width: element.getBoundingClientRect().width,
-      textWidth: getTextWidth(element),
+      textWidth: getTextWidth(element, range),
     }))
     .filter(({ width, textWidth }) => textWidth > width + SUBPIXEL_TOLERANCE);
 
@@ -29,11 +28,13 @@ function fitAmounts() {
 
 /** Stands in for adjustsFontSizeToFit, which react-native-web ignores. */
 export function keepAmountsFitted() {
+  // The browser updates every Range on every change to the page, so there is only one.
+  const range = document.createRange();
   let frameId;
 
   function scheduleFit() {
     cancelAnimationFrame(frameId);
-    frameId = requestAnimationFrame(fitAmounts);
+    frameId = requestAnimationFrame(() => fitAmounts(range));
   }
 
   new MutationObserver(scheduleFit).observe(document.body, {

@@ -12,7 +12,6 @@ import PayoutFormScreen from '../screens/calendar/PayoutFormScreen';
 import RecordsScreen from '../screens/calendar/RecordsScreen';
 import ShiftFormScreen from '../screens/calendar/ShiftFormScreen';
 import TreatmentFormScreen from '../screens/calendar/TreatmentFormScreen';
-import BooksExportScreen from '../screens/reports/BooksExportScreen';
 import MonthTotalsScreen from '../screens/reports/MonthTotalsScreen';
 import RecalculateScreen from '../screens/reports/RecalculateScreen';
 import StatementScreen from '../screens/reports/StatementScreen';
@@ -20,7 +19,6 @@ import TaxSummaryScreen from '../screens/reports/TaxSummaryScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
 import BackupScreen from '../screens/settings/BackupScreen';
 import CourseEditorScreen from '../screens/settings/CourseEditorScreen';
-import CsvExportScreen from '../screens/settings/CsvExportScreen';
 import EarlierCopiesScreen from '../screens/settings/EarlierCopiesScreen';
 import OptionEditorScreen from '../screens/settings/OptionEditorScreen';
 import RecurrencesScreen from '../screens/settings/RecurrencesScreen';
@@ -30,7 +28,6 @@ import MigrationScreen from '../screens/setup/MigrationScreen';
 import RecoveryScreen from '../screens/setup/RecoveryScreen';
 import { selectNeedsRecovery } from '../store/restoreActions';
 import MainTabNavigator from './MainTabNavigator';
-import WorkplaceStackNavigator from './WorkplaceStackNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -50,15 +47,18 @@ const MAIN_SCREENS = {
   Statement: StatementScreen,
   TaxSummary: TaxSummaryScreen,
   MonthTotals: MonthTotalsScreen,
-  BooksExport: BooksExportScreen,
   AddWorkplace: AddWorkplaceScreen,
-  WorkplaceEditor: WorkplaceStackNavigator,
   CourseEditor: CourseEditorScreen,
   OptionEditor: OptionEditorScreen,
   Backup: BackupScreen,
   EarlierCopies: EarlierCopiesScreen,
-  CsvExport: CsvExportScreen,
   About: AboutScreen,
+};
+// Required on first use, so that start-up does not evaluate their libraries.
+const LAZY_MAIN_SCREENS = {
+  BooksExport: () => require('../screens/reports/BooksExportScreen').default,
+  CsvExport: () => require('../screens/settings/CsvExportScreen').default,
+  WorkplaceEditor: () => require('./WorkplaceStackNavigator').default,
 };
 const FIRST_RUN_SCREENS = { FirstRun: FirstRunScreen };
 const RECOVERY_SCREENS = { Recovery: RecoveryScreen };
@@ -88,6 +88,10 @@ export default function AppStackNavigator() {
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
+      {screens === MAIN_SCREENS &&
+        Object.entries(LAZY_MAIN_SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
     </Stack.Navigator>
   );
 }
