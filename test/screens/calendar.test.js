@@ -79,6 +79,12 @@ describe('figures', () => {
     expectLabels('September take-home, 5,000 yen', 'Today · 2 treatments, 10,000 yen');
   });
 
+  test('says how much of the month is dated ahead', async () => {
+    await renderApp({ appData: buildAppData({ treatments: [{}, { date: '2026-10-30' }] }) });
+
+    expectText('Includes ¥5,000 dated after today');
+  });
+
   test('shows the empty state until a treatment is logged', async () => {
     await renderApp({ appData: buildAppData() });
     expectText(EMPTY_MESSAGE);
@@ -87,6 +93,18 @@ describe('figures', () => {
 
     expectLabels('October take-home, 5,000 yen');
     expectNoText(EMPTY_MESSAGE);
+  });
+});
+
+describe('a public holiday', () => {
+  beforeEach(() => renderApp({ appData: buildAppData() }));
+
+  test('is named in its label', () => {
+    expectLabels('Monday 12 October, Health and Sports Day スポーツの日');
+  });
+
+  test('has the colour of a Sunday', () => {
+    expect(screen.getByText('12')).toHaveStyle({ color: lightTheme.colors.holiday });
   });
 });
 

@@ -1,5 +1,7 @@
+import { getPeriodUnit } from '../../../src/domain/dates';
 import { buildReport } from '../../../src/domain/reports/report';
 import { buildAppData, getScope } from '../../builders';
+import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
 const appData = buildAppData({
   workplace: { extensionPriceYen: 2000 },
@@ -51,4 +53,22 @@ test.each([
   ['2026-07', false],
 ])('hasRecords for %s is %s', (period, expected) => {
   expect(buildPeriodReport(period).hasRecords).toBe(expected);
+});
+
+test.each([
+  ['a month in progress', '2026-10', 9999],
+  ['a year in progress', '2026', 9999],
+  ['a finished month', '2026-03', 0],
+])('datedAheadYen of %s', (_, period, expected) => {
+  expect(buildReport(appData, getScope(appData, period), '2026-10-01').datedAheadYen).toBe(
+    expected,
+  );
+});
+
+test.each(REFERENCE_FIXTURES)('the totals of each year match $name', (fixture) => {
+  const yearCases = fixture.cases.filter(({ period }) => getPeriodUnit(period) === 'year');
+  const totalsList = yearCases.map(
+    (scope) => buildReport(fixture.appData, scope, '2026-10-23').totals,
+  );
+  expect(totalsList).toMatchObject(yearCases.map(({ totals }) => totals));
 });
