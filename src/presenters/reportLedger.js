@@ -1,7 +1,6 @@
 // A report's short ledger. A line's `listParts` computes its detail only when that is opened.
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { listEarnings } from '../domain/reports/earnings';
-import { listTakeHomeByWorkplace } from './breakdownRows';
 import {
   collapseLines,
   createEarningLine,
@@ -18,8 +17,7 @@ function listCommissionParts(appData, days) {
 }
 
 /** Returns the lines of a result of buildReport. `onPressExpenses` becomes that line's `onPress`. */
-export function listReportLines(appData, { scope, days, totals }, onPressExpenses) {
-  const hasWorkplaceParts = scope.workplaceId === null && days.length > 0;
+export function listReportLines(appData, { days, totals }, onPressExpenses) {
   return [
     createTotalLine(totals, 'salesYen', 'reference'),
     {
@@ -33,9 +31,6 @@ export function listReportLines(appData, { scope, days, totals }, onPressExpense
       ...createTotalLine(totals, 'expensesYen'),
       ...(totals.expensesYen > 0 && { onPress: onPressExpenses }),
     },
-    {
-      ...createTotalLine(totals, 'takeHomeYen', 'total'),
-      ...(hasWorkplaceParts && { listParts: () => listTakeHomeByWorkplace(appData, scope) }),
-    },
+    createTotalLine(totals, 'takeHomeYen', 'total'),
   ];
 }

@@ -160,7 +160,7 @@ describe('Reports', () => {
   });
 
   test('opens take-home by workplace', async () => {
-    await pressButtons('Take-home, 22,000 yen');
+    await pressButtons('Take-home by workplace');
 
     expectLabels(
       `${MIDORI}, (2 treatments), 12,000 yen`,

@@ -64,7 +64,9 @@ describe('the month report', () => {
     expectLabels('Regular, 1 · 33%', 'Nominated, 1 · 33%', 'Walk-in, 1 · 33%');
   });
 
-  test('breaks commission down by course', () => {
+  test('breaks commission down by course', async () => {
+    await pressButtons('Commission by course');
+
     expect(listLabels(/ min · /)).toEqual([
       'Standard 60, 60 min · 2 treatments, 13,000 yen',
       'Long 90, 90 min · 1 treatment, 9,000 yen',
@@ -75,12 +77,14 @@ describe('the month report', () => {
     expectText('2 days worked · ¥8,877 a day');
   });
 
-  test('shows the average of each worked weekday', () => {
+  test('shows the average of each worked weekday', async () => {
+    await pressButtons(/^Average take-home by weekday/);
+
     expectLabels('Mon, 5,388 yen over 1 day', 'Tue, not worked', 'Fri, 13,867 yen over 1 day');
   });
 
-  test('breaks expenses down by category on a tap', async () => {
-    await pressButtons('What you spent on');
+  test('breaks expenses down by category', async () => {
+    await pressButtons('Expenses by category');
 
     expectLabels('Supplies, (1 expense), 1,500 yen', 'Transport, (1 expense), 500 yen');
   });

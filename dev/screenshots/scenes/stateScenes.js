@@ -10,6 +10,7 @@ import {
 } from '../../../test/e2e/support/routes';
 import { createTemplateAppData, createTemplateScene } from './sceneData';
 import { BACKUP_STATE_SCENES } from './states/backupStates';
+import { CALENDAR_STATE_SCENES } from './states/calendarStates';
 import { DAY_STATE_SCENES } from './states/dayStates';
 import { RECORD_FORM_STATE_SCENES } from './states/recordFormStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
@@ -38,6 +39,7 @@ function waitForButton(page, name) {
 
 export const STATE_SCENES = {
   ...BACKUP_STATE_SCENES,
+  ...CALENDAR_STATE_SCENES,
   ...DAY_STATE_SCENES,
   ...RECORD_FORM_STATE_SCENES,
   ...SEARCH_STATE_SCENES,

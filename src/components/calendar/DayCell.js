@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDayOfMonth } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +14,11 @@ import Touchable from '../common/Touchable';
 import WorkplaceMarker from '../workplace/WorkplaceMarker';
 
 const TINTS = ['tintLight', 'tintMedium', 'tintStrong'];
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, minHeight: 54, alignItems: 'center', borderRadius: 10, paddingVertical: 3 },
+  markers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+});
 
 /** Tints a day by the third of the month's best take-home that it reaches. */
 function getAmountTone(takeHomeYen, maxTakeHomeYen) {
@@ -33,7 +38,7 @@ export default function DayCell({
   payoutMismatches = [],
   onPress,
 }) {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   const { areAmountsHidden, formatSpokenYen } = useYenFormatter();
   const hasRecords = takeHomeYen !== undefined;
   const hasMarkers = workedWorkplaces.length > 0;
@@ -51,17 +56,9 @@ export default function DayCell({
       aria-label={label}
       accessibilityHint={isToday ? 'Today' : undefined}
       onPress={onPress}
-      style={tw.style(
-        'min-h-13 flex-1 items-center rounded-[10px] py-1',
-        hasRecords && `bg-${fill}`,
-      )}
+      style={[styles.cell, hasRecords && { backgroundColor: colors[fill] }]}
     >
-      <AppText
-        variant={isToday ? 'strong' : 'body'}
-        color={restDayColor}
-        isCompact
-        style={tw`leading-5`}
-      >
+      <AppText variant={isToday ? 'strong' : 'body'} color={restDayColor} isCompact>
         {getDayOfMonth(date)}
       </AppText>
       {hasRecords && (
@@ -74,7 +71,7 @@ export default function DayCell({
         />
       )}
       {hasMarkers && (
-        <View style={tw`flex-row flex-wrap justify-center gap-0.5`}>
+        <View style={styles.markers}>
           {workedWorkplaces.map((workplace) => (
             <WorkplaceMarker key={workplace.id} workplace={workplace} size={7} />
           ))}

@@ -6,12 +6,8 @@ import LedgerRow from './LedgerRow';
 
 const SUM_ROLES = ['subtotal', 'total'];
 
-function hasParts(line) {
-  return line.parts?.length > 0 || Boolean(line.listParts);
-}
-
 function hasAdjacentControls(lines) {
-  const isControl = (line) => Boolean(line.onPress) || hasParts(line);
+  const isControl = (line) => Boolean(line.onPress ?? line.listParts);
   return lines.some((line, index) => index > 0 && isControl(line) && isControl(lines[index - 1]));
 }
 
@@ -25,16 +21,18 @@ function ExpandableRow({ line, ...rowProps }) {
         {...rowProps}
       />
       {isOpen &&
-        (line.parts ?? line.listParts()).map((part, index) => (
-          <LedgerRow key={index} line={{ ...part, role: 'part' }} {...rowProps} />
-        ))}
+        line
+          .listParts()
+          .map((part, index) => (
+            <LedgerRow key={index} line={{ ...part, role: 'part' }} {...rowProps} />
+          ))}
     </>
   );
 }
 
 /**
  * Shows ledger lines, with a rule above each sum. A line with `onPress` is a control, and a line
- * with `parts` opens them on a tap; `listParts()` computes them only then. `hasChevronColumn`
+ * with `listParts()` opens them on a tap, and computes them only then. `hasChevronColumn`
  * suits a ledger that is mostly controls.
  */
 export default function Ledger({ lines, ruleColor = 'border', hasChevronColumn }) {
@@ -43,10 +41,10 @@ export default function Ledger({ lines, ruleColor = 'border', hasChevronColumn }
   return (
     <View style={tw`py-2`}>
       {lines.map((line, index) => {
-        const Row = hasParts(line) ? ExpandableRow : LedgerRow;
+        const Row = line.listParts ? ExpandableRow : LedgerRow;
         const hasRule = index > 0 && SUM_ROLES.includes(line.role);
         return (
-          <Fragment key={index}>
+          <Fragment key={`${index} ${line.label}`}>
             {hasRule && <View style={tw`my-1 h-px bg-${ruleColor}`} />}
             <Row line={line} isDense={isDense} hasChevronColumn={hasChevronColumn} />
           </Fragment>

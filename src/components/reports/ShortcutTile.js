@@ -12,7 +12,7 @@ export default function ShortcutTile({ leading, title, caption, warning, ...prop
   return (
     <Touchable
       aria-label={joinAccessibilityLabel(title, caption, warning)}
-      style={tw`grow rounded-card border border-border bg-surface py-2 pl-2.5 pr-1.5`}
+      style={tw`grow rounded-card border border-tintStrong bg-tintLight py-2 pl-2.5 pr-1.5`}
       {...props}
     >
       <View style={tw`flex-row items-center gap-1`}>

@@ -1,9 +1,10 @@
+import { useDeferredValue } from 'react';
+
 import BackupReminder from '../../components/calendar/BackupReminder';
 import CalendarCard from '../../components/calendar/CalendarCard';
 import CalendarHeader from '../../components/calendar/CalendarHeader';
 import CalendarHero from '../../components/calendar/CalendarHero';
-import PayoutDifferences from '../../components/calendar/PayoutDifferences';
-import TierProgressCards from '../../components/calendar/TierProgressCards';
+import MonthCards from '../../components/calendar/MonthCards';
 import TodayBar from '../../components/calendar/TodayBar';
 import { useCalendarMonth } from '../../components/calendar/useCalendarMonth';
 import EmptyCard from '../../components/common/EmptyCard';
@@ -11,7 +12,6 @@ import Screen from '../../components/layout/Screen';
 import DueRecurrencesCard from '../../components/recurrence/DueRecurrencesCard';
 import FilingSeasonCard from '../../components/tax/FilingSeasonCard';
 import RatesCheckCard from '../../components/workplace/RatesCheckCard';
-import { getMonth } from '../../domain/dates';
 import { buildCalendarMonth } from '../../domain/reports/calendarMonth';
 import { useAppData } from '../../hooks/useAppStore';
 import { useWorkplaceFilter } from '../../hooks/useWorkplaceFilter';
@@ -21,6 +21,8 @@ export default function CalendarScreen() {
   const [month, selectMonth] = useCalendarMonth(today);
   const scope = { period: month, workplaceId };
   const calendarMonth = buildCalendarMonth(useAppData(), scope, today);
+  // The grid follows the finger, so it does not wait for the cards below it.
+  const deferredMonth = useDeferredValue(month);
 
   return (
     <Screen
@@ -40,8 +42,7 @@ export default function CalendarScreen() {
       {calendarMonth.totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
-      {month === getMonth(today) && <TierProgressCards scope={scope} />}
-      <PayoutDifferences scope={scope} />
+      <MonthCards month={deferredMonth} workplaceId={workplaceId} today={today} />
       <FilingSeasonCard />
     </Screen>
   );

@@ -1,25 +1,23 @@
 import DailyBarChart from '../../components/charts/DailyBarChart';
 import EmptyChart from '../../components/charts/EmptyChart';
 import MonthlyLineChart from '../../components/charts/MonthlyLineChart';
-import Disclosure from '../../components/common/Disclosure';
-import ListCard from '../../components/common/ListCard';
-import ListRow from '../../components/common/ListRow';
+import Grid from '../../components/common/Grid';
+import Icon from '../../components/common/Icon';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import HeaderBar from '../../components/layout/HeaderBar';
 import Screen from '../../components/layout/Screen';
 import PeriodCard from '../../components/pickers/PeriodCard';
 import { useScopeSelection } from '../../components/pickers/useScopeSelection';
-import CoursesCard from '../../components/reports/CoursesCard';
+import Breakdowns from '../../components/reports/Breakdowns';
 import CustomerTypesCard from '../../components/reports/CustomerTypesCard';
-import ExpenseCategories from '../../components/reports/ExpenseCategories';
 import MonthTable from '../../components/reports/MonthTable';
 import RecalculateRow from '../../components/reports/RecalculateRow';
 import ReportHero from '../../components/reports/ReportHero';
 import ReportLedger from '../../components/reports/ReportLedger';
+import ShortcutTile from '../../components/reports/ShortcutTile';
 import StatementShortcuts from '../../components/reports/StatementShortcuts';
 import StatTiles from '../../components/reports/StatTiles';
 import { useReportFilter } from '../../components/reports/useReportFilter';
-import WeekdaysCard from '../../components/reports/WeekdaysCard';
 import WorkplaceButton from '../../components/workplace/WorkplaceButton';
 import { buildReport } from '../../domain/reports/report';
 import { useAppData } from '../../hooks/useAppStore';
@@ -52,33 +50,22 @@ export default function ReportsScreen({ navigation }) {
         {hasRecords ? <Chart subperiods={subperiods} today={today} /> : <EmptyChart />}
       </PeriodCard>
       <StatTiles report={report} />
-      <ReportLedger report={report} />
       {isYear ? (
-        <ListCard>
-          <ListRow
-            icon="document-text-outline"
-            tone="warning"
+        <Grid columnCount={1}>
+          <ShortcutTile
+            leading={<Icon name="document-text-outline" size={16} />}
             title="Tax summary"
             caption="確定申告: the figures for your return"
             onPress={() => navigation.navigate('TaxSummary', { period: scope.period })}
           />
-        </ListCard>
+        </Grid>
       ) : (
         <StatementShortcuts scope={scope} />
       )}
+      <ReportLedger report={report} />
       {isYear && hasRecords && <MonthTable months={subperiods} onSelectMonth={selectPeriod} />}
-      {totals.treatmentCount > 0 && (
-        <>
-          <CustomerTypesCard totals={totals} />
-          <CoursesCard scope={scope} />
-        </>
-      )}
-      {totals.workedDayCount > 0 && <WeekdaysCard report={report} />}
-      {totals.expensesYen > 0 && (
-        <Disclosure title="What you spent on">
-          <ExpenseCategories scope={scope} />
-        </Disclosure>
-      )}
+      {totals.treatmentCount > 0 && <CustomerTypesCard totals={totals} />}
+      <Breakdowns report={report} />
       {!isYear && totals.workedDayCount > 0 && <RecalculateRow report={report} />}
     </Screen>
   );

@@ -5,7 +5,15 @@ import { selectFirstWorkplace } from './calendarScenes';
 export const REPORT_SCENES = {
   'report-month': (page) => openTab(page, 'Reports'),
   'report-detail': (page) =>
-    openFromTab(page, 'Reports', /^Commission,/, /^Take-home,/, 'What you spent on'),
+    openFromTab(
+      page,
+      'Reports',
+      /^Commission,/,
+      /by course/,
+      /by weekday/,
+      /by workplace/,
+      /by category/,
+    ),
   'report-year': (page) => openYearReport(page),
   'report-one-workplace': async (page) => {
     await openTab(page, 'Reports');

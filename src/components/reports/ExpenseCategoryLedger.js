@@ -5,7 +5,7 @@ import { listExpensesByCategory } from '../../presenters/breakdownRows';
 import Ledger from '../common/Ledger';
 
 /** A line for each category that has expenses in `scope`. It opens their records. */
-export default function ExpenseCategories({ scope }) {
+export default function ExpenseCategoryLedger({ scope }) {
   const navigation = useNavigation();
   const lines = listExpensesByCategory(useAppData(), scope).map(({ key: category, ...row }) => ({
     ...row,

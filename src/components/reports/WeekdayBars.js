@@ -5,11 +5,9 @@ import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { WEEKDAY_LABELS } from '../../presenters/labels';
-import { formatDailyAverage } from '../../presenters/reportFigures';
 import { formatQuantity, joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
-import Card from '../common/Card';
 import LabelledGroup from '../common/LabelledGroup';
 
 const MIN_BAR_HEIGHT = 3;
@@ -50,24 +48,21 @@ function WeekdayColumn({ label, average: { workedDayCount, takeHomePerDayYen }, 
   );
 }
 
-/** `report` must have a worked day. */
-export default function WeekdaysCard({ report }) {
+/** `days` are entries of listDays. */
+export default function WeekdayBars({ days }) {
   const { tw } = useTheme();
-  const { formatYen } = useYenFormatter();
-  const averages = listWeekdayAverages(useAppData(), report.days);
+  const averages = listWeekdayAverages(useAppData(), days);
   const maxAmountYen = Math.max(1, ...averages.map((average) => average.takeHomePerDayYen ?? 0));
   return (
-    <Card title="Average take-home by weekday" caption={formatDailyAverage(report, formatYen)}>
-      <View style={tw`-mx-2 flex-row items-end gap-0.5`}>
-        {WEEKDAY_LABELS.map((label, weekdayIndex) => (
-          <WeekdayColumn
-            key={label}
-            label={label}
-            average={averages[weekdayIndex]}
-            maxAmountYen={maxAmountYen}
-          />
-        ))}
-      </View>
-    </Card>
+    <View style={tw`-mx-2 flex-row items-end gap-0.5`}>
+      {WEEKDAY_LABELS.map((label, weekdayIndex) => (
+        <WeekdayColumn
+          key={label}
+          label={label}
+          average={averages[weekdayIndex]}
+          maxAmountYen={maxAmountYen}
+        />
+      ))}
+    </View>
   );
 }
