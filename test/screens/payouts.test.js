@@ -14,6 +14,7 @@ import {
   logTreatment,
   openTab,
   pressButtons,
+  pressButtonTwice,
   renderApp,
   renderDay,
   selectRadio,
@@ -143,6 +144,15 @@ describe('another amount', () => {
     await pressButtons('Edit amount received', 'Same as expected', 'Back');
 
     expectLabels('Friday 23 October, take-home 5,000 yen');
+  });
+
+  test('is saved once by a double tap on "Same as expected"', async () => {
+    await openDailyPaidDay({ receivedYen: 4000 });
+    await pressButtons('Edit amount received');
+
+    await pressButtonTwice('Same as expected');
+
+    expectHeading('Friday, 23 October');
   });
 
   test('can be removed', async () => {

@@ -21,27 +21,31 @@ import { listBalanceLines } from '../../presenters/payoutLines';
 import { joinCaption } from '../../utils/formatText';
 
 /** Takes `{ workplaceId, period }`, where the period is a day or a month. */
-export default function PayoutFormScreen({ route: { params: scope } }) {
+export default function PayoutFormScreen({ navigation, route: { params: scope } }) {
   const appData = useAppData();
   const workplace = useWorkplace(scope.workplaceId);
   const { savePayout, deletePayout } = useActions();
   const { showToast } = useOverlays();
   const [storedPayout] = useState(() => findPayout(appData, scope));
   const balance = calculatePayoutBalance(appData, scope);
-  const hasUncheckedDays = balance.uncheckedDailyDates.length > 0;
+  const { balanceYen, receivedByDayYen, uncheckedDailyDates } = balance;
+  const hasUncheckedDays = uncheckedDailyDates.length > 0;
   const payPeriodText =
     getPeriodUnit(scope.period) === 'month' && describePayPeriod(appData, scope);
 
   const screenForm = useScreenForm({
     getSchema: () => payoutFormSchema,
-    getDefaultValues: () => toPayoutFormValues(storedPayout, balance.balanceYen),
-    onSave: ({ receivedYen }) => saveAndExit(receivedYen),
+    getDefaultValues: () => toPayoutFormValues(storedPayout, balanceYen),
+    onSave({ receivedYen }) {
+      savePayout({ ...scope, receivedYen });
+      showToast({ message: 'Payout saved', canUndo: true });
+      navigation.goBack();
+    },
   });
 
-  function saveAndExit(receivedYen) {
-    savePayout({ ...scope, receivedYen });
-    showToast({ message: 'Payout saved', canUndo: true });
-    screenForm.exitForm();
+  function submitExpectedPayout() {
+    screenForm.form.reset(toPayoutFormValues({ receivedYen: balanceYen }, balanceYen));
+    screenForm.submitForm();
   }
 
   function removePayout() {
@@ -52,11 +56,7 @@ export default function PayoutFormScreen({ route: { params: scope } }) {
 
   const footer = (
     <ButtonRow>
-      <Button
-        variant="outline"
-        label="Same as expected"
-        onPress={() => saveAndExit(balance.balanceYen)}
-      />
+      <Button variant="outline" label="Same as expected" onPress={submitExpectedPayout} />
       <SaveButton />
     </ButtonRow>
   );
@@ -72,11 +72,11 @@ export default function PayoutFormScreen({ route: { params: scope } }) {
       {payPeriodText && <Notice icon="calendar-outline" tone="info" message={payPeriodText} />}
       <LedgerCard lines={listBalanceLines(balance)} />
       {hasUncheckedDays && (
-        <Notice icon="alert-circle" message={describeUncheckedDates(balance.uncheckedDailyDates)} />
+        <Notice icon="alert-circle" message={describeUncheckedDates(uncheckedDailyDates)} />
       )}
       <PayoutFields
         scope={scope}
-        isTopUp={balance.receivedByDayYen !== 0}
+        isTopUp={receivedByDayYen !== 0}
         // The keyboard would scroll the unchecked days out of view.
         autoFocus={!storedPayout && !hasUncheckedDays}
       />
