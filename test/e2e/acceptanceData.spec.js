@@ -1,5 +1,5 @@
 import { buildAppData } from '../builders';
-import basicBackup from '../fixtures/backup-basic.json';
+import storedBackup from '../fixtures/backup-dated-rates.json';
 import {
   downloadFile,
   expectFigure,
@@ -14,8 +14,8 @@ import { openFromTab } from './support/routes';
 import { expect, test } from './support/test';
 
 const EXPECTED_BACKUP = {
-  ...basicBackup,
-  meta: { ...basicBackup.meta, lastBackupAt: expect.stringMatching(/^2026-10-23T/) },
+  ...storedBackup,
+  meta: { ...storedBackup.meta, lastBackupAt: expect.stringMatching(/^2026-10-23T/) },
 };
 
 async function downloadBackup(page) {
@@ -28,7 +28,7 @@ async function downloadBackup(page) {
 test('restoring a downloaded backup brings back a deleted workplace’s records', async ({
   page,
 }) => {
-  await openApp(page, { appData: basicBackup });
+  await openApp(page, { appData: storedBackup });
   const backup = await downloadBackup(page);
   await pressButtons(page, /^ほぐし処 みどり/, /^Delete workplace/);
   await fillFields(page, { 'Type “ほぐし処 みどり” to confirm': 'ほぐし処 みどり' });
@@ -44,7 +44,7 @@ test('restoring a downloaded backup brings back a deleted workplace’s records'
 });
 
 test('a text file that is not JSON is refused and changes nothing', async ({ page }) => {
-  await openApp(page, { appData: basicBackup });
+  await openApp(page, { appData: storedBackup });
   await openTab(page, 'Settings');
 
   await uploadFile(page, /^Restore,/, 'Shopping list');
@@ -81,7 +81,7 @@ test('adding, editing and reporting work with the network off', async ({ page, c
   await expectFigure(page, 'October take-home, 0 yen');
   await context.setOffline(true);
 
-  await pressButtons(page, 'Add treatment', 'Save', /^12:00/);
+  await pressButtons(page, 'Add treatment', 'Save', /^\d\d:\d\d/);
   await selectRadio(page, 'Regular');
   await pressButtons(page, 'Save', 'Back');
   await openTab(page, 'Reports');

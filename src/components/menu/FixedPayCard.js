@@ -6,9 +6,8 @@ import { formatRateRange } from '../../presenters/workplaceSummary';
 import ListCard from '../common/ListCard';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
-import TextFieldRow from '../forms/TextFieldRow';
-import { listPayByTypeFields } from './fixedPayValues';
 import PayByTypeButton from './PayByTypeButton';
+import PayByTypeFields from './PayByTypeFields';
 
 export default function FixedPayCard({ workplace }) {
   const { tw } = useTheme();
@@ -24,7 +23,7 @@ export default function FixedPayCard({ workplace }) {
       {hasFixedPay && (
         <View style={tw`gap-3 pb-4 pt-3`}>
           {isPayByType ? (
-            <TextFieldRow fields={listPayByTypeFields('fixedPayYen', 'Your pay')} />
+            <PayByTypeFields path="fixedPayYen" subject="Your pay" />
           ) : (
             <TextField name="fixedPayYen.free" label="Your pay" unit="yen" />
           )}

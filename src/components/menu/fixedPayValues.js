@@ -3,7 +3,6 @@
 import { z } from 'zod';
 
 import { CUSTOMER_TYPES } from '../../domain/document/enums';
-import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import { toInputText } from '../../utils/formatText';
 import { yenInput } from '../forms/inputSchemas';
 
@@ -27,14 +26,4 @@ const uniformPayInput = z.object({ free: yenInput }).transform(copyWalkInPay);
 
 export function getFixedPayInput(isPayByType) {
   return isPayByType ? payByTypeInput : uniformPayInput;
-}
-
-/** Returns the TextFieldRow fields of the fixed pay at `path`. A screen reader names them by `subject`. */
-export function listPayByTypeFields(path, subject) {
-  return Object.entries(CUSTOMER_TYPE_LABELS).map(([customerType, label]) => ({
-    name: `${path}.${customerType}`,
-    label,
-    'aria-label': `${subject}, ${label}`,
-    unit: 'yen',
-  }));
 }

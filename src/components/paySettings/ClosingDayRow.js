@@ -8,14 +8,14 @@ import { useFormField } from '../forms/useFormField';
 import ClosingDayPicker from './ClosingDayPicker';
 import PickerRow from './PickerRow';
 import SettingLines from './SettingLines';
-import { usePayDraft } from './usePayDraft';
+import { useDraftWorkplace } from './usePayDraft';
 
 const LABEL = 'Closing day';
 
 /** The closing day has no start date, so a new one first shows what it does to entered payouts. */
 export default function ClosingDayRow() {
   const appData = useAppData();
-  const { workplace } = usePayDraft();
+  const workplace = useDraftWorkplace();
   const { formatYen } = useYenFormatter();
   const { showDialog } = useOverlays();
   const openPicker = usePickerSheet();

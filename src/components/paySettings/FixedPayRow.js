@@ -8,8 +8,7 @@ import AppText from '../common/AppText';
 import Caption from '../common/Caption';
 import FieldError from '../forms/FieldError';
 import TextField from '../forms/TextField';
-import TextFieldRow from '../forms/TextFieldRow';
-import { listPayByTypeFields } from '../menu/fixedPayValues';
+import PayByTypeFields from '../menu/PayByTypeFields';
 
 /** One course of the fixed pay table. `path` names its value in the form. */
 export default function FixedPayRow({ course, path, isPayByType }) {
@@ -30,7 +29,7 @@ export default function FixedPayRow({ course, path, isPayByType }) {
     return (
       <View style={tw`gap-1.5`}>
         {heading}
-        <TextFieldRow fields={listPayByTypeFields(path, course.name)} />
+        <PayByTypeFields path={path} subject={course.name} />
       </View>
     );
   }

@@ -5,7 +5,7 @@ import { useAppData } from '../../hooks/useAppStore';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { createPayDraftSchema } from './payDraftSchema';
 import { rebaseDraftValues, toDraftValues } from './payDraftValues';
-import { PayDraftContext } from './usePayDraft';
+import { DraftWorkplaceContext, PayDraftContext } from './usePayDraft';
 import { usePaySettingsSave } from './usePaySettingsSave';
 
 /** The course editor saves at once, so the draft's table of courses has to follow `stored`. */
@@ -32,10 +32,13 @@ export default function PayDraftProvider({ workplace, children }) {
     onSave: saveFields,
   });
   useMenuRebase(screenForm.form, storedValues);
+  const { formState, ...formMethods } = screenForm.form;
 
   return (
-    <PayDraftContext value={{ ...screenForm, workplace }}>
-      <FormProvider {...screenForm.form}>{children}</FormProvider>
-    </PayDraftContext>
+    <DraftWorkplaceContext value={workplace}>
+      <PayDraftContext value={screenForm}>
+        <FormProvider {...formMethods}>{children}</FormProvider>
+      </PayDraftContext>
+    </DraftWorkplaceContext>
   );
 }

@@ -7,18 +7,23 @@ import PaydayCard from './PaydayCard';
 import PayLinksCard from './PayLinksCard';
 import PayMethodCard from './PayMethodCard';
 import TiersCard from './TiersCard';
-import { usePayDraft } from './usePayDraft';
+import { useDraftWorkplace, usePayDraft } from './usePayDraft';
 import WithholdingCard from './WithholdingCard';
 
+function TemplateRatesNotice() {
+  const { submitForm } = usePayDraft();
+  return (
+    <Notice icon="calculator-outline" message="These are example rates. Are they your salon’s?">
+      <InlineAction label="Confirm" color="warning" onPress={submitForm} />
+    </Notice>
+  );
+}
+
 export default function PayFields() {
-  const { workplace, submitForm } = usePayDraft();
+  const { hasReviewedRates } = useDraftWorkplace();
   return (
     <>
-      {workplace.hasReviewedRates === false && (
-        <Notice icon="calculator-outline" message="These are example rates. Are they your salon’s?">
-          <InlineAction label="Confirm" color="warning" onPress={submitForm} />
-        </Notice>
-      )}
+      {hasReviewedRates === false && <TemplateRatesNotice />}
       <PayMethodCard />
       <PaydayCard />
       <NominationsCard />

@@ -6,7 +6,7 @@ import { formatRulesSummary } from '../../presenters/paySettings/payTabText';
 import { formatLastChange } from '../../presenters/paySettings/rateHistory';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
-import { useExampleContext, usePayDraft } from './usePayDraft';
+import { useDraftWorkplace, useExampleContext } from './usePayDraft';
 
 /** A component of its own, since it renders on every edit of the draft. */
 function SalonRulesRow({ onPress }) {
@@ -19,7 +19,7 @@ function SalonRulesRow({ onPress }) {
 export default function PayLinksCard() {
   const navigation = useNavigation();
   const appData = useAppData();
-  const { workplace } = usePayDraft();
+  const workplace = useDraftWorkplace();
   const today = useToday(workplace);
   const { formatYen } = useYenFormatter();
   return (

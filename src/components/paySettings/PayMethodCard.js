@@ -10,7 +10,7 @@ import TextField from '../forms/TextField';
 import { useFormField } from '../forms/useFormField';
 import FixedPayTable from './FixedPayTable';
 import RateFields from './RateFields';
-import { usePayDraft } from './usePayDraft';
+import { useDraftWorkplace } from './usePayDraft';
 
 const SEGMENT_LABELS = { share: 'Share', fixed: 'Fixed', hourly: 'Hourly' };
 
@@ -21,7 +21,7 @@ const RATE_HINT = [
 ].join('\n');
 
 export default function PayMethodCard() {
-  const { workplace } = usePayDraft();
+  const workplace = useDraftWorkplace();
   const courses = listActiveMenuItems(useAppData(), 'courses', workplace.id);
   const { value: payScheme, setValue: setPayScheme } = useFormField('payScheme');
   // Share ends fixed pay on every course, unless only some have it as an exception.

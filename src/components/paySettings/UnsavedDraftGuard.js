@@ -13,10 +13,10 @@ const UNSAVED_DIALOG = {
   dangerAction: { label: 'Discard', value: 'discard' },
 };
 
-/** Offers to save when the editor is left with edits. */
-export default function UnsavedDraftGuard({ onSave }) {
+/** Offers to save when the editor is left with edits. `onSaving` brings any invalid input into view. */
+export default function UnsavedDraftGuard({ onSaving }) {
   const navigation = useNavigation();
-  const { canExit } = usePayDraft();
+  const { canExit, submitForm } = usePayDraft();
   const { showDialog } = useOverlays();
 
   usePreventRemove(useFormState().isDirty, async ({ data }) => {
@@ -25,7 +25,8 @@ export default function UnsavedDraftGuard({ onSave }) {
       // The editor's own stack would take a back action as closing the list of rules.
       navigation.getParent().dispatch(data.action);
     } else if (answer) {
-      onSave();
+      onSaving();
+      await submitForm();
     }
   });
   return null;

@@ -6,8 +6,10 @@ import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import { createDeletionDialog } from '../overlays/createDeletionDialog';
+import { usePayDraft } from '../paySettings/usePayDraft';
 
-export default function WorkplaceRemovalCard({ workplace: { id, name, archived }, onDeleting }) {
+export default function WorkplaceRemovalCard({ workplace: { id, name, archived } }) {
+  const { exitForm } = usePayDraft();
   const appData = useAppData();
   const { archiveWorkplace, unarchiveWorkplace, deleteWorkplace } = useActions();
   const { blockTouches, showDialog, showToast } = useOverlays();
@@ -36,7 +38,7 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
     const message = `Its ${formatRecordCounts(countWorkplaceRecords(appData, id))} will be deleted with it. This cannot be undone.`;
     const dialog = { ...createDeletionDialog('workplace', message), confirmationText: name };
     if (!(await showDialog(dialog))) return;
-    onDeleting();
+    exitForm();
     deleteWorkplace(id);
     showToast({ message: `${name} deleted` });
   }
@@ -47,7 +49,7 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
         icon={archived ? 'arrow-undo-outline' : 'file-tray-outline'}
         title={archived ? 'Unarchive workplace' : 'Archive workplace'}
         caption={
-          archived ? 'Log work there again' : 'Hide it from the calendar, and keep it in reports'
+          archived ? 'Log work there again' : 'Stop logging work there, and keep it in reports'
         }
         trailing={null}
         onPress={toggleArchived}

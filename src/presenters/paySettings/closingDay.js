@@ -2,9 +2,9 @@ import { formatMonthWithYear } from '../../utils/formatDate';
 
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd', 21: 'st', 22: 'nd', 23: 'rd' };
 
-/** 15 → '15th'; null → 'End of the month'. */
+/** 15 → '15th'; null → 'Month end'. */
 export function formatClosingDay(closingDay) {
-  if (closingDay === null) return 'End of the month';
+  if (closingDay === null) return 'Month end';
   return `${closingDay}${ORDINAL_SUFFIXES[closingDay] ?? 'th'}`;
 }
 

@@ -4,14 +4,14 @@ import Section from '../../components/common/Section';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import SettingLines from '../../components/paySettings/SettingLines';
-import { usePayDraft } from '../../components/paySettings/usePayDraft';
+import { useDraftWorkplace } from '../../components/paySettings/usePayDraft';
 import { useAppData, useToday } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { listRateHistorySections } from '../../presenters/paySettings/rateHistory';
 
 export default function RateHistoryScreen() {
   const appData = useAppData();
-  const { workplace } = usePayDraft();
+  const workplace = useDraftWorkplace();
   const today = useToday(workplace);
   const { formatYen } = useYenFormatter();
   const sections = listRateHistorySections(

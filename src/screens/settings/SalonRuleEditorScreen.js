@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
@@ -10,14 +10,15 @@ import {
   getOffValues,
   toRuleFormValues,
 } from '../../components/paySettings/ruleValues';
-import { useExampleContext, usePayDraft } from '../../components/paySettings/usePayDraft';
+import { useDraftWorkplace, useExampleContext } from '../../components/paySettings/usePayDraft';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { filterUsed, isSettingOn, SALON_RULES } from '../../presenters/paySettings/settings';
 
 /** Takes `{ ruleName }`. Done puts the rule into the pay draft, and stores nothing. */
 export default function SalonRuleEditorScreen({ navigation, route }) {
   const rule = SALON_RULES[route.params.ruleName];
-  const { workplace, form: draftForm } = usePayDraft();
+  const workplace = useDraftWorkplace();
+  const draftForm = useFormContext();
   const context = useExampleContext();
   const fields = filterUsed(rule.fields, context.terms);
   const schema = createRuleFormSchema(fields);

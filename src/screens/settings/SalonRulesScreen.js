@@ -9,14 +9,19 @@ import Section from '../../components/common/Section';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { getRuleValues } from '../../components/paySettings/ruleValues';
-import { useExampleContext, usePayDraft } from '../../components/paySettings/usePayDraft';
+import {
+  useDraftWorkplace,
+  useExampleContext,
+  usePayDraft,
+} from '../../components/paySettings/usePayDraft';
 import { isSettingOn, SALON_RULES } from '../../presenters/paySettings/settings';
 
 const RULE_NAMES = Object.keys(SALON_RULES);
 const UNSAVED_BADGE = { label: 'Not saved', tone: 'warning' };
 
 export default function SalonRulesScreen({ navigation }) {
-  const { workplace, form, submitForm } = usePayDraft();
+  const workplace = useDraftWorkplace();
+  const { form, submitForm } = usePayDraft();
   const { isDirty } = useFormState();
   const context = useExampleContext();
   const storedValues = getRuleValues(workplace);

@@ -9,7 +9,7 @@ import MenuList from '../../components/menu/MenuList';
 import PayFields from '../../components/paySettings/PayFields';
 import PayFooter from '../../components/paySettings/PayFooter';
 import UnsavedDraftGuard from '../../components/paySettings/UnsavedDraftGuard';
-import { usePayDraft } from '../../components/paySettings/usePayDraft';
+import { useDraftWorkplace } from '../../components/paySettings/usePayDraft';
 import WorkplaceRemovalCard from '../../components/workplace/WorkplaceRemovalCard';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -17,14 +17,8 @@ const SECTION_LABELS = { pay: 'Pay', courses: 'Courses', options: 'Options' };
 
 export default function WorkplaceEditorScreen() {
   const { tw } = useTheme();
-  const { workplace, submitForm, exitForm } = usePayDraft();
+  const workplace = useDraftWorkplace();
   const [section, setSection] = useState('pay');
-
-  /** The Pay section shows any error that stops the save. */
-  function saveFromPaySection() {
-    setSection('pay');
-    submitForm();
-  }
 
   const header = (
     <>
@@ -42,11 +36,11 @@ export default function WorkplaceEditorScreen() {
 
   return (
     <>
-      <UnsavedDraftGuard onSave={saveFromPaySection} />
+      <UnsavedDraftGuard onSaving={() => setSection('pay')} />
       {section === 'pay' ? (
         <Screen header={header} footer={<PayFooter />}>
           <PayFields />
-          <WorkplaceRemovalCard workplace={workplace} onDeleting={exitForm} />
+          <WorkplaceRemovalCard workplace={workplace} />
         </Screen>
       ) : (
         <Screen

@@ -15,7 +15,7 @@ async function pickClosingDay(label) {
 
 test.each([
   [null, '15th', 15],
-  [20, 'End of the month', null],
+  [20, 'Month end', null],
 ])(
   'a closingDay of %p is changed to "%s" without a question',
   async (closingDay, label, expected) => {
@@ -54,7 +54,7 @@ describe('with entered payouts', () => {
 
   test.each([
     ['Change', 'Closing day, 15th'],
-    ['Cancel', 'Closing day, End of the month'],
+    ['Cancel', 'Closing day, Month end'],
   ])('%s leaves the draft with "%s"', async (buttonName, expectedLabel) => {
     await pressButtons(buttonName);
 
