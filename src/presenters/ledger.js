@@ -23,11 +23,14 @@ export function listLinesWithAmount(totals, names) {
   return names.map((name) => createTotalLine(totals, name)).filter(hasAmount);
 }
 
+export function createSumLine(label, lines) {
+  return { label, amountYen: sumBy(lines, (line) => line.amountYen), role: 'item' };
+}
+
 /** Replaces two or more `lines` with one that opens them. */
 export function collapseLines(label, lines) {
   if (lines.length < 2) return lines;
-  const amountYen = sumBy(lines, (line) => line.amountYen);
-  return [{ label, amountYen, role: 'item', listParts: () => lines }];
+  return [{ ...createSumLine(label, lines), listParts: () => lines }];
 }
 
 /** Takes an entry of listEarnings. */

@@ -1,9 +1,8 @@
-// A report's short ledger. A line's `listParts` computes its detail only when that is opened.
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { listEarnings } from '../domain/reports/earnings';
 import {
-  collapseLines,
   createEarningLine,
+  createSumLine,
   createTotalLine,
   createWithholdingLine,
   listLinesWithAmount,
@@ -13,20 +12,29 @@ import {
 function listCommissionParts(appData, days) {
   return listEarnings(appData, days)
     .map(createEarningLine)
-    .map((line) => ({ ...line, detail: `(${line.detail})` }));
+    .map((line) => ({ ...line, detail: `(${line.detail})`, role: 'part' }));
 }
 
-/** Returns the lines of a result of buildReport. `onPressExpenses` becomes that line's `onPress`. */
-export function listReportLines(appData, { days, totals }, onPressExpenses) {
+/**
+ * Returns the ledger of a result of buildReport. Its Commission line toggles the detail: the parts of
+ * commission, and a line for each kind of extra pay and of charge in place of their sums.
+ */
+export function listReportLines(appData, { days, totals }, { isOpen, onToggle, onPressExpenses }) {
+  const extraPayLines = listLinesWithAmount(totals, SUPPLEMENT_NAMES);
+  const hasDetail = totals.treatmentCount > 0 || extraPayLines.length > 1;
+  const sumWhileClosed = (label, lines) =>
+    isOpen || lines.length < 2 ? lines : [createSumLine(label, lines)];
+
   return [
     createTotalLine(totals, 'salesYen', 'reference'),
     {
       ...createTotalLine(totals, 'commissionYen'),
-      ...(totals.treatmentCount > 0 && { listParts: () => listCommissionParts(appData, days) }),
+      ...(hasDetail && { isOpen, onPress: onToggle }),
     },
-    ...collapseLines('Extra pay', listLinesWithAmount(totals, SUPPLEMENT_NAMES)),
+    ...(isOpen ? listCommissionParts(appData, days) : []),
+    ...sumWhileClosed('Extra pay', extraPayLines),
     createWithholdingLine(appData, days, totals),
-    ...collapseLines('Salon fee and charges', listLinesWithAmount(totals, SALON_FEE_NAMES)),
+    ...sumWhileClosed('Salon fee and charges', listLinesWithAmount(totals, SALON_FEE_NAMES)),
     {
       ...createTotalLine(totals, 'expensesYen'),
       ...(totals.expensesYen > 0 && { onPress: onPressExpenses }),

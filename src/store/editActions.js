@@ -16,7 +16,6 @@ import { previewRecalculation, recalculateFromDate } from '../domain/edits/recal
 import { deleteRecurrence, resolveOccurrences } from '../domain/edits/recurrences';
 import { deleteTreatment, saveTreatment } from '../domain/edits/treatments';
 import {
-  activateWorkplace,
   addWorkplace,
   archiveWorkplace,
   deleteWorkplace,
@@ -66,7 +65,6 @@ export function createEditActions({ get, services, commitAppData }) {
 
     addWorkplace: createAction(addWorkplace),
     updateWorkplace: createAction(updateWorkplace),
-    activateWorkplace: createAction(activateWorkplace),
     archiveWorkplace: createAction(archiveWorkplace),
     unarchiveWorkplace: createAction(unarchiveWorkplace),
     deleteWorkplace: createAction(deleteWorkplace),

@@ -39,24 +39,29 @@ describe('the ledger', () => {
     expectLabels('Transport allowance, 500 yen');
   });
 
-  test('sums several kinds of extra pay in a line that opens them', async () => {
-    await renderReport({ workplace: { dailyAllowanceYen: 500 }, treatments: [{}], payItems: [{}] });
+  describe('with several kinds of extra pay and of charge', () => {
+    beforeEach(() =>
+      renderReport({
+        workplace: { dailyAllowanceYen: 500, salonFeePerDayYen: 1000 },
+        treatments: [{}],
+        payItems: [{}, { kind: 'salonCharge', amountYen: 3000 }],
+      }),
+    );
 
-    await pressButtons('Extra pay, 10,500 yen');
-
-    expectLabels('Transport allowance, 500 yen', 'Other pay, 10,000 yen');
-  });
-
-  test('sums the salon’s fee and charges in a line that opens them', async () => {
-    await renderReport({
-      workplace: { salonFeePerDayYen: 1000 },
-      treatments: [{}],
-      payItems: [{ kind: 'salonCharge', amountYen: 3000 }],
+    test('starts with their sums', () => {
+      expectLabels('Extra pay, 10,500 yen', 'Salon fee and charges, minus 4,000 yen');
     });
 
-    await pressButtons('Salon fee and charges, minus 4,000 yen');
+    test('lists each in the detail', async () => {
+      await pressButtons('Commission, 5,000 yen');
 
-    expectLabels('Salon fee, minus 1,000 yen', 'Salon charges, minus 3,000 yen');
+      expectLabels(
+        'Transport allowance, 500 yen',
+        'Other pay, 10,000 yen',
+        'Salon fee, minus 1,000 yen',
+        'Salon charges, minus 3,000 yen',
+      );
+    });
   });
 
   test('opens the month’s expenses in Records', async () => {

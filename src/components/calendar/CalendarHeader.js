@@ -39,7 +39,7 @@ function CalendarHeader() {
 
   return (
     <HeaderBar style={tw`pr-1.5`}>
-      <WorkplaceButton workplaceId={workplaceId} hasIcon onPress={openWorkplacePicker} />
+      <WorkplaceButton workplaceId={workplaceId} onPress={openWorkplacePicker} />
       <View style={tw`flex-row`}>
         <IconButton
           icon="search-outline"

@@ -43,7 +43,7 @@ export default function CalendarHero({ scope, today, calendarMonth: { totals, da
 
   return (
     <Hero isOverlapped>
-      <View style={tw`flex-row items-end gap-3`}>
+      <View style={tw`min-h-17 flex-row items-end gap-3`}>
         <HeroFigure
           label={`${formatMonthName(month)} take-home`}
           amountYen={totals.takeHomeYen}

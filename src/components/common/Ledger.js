@@ -15,11 +15,7 @@ function ExpandableRow({ line, ...rowProps }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <LedgerRow
-        line={{ ...line, onPress: () => setIsOpen(!isOpen) }}
-        isOpen={isOpen}
-        {...rowProps}
-      />
+      <LedgerRow line={{ ...line, isOpen, onPress: () => setIsOpen(!isOpen) }} {...rowProps} />
       {isOpen &&
         line
           .listParts()

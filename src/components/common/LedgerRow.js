@@ -25,14 +25,14 @@ function getChevronName(isOpen) {
 }
 
 /**
- * Shows one ledger line, `{ label, detail, amountYen, role, onPress }`. `isOpen` is set only for a
- * line that opens its parts. A dense row is lower than a touch target, so the target of a dense
+ * Shows one ledger line, `{ label, detail, amountYen, role, onPress, isOpen }`. `isOpen` is set only
+ * for a line that opens detail. A dense row is lower than a touch target, so the target of a dense
  * control overlaps the plain rows beside it.
  */
-export default function LedgerRow({ line, isOpen, isDense = true, hasChevronColumn }) {
+export default function LedgerRow({ line, isDense = true, hasChevronColumn }) {
   const { tw } = useTheme();
   const { formatSpokenYen } = useYenFormatter();
-  const { label, detail, amountYen, role, onPress } = line;
+  const { label, detail, amountYen, role, onPress, isOpen } = line;
   const { classes, variant, color, amountColor = color } = ROLE_STYLES[role];
   const accessibilityLabel = joinAccessibilityLabel(label, detail, formatSpokenYen(amountYen));
   const rowStyle = tw.style('flex-row items-center gap-3', classes, !isDense && 'min-h-11');

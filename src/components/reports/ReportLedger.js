@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useAppData } from '../../hooks/useAppStore';
 import { listReportLines } from '../../presenters/reportLedger';
@@ -6,6 +7,11 @@ import LedgerCard from '../common/LedgerCard';
 
 export default function ReportLedger({ report }) {
   const navigation = useNavigation();
-  const openExpenses = () => navigation.navigate('Records', { ...report.scope, kind: 'expense' });
-  return <LedgerCard lines={listReportLines(useAppData(), report, openExpenses)} />;
+  const [isOpen, setIsOpen] = useState(false);
+  const lines = listReportLines(useAppData(), report, {
+    isOpen,
+    onToggle: () => setIsOpen(!isOpen),
+    onPressExpenses: () => navigation.navigate('Records', { ...report.scope, kind: 'expense' }),
+  });
+  return <LedgerCard lines={lines} />;
 }

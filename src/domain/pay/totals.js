@@ -142,12 +142,6 @@ export function calculateTotals(appData, { period, workplaceId }) {
   return sumDays(appData, listDays(appData, { period, workplaceId }));
 }
 
-/** Returns a Map from each date in `scope` that has a record to that date's totals. */
-export function calculateTotalsByDate(appData, scope) {
-  const daysByDate = groupBy(listDays(appData, scope), (day) => day.date);
-  return new Map([...daysByDate].map(([date, days]) => [date, sumDays(appData, days)]));
-}
-
 /** Returns the take-home of `scope` before and after an edit. */
 export function compareTakeHome(appData, nextAppData, scope) {
   return {

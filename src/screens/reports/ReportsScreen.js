@@ -33,7 +33,7 @@ export default function ReportsScreen({ navigation }) {
 
   const header = (
     <HeaderBar>
-      <WorkplaceButton workplaceId={scope.workplaceId} onPress={openWorkplacePicker} />
+      <WorkplaceButton workplaceId={scope.workplaceId} isCompact onPress={openWorkplacePicker} />
       <SegmentedControl
         variant="header"
         label="Period"

@@ -6,8 +6,9 @@ import { DATED_COLLECTION_NAMES } from '../../../src/domain/document/collections
 import { listRecordMonths, selectRecords } from '../../../src/domain/document/datedRecords';
 import { deleteTreatment, saveTreatment } from '../../../src/domain/edits/treatments';
 import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions';
-import { calculateTotals, calculateTotalsByDate } from '../../../src/domain/pay/totals';
+import { calculateTotals } from '../../../src/domain/pay/totals';
 import { checkPayout } from '../../../src/domain/reports/payoutCheck';
+import { listSubperiodTotals } from '../../../src/domain/reports/report';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import { sortBy, sumBy } from '../../../src/utils/arrays';
 import {
@@ -42,7 +43,7 @@ function sumTotals(totalsList) {
 function listPastFigures(appData) {
   return PAST_MONTHS.map((month) => getScope(appData, month)).map((scope) => ({
     ledger: getLedger(appData, scope),
-    totalsByDate: calculateTotalsByDate(appData, scope),
+    dayTotals: listSubperiodTotals(appData, scope),
     treatments: selectRecords(appData, 'treatments', scope),
     payoutCheck: checkPayout(appData, scope),
   }));
