@@ -70,7 +70,7 @@ describe('the eye button', () => {
 
   test('hides the labels of a chart’s axis', async () => {
     await renderApp({ appData: APP_DATA });
-    await openTab('Reports');
+    await openYearReport();
     expect(listShownAmounts()).toContain('2k');
 
     await pressButtons('Hide amounts');
