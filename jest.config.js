@@ -34,6 +34,7 @@ function createPlatformProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/failOnConsoleOutput.js',
       '<rootDir>/test/setup/setTimeouts.js',
+      '<rootDir>/test/setup/collectGarbage.js',
     ],
   };
 }
