@@ -30,7 +30,16 @@ function validateTreatment(fields, storedDate) {
 
 function validateExpense(fields, storedDate) {
   const workplaceId = appData.meta.activeWorkplaceId;
-  const values = { workplaceId, amountYen: '500', category: 'other', memo: '', ...fields };
+  const values = {
+    workplaceId,
+    amountYen: '500',
+    category: 'other',
+    memo: '',
+    payee: '',
+    businessUsePct: '',
+    isRecurring: false,
+    ...fields,
+  };
   return listInvalidFields(createExpenseFormSchema({ now: DEFAULT_NOW, storedDate }), values);
 }
 
