@@ -12,6 +12,7 @@ import { createTemplateAppData, createTemplateScene } from './sceneData';
 import { BACKUP_STATE_SCENES } from './states/backupStates';
 import { CALENDAR_STATE_SCENES } from './states/calendarStates';
 import { DAY_STATE_SCENES } from './states/dayStates';
+import { LOCK_STATE_SCENES } from './states/lockStates';
 import { RECORD_FORM_STATE_SCENES } from './states/recordFormStates';
 import { SEARCH_STATE_SCENES } from './states/searchStates';
 import { TAX_STATE_SCENES } from './states/taxStates';
@@ -41,6 +42,7 @@ export const STATE_SCENES = {
   ...BACKUP_STATE_SCENES,
   ...CALENDAR_STATE_SCENES,
   ...DAY_STATE_SCENES,
+  ...LOCK_STATE_SCENES,
   ...RECORD_FORM_STATE_SCENES,
   ...SEARCH_STATE_SCENES,
   ...TAX_STATE_SCENES,
@@ -133,9 +135,6 @@ export const STATE_SCENES = {
   'csv-empty': createTemplateScene({}, async (page) => {
     await openTab(page, 'Settings');
     await pressButtons(page, /^Export CSV/, 'Export');
-  }),
-  lock: createTemplateScene({}, (page) => waitForButton(page, 'Unlock'), {
-    preferences: { isAppLockEnabled: true },
   }),
   error: {
     getAppOptions: () => ({ appData: { ...createTemplateAppData(PLAIN_DAY), payTerms: [] } }),
