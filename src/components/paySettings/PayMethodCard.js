@@ -24,6 +24,7 @@ export default function PayMethodCard() {
   const workplace = useDraftWorkplace();
   const courses = listActiveMenuItems(useAppData(), 'courses', workplace.id);
   const { value: payScheme, setValue: setPayScheme } = useFormField('payScheme');
+  const fixedPayCourses = listFixedPayCourses(workplace, courses);
   // Share ends fixed pay on every course, unless only some have it as an exception.
   const hasExceptions = getPayScheme({ payMethod: 'salesShare' }, courses) === 'mixed';
 
@@ -36,11 +37,11 @@ export default function PayMethodCard() {
         onChange={(value) => setPayScheme(value === 'share' && hasExceptions ? 'mixed' : value)}
       />
       {(payScheme === 'share' || payScheme === 'mixed') && <RateFields hint={RATE_HINT} />}
-      {payScheme === 'mixed' && (
+      {payScheme === 'mixed' && fixedPayCourses.length > 0 && (
         <Notice
           icon="cash-outline"
           tone="neutral"
-          message={formatFixedPayExceptions(listFixedPayCourses(workplace, courses))}
+          message={formatFixedPayExceptions(fixedPayCourses)}
         />
       )}
       {payScheme === 'fixed' && <FixedPayTable />}

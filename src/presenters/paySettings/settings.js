@@ -4,8 +4,8 @@
 // A setting is `{ label, formatValue(context) }`, and optionally `offText` and `isUsed(terms)`. formatValue
 // returns null while the setting is off. `context` is `{ terms, courses, formatYen }`.
 //
-// A salon rule is a setting with a screen of its own. It adds `icon`, `summary`, `description`,
-// `formatExample(context)`, whose context also has an example `course`, and `fields`. A field is
+// A salon rule is a setting with a screen of its own, where the context has an example `course` in place
+// of `courses`. It adds `icon`, `summary`, `description`, `formatExample(context)` and `fields`. A field is
 // `{ name, kind, label }`, and optionally `isUsed(terms)`, `getError(values)` and props of its control.
 import { formatYen as formatVisibleYen } from '../../utils/formatYen';
 import {

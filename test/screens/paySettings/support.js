@@ -1,7 +1,14 @@
 // Flows of the workplace editor. Each starts on its Pay section unless it says otherwise.
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, listTreatmentLabels, openTab, pressButtons, selectRadio } from '../support';
+import {
+  fillFields,
+  listTreatmentLabels,
+  openTab,
+  pressButtons,
+  renderWorkplaceEditor,
+  selectRadio,
+} from '../support';
 
 export const QUESTION_TITLE = "Apply to this month's treatments?";
 
@@ -11,6 +18,13 @@ export function createFixedPay(amountYen) {
 
 export function openRule(label) {
   return pressButtons(/^More salon rules/, new RegExp(`^${label}, `));
+}
+
+/** Starts the app on buildAppData(description), opens a rule, and returns the services. */
+export async function renderRule(label, description) {
+  const services = await renderWorkplaceEditor(description);
+  await openRule(label);
+  return services;
 }
 
 /** Puts a rule into the draft, and returns to the Pay section. */

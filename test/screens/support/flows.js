@@ -3,6 +3,15 @@ import { buildAppData } from '../../builders';
 import { fillFields, openTab, pressButtons, selectRadio } from './actions';
 import { renderApp } from './renderApp';
 
+/** Starts the app with no data, sets up "Salon Hinoki" from a template, and returns the services. */
+export async function startFreshInstall(templatePattern, options) {
+  const services = await renderApp(options);
+  await selectRadio(templatePattern);
+  await fillFields({ 'Workplace name': 'Salon Hinoki' });
+  await pressButtons('Start tracking');
+  return services;
+}
+
 /** Opens Day detail from the calendar. */
 export function openDay(dayAndMonth = '23 October') {
   return pressButtons(new RegExp(`^\\w+ ${dayAndMonth}`));

@@ -1,6 +1,6 @@
 import { fillFields, pressButtons, selectRadio } from '../../../../test/e2e/support/actions';
 import { openFromTab, openWorkplaceEditor } from '../../../../test/e2e/support/routes';
-import { createTemplateAppData } from '../sceneData';
+import { createTemplateScene } from '../sceneData';
 
 function createCourse(minutes, priceYen, payYen) {
   const fixedPayYen = { free: payYen, nominated: payYen, regular: payYen };
@@ -28,19 +28,15 @@ const FIXED_PAY_SALON = {
   payouts: [{ period: '2026-10', receivedYen: 5880 }],
 };
 
-function createScene(description, runSteps) {
-  return { getAppOptions: () => ({ appData: createTemplateAppData(description) }), runSteps };
-}
-
 export const WORKPLACE_STATE_SCENES = {
-  'pay-unchecked': createScene({ workplace: { hasReviewedRates: false } }, (page) =>
+  'pay-unchecked': createTemplateScene({ workplace: { hasReviewedRates: false } }, (page) =>
     openWorkplaceEditor(page),
   ),
-  'pay-fixed': createScene(FIXED_PAY_SALON, (page) => openWorkplaceEditor(page)),
-  'pay-fixed-by-type': createScene(FIXED_PAY_SALON, (page) =>
+  'pay-fixed': createTemplateScene(FIXED_PAY_SALON, (page) => openWorkplaceEditor(page)),
+  'pay-fixed-by-type': createTemplateScene(FIXED_PAY_SALON, (page) =>
     openWorkplaceEditor(page, 'Pay differs by customer type'),
   ),
-  'pay-steps-by-sales': createScene(
+  'pay-steps-by-sales': createTemplateScene(
     {
       workplace: { tierBasis: 'sales' },
       tiers: [
@@ -50,19 +46,19 @@ export const WORKPLACE_STATE_SCENES = {
     },
     (page) => openWorkplaceEditor(page),
   ),
-  'pay-question': createScene(FIXED_PAY_SALON, async (page) => {
+  'pay-question': createTemplateScene(FIXED_PAY_SALON, async (page) => {
     await openWorkplaceEditor(page);
     await fillFields(page, { Fee: '500' });
     await pressButtons(page, /^More salon rules/, /^Transport allowance/);
     await fillFields(page, { 'Allowance a day': '500' });
     await pressButtons(page, 'Done', 'Save changes');
   }),
-  'pay-closing-day-question': createScene(FIXED_PAY_SALON, async (page) => {
+  'pay-closing-day-question': createTemplateScene(FIXED_PAY_SALON, async (page) => {
     await openWorkplaceEditor(page, /^Closing day/);
     await selectRadio(page, '20th');
   }),
-  'pay-no-rules': createScene({}, (page) => openWorkplaceEditor(page, /^More salon rules/)),
-  'recalculate-no-change': createScene(FIXED_PAY_SALON, (page) =>
+  'pay-no-rules': createTemplateScene({}, (page) => openWorkplaceEditor(page, /^More salon rules/)),
+  'recalculate-no-change': createTemplateScene(FIXED_PAY_SALON, (page) =>
     openFromTab(page, 'Reports', /^Recalculate/, 'Preview'),
   ),
 };
