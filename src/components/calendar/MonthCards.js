@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { getMonth } from '../../domain/dates';
 import { listScopeWorkplaces } from '../../domain/reports/scopeWorkplaces';
@@ -6,8 +6,7 @@ import { useAppData } from '../../hooks/useAppStore';
 import PayoutDifferences from './PayoutDifferences';
 import TierProgressCard from './TierProgressCard';
 
-/** The cards below the grid: the current month's steps, and any month's payout differences. */
-function MonthCards({ month, workplaceId, today }) {
+const Cards = memo(function Cards({ month, workplaceId, today }) {
   const scope = { period: month, workplaceId };
   const workplaces = listScopeWorkplaces(useAppData(), scope).filter(({ archived }) => !archived);
   return (
@@ -24,6 +23,12 @@ function MonthCards({ month, workplaceId, today }) {
       <PayoutDifferences scope={scope} />
     </>
   );
-}
+});
 
-export default memo(MonthCards);
+/**
+ * The current month's steps, and any month's payout differences. They change after the grid above
+ * them, which follows the finger.
+ */
+export default function MonthCards({ month, ...props }) {
+  return <Cards month={useDeferredValue(month)} {...props} />;
+}

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import BackupReminder from '../../components/calendar/BackupReminder';
 import CalendarCard from '../../components/calendar/CalendarCard';
 import CalendarHeader from '../../components/calendar/CalendarHeader';
@@ -21,8 +19,6 @@ export default function CalendarScreen() {
   const [month, selectMonth] = useCalendarMonth(today);
   const scope = { period: month, workplaceId };
   const calendarMonth = buildCalendarMonth(useAppData(), scope, today);
-  // The grid follows the finger, so it does not wait for the cards below it.
-  const deferredMonth = useDeferredValue(month);
 
   return (
     <Screen
@@ -42,7 +38,7 @@ export default function CalendarScreen() {
       {calendarMonth.totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
-      <MonthCards month={deferredMonth} workplaceId={workplaceId} today={today} />
+      <MonthCards month={month} workplaceId={workplaceId} today={today} />
       <FilingSeasonCard />
     </Screen>
   );

@@ -12,5 +12,4 @@ export const CALENDAR_SCENES = {
   'calendar-six-weeks': (page) => pressButtons(page, 'Previous month', 'Previous month'),
   'month-picker': (page) => pressButtons(page, /choose a month/),
   'workplace-switcher': (page) => pressButtons(page, /^Workplace,/),
-  'goal-form': (page) => pressButtons(page, /goal/),
 };

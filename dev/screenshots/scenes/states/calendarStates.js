@@ -1,7 +1,7 @@
 import { appendWorkplace } from '../../../../test/builders';
 import { setGoal } from '../../../../test/builders/setGoal';
 import { openTab, pressButtons } from '../../../../test/e2e/support/actions';
-import { createTemplateAppData, createTemplateScene } from '../sceneData';
+import { createTemplateAppData, createTemplateScene, createTypicalAppData } from '../sceneData';
 
 const DATED_AHEAD = {
   tiers: [{ minMonthlyNominations: 2, bonusPct: 5, bonusYen: 500 }],
@@ -33,6 +33,10 @@ export const CALENDAR_STATE_SCENES = {
   'calendar-five-workplaces': createCalendarScene(() =>
     setGoal(createFiveWorkplaceAppData(), 9999999),
   ),
+  'goal-form': {
+    getAppOptions: () => ({ appData: createTypicalAppData() }),
+    runSteps: (page) => pressButtons(page, /of your .* goal/),
+  },
   'goal-error': createTemplateScene({}, (page) => pressButtons(page, 'Set a goal', 'Save')),
   'report-dated-ahead': createTemplateScene(DATED_AHEAD, (page) => openTab(page, 'Reports')),
 };
