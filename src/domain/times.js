@@ -17,8 +17,7 @@ function getNightEndMinute(workplace) {
 }
 
 function toClockMinutes(time) {
-  const [hour, minute] = time.split(':').map(Number);
-  return hour * MINUTES_PER_HOUR + minute;
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
 /** Converts a clock time (HH:mm) to shift minutes. */

@@ -43,6 +43,11 @@ function getMonthIndex(records) {
   return monthIndexCache.get(records);
 }
 
+/** Returns the same array for as long as changeRecords leaves `month` alone. */
+export function getMonthRecords(appData, collectionName, month) {
+  return getMonthIndex(getCollection(appData, collectionName)).get(month) ?? NO_RECORDS;
+}
+
 /** Returns the records in `period`, in no particular order. `workplaceId: null` selects all. */
 export function selectRecords(appData, collectionName, { period, workplaceId }) {
   const monthIndex = getMonthIndex(getCollection(appData, collectionName));
