@@ -11,6 +11,7 @@ import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
 const [{ appData: basicBackup }] = REFERENCE_FIXTURES;
 const backupText = serializeBackup(basicBackup);
+const EMPTY_ENTRIES = Array(400_000).fill({});
 const OTHER_FILE_REASON = 'It is another kind of file, or it was not saved as UTF-8 text.';
 
 function getRejectionReason(text) {
@@ -71,9 +72,20 @@ describe('parseBackup', () => {
   });
 
   test('rejects 400,000 empty treatments at the first', () => {
-    const text = serializeBackup({ ...basicBackup, treatments: Array(400_000).fill({}) });
+    const text = serializeBackup({ ...basicBackup, treatments: EMPTY_ENTRIES });
 
     expect(getRejectionReason(text)).toBe('Treatment 1 has a missing or invalid ID.');
+  });
+
+  test.each([
+    ['treatments', 'optionSnap', EMPTY_ENTRIES],
+    ['payTerms', 'tiers', EMPTY_ENTRIES],
+    ['payTerms', 'fixedPayByCourseId', { ...EMPTY_ENTRIES }],
+  ])('rejects 400,000 entries in %s.0.%s without validating one', (name, fieldName, entries) => {
+    const records = [{ ...basicBackup[name][0], [fieldName]: entries }];
+    const text = serializeBackup({ ...basicBackup, [name]: records });
+
+    expect(() => parseBackup(text)).toThrow(new RegExp(`at ${name}.0.${fieldName}$`));
   });
 
   test('does not quote malformed text in the error message', () => {

@@ -7,6 +7,7 @@ import {
   PAY_ITEM_KINDS,
   TEMPLATE_IDS,
 } from '../enums';
+import { MAX_NESTED_ENTRY_COUNT, MAX_OPTIONS_PER_TREATMENT } from '../limits';
 import {
   closingDaySchema,
   dateSchema,
@@ -73,8 +74,11 @@ export const optionSchema = z.object({
 export const payTermsSchema = z.object({
   ...workplaceRecordFields,
   ...PAY_FIELD_SCHEMAS,
-  tiers: z.array(z.object(tierFields)),
-  fixedPayByCourseId: z.record(idSchema, fixedPaySchema.nullable()).optional(),
+  tiers: z.array(z.object(tierFields)).max(MAX_NESTED_ENTRY_COUNT),
+  fixedPayByCourseId: z
+    .custom((value) => Object.keys(value ?? {}).length <= MAX_NESTED_ENTRY_COUNT)
+    .pipe(z.record(idSchema, fixedPaySchema.nullable()))
+    .optional(),
 });
 
 export const payTermsHistoryEntrySchema = z.object({
@@ -94,7 +98,9 @@ export const treatmentSchema = z.object({
   courseFixedPaySnap: fixedPaySchema.nullish(),
   customerType: z.enum(CUSTOMER_TYPES),
   optionIds: optionIdsSchema,
-  optionSnap: z.array(z.object({ name: nameSchema, ...optionPriceFields })),
+  optionSnap: z
+    .array(z.object({ name: nameSchema, ...optionPriceFields }))
+    .max(MAX_OPTIONS_PER_TREATMENT),
   extensionMinutes: extensionMinutesSchema,
   discountYen: yenSchema.optional(),
   adjustmentYen: signedYenSchema.optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_NESTED_ENTRY_COUNT } from '../limits';
 import { dateSchema, idSchema, monthSchema } from './fieldSchemas';
 import { expenseSchema, payItemSchema } from './recordSchemas';
 
@@ -22,5 +23,5 @@ export const recurrenceSchema = z.object({
   startDate: dateSchema,
   entry: z.union(Object.values(RECURRING_ENTRY_SCHEMAS)),
   // The months that were added or skipped.
-  resolvedMonths: z.array(monthSchema),
+  resolvedMonths: z.array(monthSchema).max(MAX_NESTED_ENTRY_COUNT),
 });
