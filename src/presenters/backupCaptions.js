@@ -26,24 +26,36 @@ export function formatAppDataSummary(appData) {
   return formatSummary(summarizeAppData(appData));
 }
 
+/** Takes a result of findNewerRecords. Returns '' when no record satisfies `isCounted`. */
+function formatNewerRecords(recordsByName, isCounted = () => true) {
+  const counts = mapValues(recordsByName, (records) => records.filter(isCounted).length);
+  return formatRecordCounts(pickBy(counts, (count) => count > 0));
+}
+
 /**
  * Returns a `{ title, caption }` for the records that replacing `currentAppData` removes, or null if there
  * are none. With the ISO time of an earlier restore, it also counts those logged since then.
  */
 export function describeRemovedRecords(currentAppData, nextAppData, restoredAt) {
   const removedRecords = findNewerRecords(currentAppData, nextAppData);
-  const formatCounts = (isCounted) =>
-    formatRecordCounts(
-      pickBy(
-        mapValues(removedRecords, (records) => records.filter(isCounted).length),
-        (count) => count > 0,
-      ),
-    );
-  const removedText = formatCounts(() => true);
+  const removedText = formatNewerRecords(removedRecords);
   if (!removedText) return null;
-  const recentText = formatCounts((record) => (record.updatedAt ?? record.createdAt) > restoredAt);
+  const recentText = formatNewerRecords(
+    removedRecords,
+    (record) => (record.updatedAt ?? record.createdAt) > restoredAt,
+  );
   return {
     title: 'Will be removed',
     caption: recentText ? `${removedText}\nLogged since that restore: ${recentText}` : removedText,
+  };
+}
+
+/** Returns a `{ title, caption }` for the records that the daily copy has and a recovery lacks, or null. */
+export function describeDailyCopyRecords(dailyAppData, recoveredAppData) {
+  const countText = formatNewerRecords(findNewerRecords(dailyAppData, recoveredAppData));
+  if (!countText) return null;
+  return {
+    title: 'Still in the daily copy',
+    caption: `${countText}. You can cancel and restore that copy instead.`,
   };
 }

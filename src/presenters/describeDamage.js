@@ -1,5 +1,8 @@
+import { formatDateWithYear } from '../utils/formatDate';
 import { formatInteger, formatQuantity } from '../utils/formatText';
 import { RECORD_LABELS } from './describeIssue';
+
+const MIN_APPROXIMATE_COUNT = 100;
 
 /** { treatments: 2, payouts: 1 } → '2 treatments, 1 payout' */
 export function formatRecordCounts(counts) {
@@ -8,11 +11,22 @@ export function formatRecordCounts(counts) {
     .join(', ');
 }
 
-function describeTreatments({ treatments }, { lostCounts, estimatedNames }) {
+function describeTreatments({ treatments }, { lostCounts }) {
   const sentence = `${formatQuantity(treatments.length, 'treatment')} can be recovered.`;
   if (!lostCounts.treatments) return sentence;
-  const prefix = estimatedNames.includes('treatments') ? 'About ' : '';
+  const prefix = lostCounts.treatments >= MIN_APPROXIMATE_COUNT ? 'About ' : '';
   return `${sentence} ${prefix}${formatInteger(lostCounts.treatments)} cannot.`;
+}
+
+function describeUnpricedTreatments({ count, firstDate, lastDate }) {
+  const dateText =
+    firstDate === lastDate
+      ? `on ${formatDateWithYear(firstDate)}`
+      : `from ${formatDateWithYear(firstDate)} to ${formatDateWithYear(lastDate)}`;
+  return {
+    title: 'Left out because the rates are lost',
+    caption: `${formatQuantity(count, 'treatment')} ${dateText}. Other rates would give the wrong pay.`,
+  };
 }
 
 /**
@@ -27,6 +41,7 @@ export function describeDamage({ appData, damage }) {
     .map((name) => `${RECORD_LABELS[name].toLowerCase()}s`)
     .join(', ');
   const details = [
+    damage.unpricedTreatments && describeUnpricedTreatments(damage.unpricedTreatments),
     lostText && { title: 'Cannot be recovered', caption: lostText },
     truncatedText && { title: 'May be missing', caption: `An unknown number of ${truncatedText}` },
     rebuiltText && {

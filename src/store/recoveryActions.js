@@ -1,17 +1,20 @@
 import { salvageStorageDump, salvageText } from '../services/storage/salvage';
 import { resolveWithFallback } from './resolveWithFallback';
 
-/** Each resolves to the `{ appData, damage }` of recoverDocument, and changes nothing. */
+/**
+ * Each changes nothing, and resolves to the `{ appData, damage }` of recoverDocument, with the
+ * unvalidated `dailyAppData` if there is a daily copy.
+ */
 export function createRecoveryActions({ get, services, repository, dailyCopy }) {
   async function recoverSalvage(salvage, relatedSalvages = []) {
-    const dailySalvage =
-      get().dailyCopy && (await resolveWithFallback(services, dailyCopy.salvageCopy()));
+    const dailyAppData =
+      get().dailyCopy && (await resolveWithFallback(services, dailyCopy.salvageCopy()))?.content;
     const otherDocuments = [
       get().appData,
-      dailySalvage?.content,
+      dailyAppData,
       ...relatedSalvages.map(({ content }) => content),
     ].filter((content) => content && content !== salvage?.content);
-    return repository.recoverAppData({ salvage, otherDocuments });
+    return { ...(await repository.recoverAppData({ salvage, otherDocuments })), dailyAppData };
   }
 
   return {

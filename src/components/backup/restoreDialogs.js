@@ -1,5 +1,9 @@
 import { MAX_BACKUP_MEGABYTES } from '../../domain/document/limits';
-import { describeRemovedRecords, formatAppDataSummary } from '../../presenters/backupCaptions';
+import {
+  describeDailyCopyRecords,
+  describeRemovedRecords,
+  formatAppDataSummary,
+} from '../../presenters/backupCaptions';
 import { describeDamage } from '../../presenters/describeDamage';
 import { describeIssue } from '../../presenters/describeIssue';
 import { MAX_COPY_COUNT } from '../../services/storage/earlierCopies';
@@ -71,14 +75,15 @@ function describeConsequence({ status, earlierCopies }, isRecovery) {
 
 /**
  * Confirms replacing `current`, which is `{ status, appData, earlierCopies }`, with `recovery`, a result of
- * recoverDocument. `replacedAt` is the time of the earlier copy that is being restored, if one is.
+ * a recovery action. `replacedAt` is the time of the earlier copy that is being restored, if one is.
  * `isRecovery` says that `recovery` was made from the current data.
  */
 export function createRestoreDialog({ title, recovery, current, replacedAt, isRecovery }) {
-  const { appData, damage } = recovery;
+  const { appData, damage, dailyAppData } = recovery;
   const { message = '', details = [] } = damage ? describeDamage(recovery) : {};
   const rows = [
     ...details,
+    isRecovery && dailyAppData && describeDailyCopyRecords(dailyAppData, appData),
     current.appData && {
       title: 'On this phone now',
       caption: formatAppDataSummary(current.appData),

@@ -1,5 +1,4 @@
 import { hasAppDataShape, SCHEMA_VERSION } from '../../domain/document/appData';
-import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
 import { getSchemaVersionStatus, migrateAppData } from '../../domain/document/migrations';
 import { recoverDocument } from '../../domain/document/recovery/recoverDocument';
 import { summarizeAppData } from '../../domain/document/summary';
@@ -15,8 +14,7 @@ import { createTaskQueue } from './taskQueue';
 const WRITABLE_STATUSES = ['empty', 'loaded'];
 
 function copyAppData(appData) {
-  const rawDocument = createRawDocument(DATED_COLLECTION_NAMES, appData);
-  return { ...rawDocument, summary: summarizeAppData(appData), isDamaged: false };
+  return { ...createRawDocument(appData), summary: summarizeAppData(appData), isDamaged: false };
 }
 
 /** Takes a result of inspectStorage. Returns null if nothing is stored. */
@@ -39,11 +37,8 @@ function createCopies({ currentAppData, otherAppData }, stored) {
 export function createAppDataRepository(storage, { onLoadError } = {}) {
   const queue = createTaskQueue();
   const timedStorage = addReadTimeout(storage);
-  const mainDocument = createPagedDocument(timedStorage, {
-    rootKey: APP_DATA_KEY,
-    collectionNames: DATED_COLLECTION_NAMES,
-  });
-  const earlierCopies = createEarlierCopies(timedStorage, DATED_COLLECTION_NAMES);
+  const mainDocument = createPagedDocument(timedStorage, APP_DATA_KEY);
+  const earlierCopies = createEarlierCopies(timedStorage);
   // The status after the last load, restore or reset, and null before any.
   let status = null;
 

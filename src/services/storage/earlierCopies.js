@@ -33,7 +33,7 @@ function parseHeader(key, text) {
   return { key, replacedAt, sequenceNumber, summary, isDamaged, rootText };
 }
 
-export function createEarlierCopies(storage, collectionNames) {
+export function createEarlierCopies(storage) {
   /** Sorts the keys by what they hold. One that cannot be read is in no group, so it is left alone. */
   async function inspectKeys() {
     const reads = await Promise.all(
@@ -55,7 +55,7 @@ export function createEarlierCopies(storage, collectionNames) {
   /** Resolves to the raw document under key. */
   async function readCopy(key) {
     const { rootText } = parseHeader(key, (await storage.get(key)) ?? null);
-    return readRawDocument(storage, { rootKey: key, collectionNames }, rootText);
+    return readRawDocument(storage, key, rootText);
   }
 
   async function removeCopy(key) {

@@ -1,23 +1,29 @@
 /**
- * A page table maps the name of a paged collection to its pages, in order. A page is
- * { collectionName, pageIndex, slot, records }; records is absent until the page has been read.
- * In the root, the table is stored as pageSlots, one letter a page: { treatments: 'aab' }.
+ * A page table maps the name of each dated collection to its pages, in order. A page is
+ * { collectionName, pageIndex, slot, writtenLength, records }; records is absent until the page has
+ * been read. The root stores the table as pageSlots, one letter a page: { treatments: 'aab' }, and as
+ * pageLengths, which schemaVersion 1 lacks: { 'treatments/0/a': 121034 }.
  */
 import { z } from 'zod';
 
+import { DATED_COLLECTION_NAMES } from '../../domain/document/collections';
 import { mapValues } from '../../utils/objects';
-import { getUnusedSlot } from './storageKeys';
+import { getPagePath, getUnusedSlot } from './storageKeys';
+import { serializeValue } from './storageValues';
 
 export const PAGE_RECORD_COUNT = 200;
 
 const rootSchema = z.object({
   meta: z.object({}),
-  pageSlots: z.record(z.string(), z.string().regex(/^[ab]+$/)).default({}),
+  pageSlots: z
+    .partialRecord(z.enum(DATED_COLLECTION_NAMES), z.string().regex(/^[ab]+$/))
+    .default({}),
+  pageLengths: z.record(z.string(), z.int()).default({}),
 });
 
-/** Returns the table of collectionNames that holds each of pages at its pageIndex. */
-export function createPageTable(collectionNames, pages = []) {
-  const pageTable = Object.fromEntries(collectionNames.map((name) => [name, []]));
+/** Returns the table that holds each of pages at its pageIndex. */
+export function createPageTable(pages = []) {
+  const pageTable = Object.fromEntries(DATED_COLLECTION_NAMES.map((name) => [name, []]));
   for (const page of pages) {
     pageTable[page.collectionName][page.pageIndex] = page;
   }
@@ -25,15 +31,15 @@ export function createPageTable(collectionNames, pages = []) {
 }
 
 /** Returns the table that root lists, or null when root is malformed. */
-export function parsePageTable(collectionNames, root) {
-  const pageSlots = rootSchema.safeParse(root).data?.pageSlots;
-  if (!pageSlots || !Object.keys(pageSlots).every((name) => collectionNames.includes(name))) {
-    return null;
-  }
+export function parsePageTable(root) {
+  const { pageSlots, pageLengths } = rootSchema.safeParse(root).data ?? {};
+  if (!pageSlots) return null;
   const pages = Object.entries(pageSlots).flatMap(([collectionName, slots]) =>
     [...slots].map((slot, pageIndex) => ({ collectionName, pageIndex, slot })),
   );
-  return createPageTable(collectionNames, pages);
+  return createPageTable(
+    pages.map((page) => ({ ...page, writtenLength: pageLengths[getPagePath(page)] })),
+  );
 }
 
 export function listPages(pageTable) {
@@ -80,37 +86,48 @@ export function planPageTable(content, storedPageTable) {
   });
 }
 
+/** Returns the text of page, and sets the writtenLength that buildRoot stores. */
+export function serializePage(page) {
+  const text = serializeValue(page.records);
+  page.writtenLength = text.length;
+  return text;
+}
+
+/**
+ * Checks the text of page and the records read from it. A cut can leave valid JSON, but not its length.
+ * A checksum would cost more than parsing, since Hermes has no JIT.
+ */
+export function isPageIntact(page, { text, records }) {
+  const hasWrittenLength = page.writtenLength === undefined || page.writtenLength === text?.length;
+  return hasWrittenLength && Array.isArray(records) && records.length === PAGE_RECORD_COUNT;
+}
+
 function listPagedCollections(pageTable) {
   return Object.entries(pageTable).filter(([, pages]) => pages.length > 0);
 }
 
-/** Returns content without the records that are in pages, and with pageSlots if there are any. */
+/** Returns content without the records that are in pages, and with pageTable if it has any. */
 export function buildRoot(content, pageTable) {
-  const root = { ...content, pageSlots: undefined };
-  for (const [collectionName, pages] of listPagedCollections(pageTable)) {
+  const pagedCollections = listPagedCollections(pageTable);
+  if (pagedCollections.length === 0) return content;
+
+  const root = { ...content, pageSlots: {}, pageLengths: {} };
+  for (const [collectionName, pages] of pagedCollections) {
     root[collectionName] = content[collectionName].slice(pages.length * PAGE_RECORD_COUNT);
-    root.pageSlots = {
-      ...root.pageSlots,
-      [collectionName]: pages.map(({ slot }) => slot).join(''),
-    };
+    root.pageSlots[collectionName] = pages.map(({ slot }) => slot).join('');
+    for (const page of pages) root.pageLengths[getPagePath(page)] = page.writtenLength;
   }
   return root;
 }
 
-/** The inverse of buildRoot. Throws when a page or the root's remainder is incomplete. */
+/** The inverse of buildRoot. Throws when the root lacks the remainder of a paged collection. */
 export function assembleContent(root, pageTable) {
-  const { pageSlots, ...content } = root;
+  const { pageSlots, pageLengths, ...content } = root;
   for (const [collectionName, pages] of listPagedCollections(pageTable)) {
-    const recordsByPage = pages.map((page) => page.records);
-    const arePagesFull = recordsByPage.every(
-      (records) => Array.isArray(records) && records.length === PAGE_RECORD_COUNT,
-    );
-    if (!arePagesFull || !Array.isArray(root[collectionName])) {
-      throw new TypeError(
-        `${collectionName} does not match pageSlots (${pageSlots[collectionName]})`,
-      );
+    if (!Array.isArray(root[collectionName])) {
+      throw new TypeError(`root.${collectionName} must be an array`);
     }
-    content[collectionName] = [].concat(...recordsByPage, root[collectionName]);
+    content[collectionName] = [].concat(...pages.map((page) => page.records), root[collectionName]);
   }
   return content;
 }

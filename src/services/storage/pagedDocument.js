@@ -3,9 +3,11 @@ import {
   assembleContent,
   buildRoot,
   createPageTable,
+  isPageIntact,
   listPages,
   parsePageTable,
   planPageTable,
+  serializePage,
   subtractPages,
 } from './pageTable';
 import { getPageTable, readRawDocument } from './rawDocument';
@@ -19,12 +21,11 @@ import { ignoreError, serializeValue, settleRead } from './storageValues';
 const EMPTY_ROOT_TEXT = '{"isEmpty":true}';
 
 /**
- * Stores one document as a root under rootKey, and the overflow of collectionNames as pages. Writing
- * the root is the commit. The caller runs one operation at a time.
+ * Stores one document as a root under rootKey, and the overflow of its dated collections as pages.
+ * Writing the root is the commit. The caller runs one operation at a time.
  */
-export function createPagedDocument(storage, location) {
-  const { rootKey, collectionNames } = location;
-  const emptyPageTable = createPageTable(collectionNames);
+export function createPagedDocument(storage, rootKey) {
+  const emptyPageTable = createPageTable();
 
   // The { rootText, pageTable } that is known to be stored, or null before it has been read.
   let committed = null;
@@ -52,20 +53,22 @@ export function createPagedDocument(storage, location) {
     return null;
   }
 
+  async function readPage(page) {
+    const key = getPageKey(rootKey, page);
+    const text = await storage.get(key);
+    const records = JSON.parse(text);
+    if (!isPageIntact(page, { text, records })) throw new Error(`${key} is missing or altered`);
+    return { ...page, records };
+  }
+
   /**
    * Resolves to the whole document of a result of readRoot. Rejects when a page is missing or malformed.
    * Unless canReusePages is true, the next write replaces every page, changed or not.
    */
   async function readContent({ root, rootText }, { canReusePages }) {
-    const listedPageTable = parsePageTable(collectionNames, root);
-    if (!listedPageTable) throw new TypeError(`${rootKey} has malformed pageSlots`);
-    const pages = await Promise.all(
-      listPages(listedPageTable).map(async (page) => ({
-        ...page,
-        records: JSON.parse(await storage.get(getPageKey(rootKey, page))),
-      })),
-    );
-    const pageTable = createPageTable(collectionNames, pages);
+    const listedPageTable = parsePageTable(root);
+    if (!listedPageTable) throw new TypeError(`${rootKey} has a malformed page table`);
+    const pageTable = createPageTable(await Promise.all(listPages(listedPageTable).map(readPage)));
     const content = assembleContent(root, pageTable);
     committed = { rootText, pageTable: canReusePages ? pageTable : listedPageTable };
     return content;
@@ -80,9 +83,9 @@ export function createPagedDocument(storage, location) {
     const rawDocument =
       rootText === EMPTY_ROOT_TEXT
         ? { rootText: null, pages: [] }
-        : await readRawDocument(storage, location, rootText);
+        : await readRawDocument(storage, rootKey, rootText);
     const hasFailedPageRead = rawDocument.pages.some((page) => page.hasFailed);
-    const pageTable = getPageTable(collectionNames, rawDocument);
+    const pageTable = getPageTable(rawDocument);
     if (!hasFailed) {
       committed = { rootText, pageTable };
     } else if (!hasFailedPageRead) {
@@ -124,15 +127,14 @@ export function createPagedDocument(storage, location) {
     const pageTable = planPageTable(content, storedPageTable);
     const changedPages = subtractPages(pageTable, storedPageTable);
     const orphanedPages = mayHaveOrphanedPages ? null : subtractPages(storedPageTable, pageTable);
-    const rootText = serializeValue(buildRoot(content, pageTable));
     const isFirstWrite = committed.rootText === null && listPages(storedPageTable).length === 0;
 
     mayHaveOrphanedPages = true;
     if (isFirstWrite && changedPages.length > 0) await commitEmptyRoot();
     for (const page of changedPages) {
-      await storage.set(getPageKey(rootKey, page), serializeValue(page.records));
+      await storage.set(getPageKey(rootKey, page), serializePage(page));
     }
-    await commitRoot({ rootText, pageTable });
+    await commitRoot({ rootText: serializeValue(buildRoot(content, pageTable)), pageTable });
     await removeOrphanedPages(orphanedPages).catch(ignoreError);
   }
 

@@ -1,13 +1,9 @@
 // A salvage is whatever can be read of a document, not yet validated: the first argument of
 // recoverDocument.
-import {
-  COLLECTION_NAMES,
-  COLLECTIONS,
-  DATED_COLLECTION_NAMES,
-} from '../../domain/document/collections';
+import { COLLECTION_NAMES, COLLECTIONS } from '../../domain/document/collections';
 import { concatBy } from '../../utils/arrays';
 import { pickKeys } from '../../utils/objects';
-import { PAGE_RECORD_COUNT } from './pageTable';
+import { isPageIntact, PAGE_RECORD_COUNT } from './pageTable';
 import { fromStoredValues, getPageTable } from './rawDocument';
 import { salvageArray, salvageObject } from './salvageJson';
 import { APP_DATA_KEY, COPY_KEYS } from './storageKeys';
@@ -30,15 +26,25 @@ export function salvageText(text) {
   };
 }
 
+/** An altered page is damaged although its text parses, so the text does not show where. */
+function salvagePage({ text, ...page }) {
+  const { records, isValidJson } = salvageArray(text ?? '');
+  const isAltered = isValidJson && !isPageIntact(page, { text, records });
+  return { collectionName: page.collectionName, records, isAltered };
+}
+
 export function salvageRawDocument(rawDocument) {
   const { content, truncatedNames } = salvageText(rawDocument.rootText);
   const missingCounts = {};
-  for (const [name, pages] of Object.entries(getPageTable(DATED_COLLECTION_NAMES, rawDocument))) {
-    const records = concatBy(pages, ({ text }) => salvageArray(text ?? '').records);
+  const alteredPages = [];
+  for (const [name, rawPages] of Object.entries(getPageTable(rawDocument))) {
+    const pages = rawPages.map(salvagePage);
+    const records = concatBy(pages, (page) => page.records);
+    alteredPages.push(...pages.filter((page) => page.isAltered));
     missingCounts[name] = Math.max(pages.length * PAGE_RECORD_COUNT - records.length, 0);
     content[name] = records.concat(content[name] ?? []);
   }
-  return { content, missingCounts, truncatedNames };
+  return { content, missingCounts, truncatedNames, alteredPages };
 }
 
 /**
@@ -48,7 +54,6 @@ export function salvageRawDocument(rawDocument) {
 export function salvageStorageDump(text) {
   const storedValues = /^\s*\{\s*"tedori\//.test(text) && parseValue(text);
   if (!storedValues) return [];
-  return [APP_DATA_KEY, ...COPY_KEYS.filter((key) => key in storedValues)]
-    .map((rootKey) => ({ rootKey, collectionNames: DATED_COLLECTION_NAMES }))
-    .map((location) => salvageRawDocument(fromStoredValues(location, storedValues)));
+  const rootKeys = [APP_DATA_KEY, ...COPY_KEYS.filter((key) => key in storedValues)];
+  return rootKeys.map((rootKey) => salvageRawDocument(fromStoredValues(rootKey, storedValues)));
 }

@@ -23,8 +23,11 @@ function listIntactObjects(text) {
 /** Returns the array that text starts with or, if it is damaged, its intact objects that have an id. */
 export function salvageArray(text) {
   const value = parseValue(text.slice(0, text.lastIndexOf(']') + 1));
-  if (Array.isArray(value)) return { records: value, isIntact: true };
-  return { records: listIntactObjects(text).filter((object) => 'id' in object), isIntact: false };
+  if (Array.isArray(value)) return { records: value, isValidJson: true };
+  return {
+    records: listIntactObjects(text).filter((object) => 'id' in object),
+    isValidJson: false,
+  };
 }
 
 /** Returns a Map from each of fieldNames that occurs in text to the text from its value to the next. */
@@ -46,9 +49,9 @@ export function salvageObject(text, arrayNames) {
   const content = { meta: listIntactObjects(textsByName.get('meta') ?? '')[0] };
   const truncatedNames = [];
   for (const name of arrayNames) {
-    const { records, isIntact } = salvageArray(textsByName.get(name) ?? '');
+    const { records, isValidJson } = salvageArray(textsByName.get(name) ?? '');
     content[name] = records;
-    if (!isIntact) truncatedNames.push(name);
+    if (!isValidJson) truncatedNames.push(name);
   }
   return { content, truncatedNames };
 }

@@ -11,8 +11,12 @@ export function getUnusedSlot(usedSlot) {
   return usedSlot === 'a' ? 'b' : 'a';
 }
 
-export function getPageKey(rootKey, { collectionName, pageIndex, slot }) {
-  return `${rootKey}/${collectionName}/${pageIndex}/${slot}`;
+export function getPagePath({ collectionName, pageIndex, slot }) {
+  return `${collectionName}/${pageIndex}/${slot}`;
+}
+
+export function getPageKey(rootKey, page) {
+  return `${rootKey}/${getPagePath(page)}`;
 }
 
 /** The inverse of getPageKey. Returns null when key names no page of rootKey. */

@@ -8,11 +8,11 @@ const RECORDS = [
 const TEXT = JSON.stringify(RECORDS);
 
 test('salvageArray returns an intact array', () => {
-  expect(salvageArray(TEXT)).toEqual({ records: RECORDS, isIntact: true });
+  expect(salvageArray(TEXT)).toEqual({ records: RECORDS, isValidJson: true });
 });
 
 test('salvageArray takes no text of a note for a record', () => {
-  expect(salvageArray(TEXT.slice(0, -1))).toEqual({ records: RECORDS, isIntact: false });
+  expect(salvageArray(TEXT.slice(0, -1))).toEqual({ records: RECORDS, isValidJson: false });
 });
 
 test('salvageArray keeps the neighbours of a record, wherever it is cut', () => {

@@ -1,26 +1,17 @@
-import { z } from 'zod';
-
 import { findById, sumBy, updateById } from '../../../utils/arrays';
 import { mapValues, pickBy } from '../../../utils/objects';
 import { SCHEMA_VERSION } from '../appData';
-import { getRecordSchema } from '../appDataSchema';
 import { listConsistentRecords } from '../integrity';
-import { getCollections, getSchemaVersionStatus, migrateAppData } from '../migrations';
+import { getSchemaVersionStatus, migrateAppData } from '../migrations';
 import { timestampSchema } from '../schemas/fieldSchemas';
 import { hasVersion1Records } from '../version1';
 import { repairPayTermsHistory } from './repairPayTermsHistory';
 import { listReplacementRecords } from './replacementRecords';
+import { selectVerifiedRecords } from './verifiedRecords';
 
 function getSchemaVersion(content) {
   if (getSchemaVersionStatus(content) === 'supported') return content.meta.schemaVersion;
   return hasVersion1Records(content) ? 1 : SCHEMA_VERSION;
-}
-
-function listValidRecords(collection, records = []) {
-  const schema = getRecordSchema(collection);
-  return records
-    .filter((record) => z.validate(schema, record))
-    .map((record) => schema.parse(record));
 }
 
 function removeExactDuplicates(records) {
@@ -34,14 +25,12 @@ function removeExactDuplicates(records) {
 
 /**
  * Settles one collection at a time, in an order in which each refers only to earlier ones. Returns
- * the document, the valid history entries before that, and `counts` for each collection.
+ * the document, the `validRecords` from before that, and `counts` for each collection.
  */
 function recoverCollections(salvage, otherDocuments) {
   const { content, missingCounts, truncatedNames } = salvage;
   const schemaVersion = getSchemaVersion(content);
-  const validRecords = mapValues(getCollections(schemaVersion), (collection, name) =>
-    listValidRecords(collection, content[name]),
-  );
+  const validRecords = selectVerifiedRecords(salvage, { schemaVersion, otherDocuments });
   const appData = { meta: { schemaVersion }, ...mapValues(validRecords, removeExactDuplicates) };
   const counts = {};
 
@@ -62,7 +51,7 @@ function recoverCollections(salvage, otherDocuments) {
       intactCount === expectedCount && rebuiltCount === 0 && !truncatedNames.includes(name);
     counts[name] = { expectedCount, rebuiltCount, duplicateCount, isIntact };
   }
-  return { appData, counts, historyEntries: validRecords.payTermsHistory };
+  return { appData, counts, validRecords };
 }
 
 function recoverMeta(appData, meta) {
@@ -77,7 +66,20 @@ function recoverMeta(appData, meta) {
   };
 }
 
-function summarizeDamage(appData, counts, { content, missingCounts, truncatedNames }) {
+/** Returns `{ count, firstDate, lastDate }` for the `treatments` whose terms appData lacks, or null. */
+function summarizeUnpricedTreatments(appData, treatments) {
+  const payTermsIds = new Set(appData.payTerms.map(({ id }) => id));
+  const dates = treatments
+    .filter(({ payTermsId }) => !payTermsIds.has(payTermsId))
+    .map(({ date }) => date)
+    .sort();
+  return dates.length > 0
+    ? { count: dates.length, firstDate: dates[0], lastDate: dates.at(-1) }
+    : null;
+}
+
+function summarizeDamage(appData, { counts, validRecords, salvage }) {
+  const { content, truncatedNames } = salvage;
   const duplicateCount = sumBy(Object.values(counts), (count) => count.duplicateCount);
   const isIntact =
     duplicateCount === 0 &&
@@ -92,7 +94,7 @@ function summarizeDamage(appData, counts, { content, missingCounts, truncatedNam
     lostCounts: pickCounts(({ expectedCount }, name) => expectedCount - appData[name].length),
     rebuiltCounts: pickCounts(({ rebuiltCount }) => rebuiltCount),
     duplicateCount,
-    estimatedNames: Object.keys(pickBy(missingCounts, (count) => count > 1)),
+    unpricedTreatments: summarizeUnpricedTreatments(appData, validRecords.treatments),
     truncatedNames: truncatedNames.filter((name) => name in counts),
   };
 }
@@ -103,27 +105,28 @@ function summarizeDamage(appData, counts, { content, missingCounts, truncatedNam
  * - `content` is the document in any schemaVersion. Each collection is absent or an array of any values.
  * - `missingCounts` maps a collection's name to the number of records that are known to be unreadable.
  * - `truncatedNames` lists the collections that have lost an unknown number of records.
+ * - `alteredPages` holds the `{ collectionName, records }` of each page that parses but is damaged.
  * - `otherDocuments`, newest first, may supply a lost workplace, menu or rate, but no dated record.
  *
  * Returns `{ appData, damage }`. appData is null when no workplace is left or a newer app wrote the
  * document. damage is null when every record is intact.
  */
 export function recoverDocument(
-  { content, missingCounts = {}, truncatedNames = [] },
+  { content, missingCounts = {}, truncatedNames = [], alteredPages = [] },
   otherDocuments = [],
 ) {
   if (getSchemaVersionStatus(content) === 'newer') return { appData: null, damage: null };
-  const salvage = { content, missingCounts, truncatedNames };
-  const { appData: records, counts, historyEntries } = recoverCollections(salvage, otherDocuments);
+  const salvage = { content, missingCounts, truncatedNames, alteredPages };
+  const { appData: records, counts, validRecords } = recoverCollections(salvage, otherDocuments);
   if (records.workplaces.length === 0) {
-    return { appData: null, damage: summarizeDamage(records, counts, salvage) };
+    return { appData: null, damage: summarizeDamage(records, { counts, validRecords, salvage }) };
   }
 
   let appData = migrateAppData(recoverMeta(records, content.meta));
-  if (historyEntries && !counts.payTermsHistory.isIntact) {
-    appData = repairPayTermsHistory(appData, historyEntries);
+  if (validRecords.payTermsHistory && !counts.payTermsHistory.isIntact) {
+    appData = repairPayTermsHistory(appData, validRecords.payTermsHistory);
     counts.payTermsHistory.rebuiltCount +=
       appData.payTermsHistory.length - records.payTermsHistory.length;
   }
-  return { appData, damage: summarizeDamage(appData, counts, salvage) };
+  return { appData, damage: summarizeDamage(appData, { counts, validRecords, salvage }) };
 }

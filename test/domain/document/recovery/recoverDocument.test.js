@@ -103,6 +103,14 @@ describe('when earlier terms are lost', () => {
     expect(damage.lostCounts).toMatchObject({ payTerms: 1, treatments: 1, attendances: 1 });
   });
 
+  test('reports the count and the dates of their treatments', () => {
+    expect(recoverDocument(salvage).damage.unpricedTreatments).toEqual({
+      count: 1,
+      firstDate: '2026-09-10',
+      lastDate: '2026-09-10',
+    });
+  });
+
   test('takes them from another document', () => {
     expect(getTakeHome(recoverDocument(salvage, [septemberAppData]).appData)).toBe(
       INTACT_TAKE_HOME_YEN,

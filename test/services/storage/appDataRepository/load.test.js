@@ -4,14 +4,11 @@ import {
   createSavedHarness,
   FIRST_PAGE_KEY,
   loadAfterRestart,
+  patchRoot,
   ROOT_KEY,
 } from './support';
 
 const appData = buildAppData(450);
-
-function patchRoot({ values }, fields) {
-  values.set(ROOT_KEY, JSON.stringify({ ...JSON.parse(values.get(ROOT_KEY)), ...fields }));
-}
 
 test('reports empty storage', async () => {
   expect(await createHarness().repository.loadAppData()).toEqual({

@@ -92,3 +92,7 @@ export async function readEarlierCopies(repository) {
 export function truncateValue({ values }, key, removedLength) {
   values.set(key, values.get(key).slice(0, -removedLength));
 }
+
+export function patchRoot({ values }, fields) {
+  values.set(ROOT_KEY, JSON.stringify({ ...JSON.parse(values.get(ROOT_KEY)), ...fields }));
+}
