@@ -30,22 +30,28 @@ export function createLoadActions(dependencies) {
     };
   }
 
-  return {
-    /** Loads again, and resolves to the new status. */
-    async loadStoredState() {
-      set(await readStoredState());
-      return get().status;
-    },
+  /** Resolves to the new status. A migration blocks the thread, so it first awaits `waitForPaint()`. */
+  async function loadStoredState({ waitForPaint } = {}) {
+    const isLaunch = get().status === 'loading';
+    const state = await readStoredState({
+      async onMigrate() {
+        set({ status: 'migrating' });
+        await waitForPaint?.();
+      },
+    });
+    // A failure raises no banner: the older document stays whole, and the next launch migrates it.
+    if (get().status === 'migrating' && state.appData) {
+      repository.saveAppData(state.appData).catch(services.errorReporter.reportError);
+    }
+    set({ ...state, isLocked: isLaunch ? state.preferences.isAppLockEnabled : get().isLocked });
+    return state.status;
+  }
 
-    /** A migration blocks the JavaScript thread, so it awaits `waitForPaint()` after setting its status. */
-    async startApp({ waitForPaint } = {}) {
-      const state = await readStoredState({
-        async onMigrate() {
-          set({ status: 'migrating' });
-          await waitForPaint?.();
-        },
-      });
-      set({ ...state, isLocked: state.preferences.isAppLockEnabled });
+  return {
+    loadStoredState,
+
+    async startApp(loadOptions) {
+      await loadStoredState(loadOptions);
       await resolveWithFallback(services, services.files.clearCache());
       await get().actions.refreshEarlierCopies();
     },

@@ -2,7 +2,8 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSeededStorage } from '../fakes/createSeededStorage';
 import version1Backup from '../fixtures/v1-backup.json';
-import { launchStore, startStore } from './support';
+import version1Values from '../fixtures/v1-storage.json';
+import { launchStore, startStore, suspendNextWrite, waitForStorage } from './support';
 
 const FAIL_CLOSED_STATE = {
   isLocked: true,
@@ -85,4 +86,68 @@ test('has the status "migrating" while it waits to migrate older data', async ()
   await getState().actions.startApp({ waitForPaint });
 
   expect(waitForPaint).toHaveReturnedWith('migrating');
+});
+
+describe('with schemaVersion 1 in storage', () => {
+  let storage;
+  let services;
+
+  beforeEach(async () => {
+    storage = await createSeededStorage({ storedValues: version1Values });
+    services = createFakeServices({ storage });
+  });
+
+  function getStoredVersion() {
+    return JSON.parse(storage.values.get('tedori/appData')).meta.schemaVersion;
+  }
+
+  test('a launch saves the migrated document', async () => {
+    await launchStore(services);
+
+    expect(getStoredVersion()).toBe(2);
+  });
+
+  test('the next launch writes nothing', async () => {
+    await launchStore(services);
+    const setSpy = jest.spyOn(storage, 'set');
+
+    await launchStore(services);
+
+    expect(setSpy).not.toHaveBeenCalled();
+  });
+
+  test('a second load saves it when reads failed at launch', async () => {
+    storage.setReadFailure(true);
+    const { actions } = await launchStore(services);
+    storage.setReadFailure(false);
+
+    await actions.loadStoredState();
+    await waitForStorage();
+
+    expect(getStoredVersion()).toBe(2);
+  });
+
+  test('the records open while that save has not finished', async () => {
+    suspendNextWrite(storage);
+    const { getState } = createAppStore(services);
+
+    getState().actions.startApp();
+    await waitForStorage();
+
+    expect(getState().status).toBe('loaded');
+  });
+
+  test('a failure of that save raises no banner', async () => {
+    storage.setWriteFailure(true);
+
+    expect((await launchStore(services)).getState().hasAppDataSaveError).toBe(false);
+  });
+
+  test('a failure of that save leaves every stored value', async () => {
+    storage.setWriteFailure(true, { key: 'tedori/appData' });
+
+    await launchStore(services);
+
+    expect(Object.fromEntries(storage.values)).toMatchObject(version1Values);
+  });
 });
