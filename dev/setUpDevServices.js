@@ -12,7 +12,7 @@ export function setUpDevServices() {
 
   if (Platform.OS === 'web') {
     setUpBrowser();
-    Object.assign(services, createBrowserStandIns());
+    Object.assign(services, createBrowserStandIns(services.clock));
   } else {
     installGlobalErrorHandler(services.errorReporter);
   }

@@ -17,7 +17,7 @@ export function createDailyCopy({ set, get, services }) {
   }
 
   async function readFileStatus() {
-    const writtenAt = await services.dailyCopy?.getWrittenAt();
+    const writtenAt = await services.dailyCopy.getWrittenAt();
     return writtenAt ? { writtenAt, isCommitted: await services.dailyCopy.isCommitted() } : null;
   }
 
@@ -44,7 +44,7 @@ export function createDailyCopy({ set, get, services }) {
   }
 
   function isDue({ appData, dailyCopy, editCount, savedEditCount }) {
-    if (!services.dailyCopy || !appData || dailyCopy?.isAhead) return false;
+    if (!appData || dailyCopy?.isAhead) return false;
     if (!dailyCopy?.isCommitted || savedEditCount < editCount) return true;
     return getLocalDate(dailyCopy.writtenAt) !== getLocalDate(services.clock.getNow());
   }
@@ -64,7 +64,7 @@ export function createDailyCopy({ set, get, services }) {
   }
 
   async function removeCopy() {
-    await services.dailyCopy?.remove();
+    await services.dailyCopy.remove();
     set({ dailyCopy: null });
   }
 

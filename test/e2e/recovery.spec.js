@@ -1,7 +1,7 @@
 import { createLargeAppData } from '../../dev/sampleData/createLargeAppData';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';
 import { downloadFile, getControl, pressButtons, uploadFile } from './support/actions';
-import { openApp } from './support/openApp';
+import { openApp, seedBrowserStorage } from './support/openApp';
 import { openFromTab } from './support/routes';
 import { expect, test } from './support/test';
 
@@ -23,9 +23,10 @@ async function downloadBackupText(page) {
 }
 
 async function eraseStorageAndReload(page) {
-  await page.addScriptTag({ path: require.resolve('idb-keyval/dist/umd.js') });
+  // Leaves the app first, which would otherwise write its daily copy on the way out.
+  await seedBrowserStorage(page, {});
   await page.evaluate(() => window.idbKeyval.clear());
-  await page.reload();
+  await page.goto('/');
   await getControl(page, 'button', 'Start tracking').waitFor();
 }
 

@@ -52,6 +52,7 @@ describe('after a failed write', () => {
   test.each([
     [['Restore the daily copy', 'Restore'], '5,000'],
     [['Not now'], '0'],
+    [['Delete copy, 23 Oct 2026, 21:40, Daily copy', 'Delete'], '0'],
   ])(
     'the next launch offers the daily copy first: %j shows %s yen',
     async (buttonNames, expectedYen) => {

@@ -85,8 +85,9 @@ function UnsavedRecords() {
       icon="copy-outline"
       tone="warning"
       title="Some records were not saved"
-      message="The daily copy has records that this phone’s storage does not. Restore it to get them back."
+      message="The daily copy has records that this phone’s storage does not. Restore it to get them back, or delete it if you have entered them again."
     >
+      <CopyList />
       <Button label="Restore the daily copy" onPress={restoreDailyCopy} />
       <Button variant="text" label="Not now" onPress={declineDailyCopy} />
     </StatusLayout>

@@ -3,8 +3,9 @@ import { Platform } from 'react-native';
 
 // expo-file-system has no atomic replace: a move with `overwrite` deletes the destination first.
 // Each copy therefore gets a new sequence number, and older copies are deleted last.
-const COPY_NAME_PATTERN = /^\d+(\.committed)?\.json$/;
-const COMMITTED_SUFFIX = '.committed.json';
+const COPY_NAME_PATTERN = /^\d+(\.uncommitted)?\.json$/;
+// A schemaVersion 1 copy has no suffix. A record that was deleted since must not count as unsaved.
+const UNCOMMITTED_SUFFIX = '.uncommitted.json';
 
 function getDirectory() {
   // iCloud copies the documents directory, and the records must not leave the phone.
@@ -34,7 +35,7 @@ export const dailyCopyService = {
   /** Resolves to the `isCommitted` that the copy was written with, without reading the file. */
   async isCommitted() {
     const [newestCopy] = listCopies();
-    return newestCopy?.name.endsWith(COMMITTED_SUFFIX) ?? false;
+    return !newestCopy?.name.endsWith(UNCOMMITTED_SUFFIX);
   },
 
   async read() {
@@ -50,7 +51,7 @@ export const dailyCopyService = {
 
     const temporaryFile = new File(directory, 'copy.tmp');
     temporaryFile.write(text);
-    temporaryFile.rename(`${sequenceNumber}${isCommitted ? COMMITTED_SUFFIX : '.json'}`);
+    temporaryFile.rename(`${sequenceNumber}${isCommitted ? '.json' : UNCOMMITTED_SUFFIX}`);
     oldCopies.forEach((file) => file.delete());
   },
 

@@ -67,3 +67,11 @@ test.each([true, false])('remembers that isCommitted was %s', async (isCommitted
 
   expect(await dailyCopyService.isCommitted()).toBe(isCommitted);
 });
+
+test('takes a schemaVersion 1 copy as committed', async () => {
+  const directory = new Directory(PARENT_DIRECTORY, 'DailyCopy');
+  directory.create();
+  new File(directory, '7.json').write('copy');
+
+  expect(await dailyCopyService.isCommitted()).toBe(true);
+});

@@ -6,10 +6,13 @@ import {
   pressButtons,
   uploadFile,
 } from '../../../../test/e2e/support/actions';
+import { seedBrowserStorage } from '../../../../test/e2e/support/openApp';
 import { openFromTab } from '../../../../test/e2e/support/routes';
-import { DEFAULT_NOW } from '../../../../test/fakes/createFakeClock';
+import { createFakeClock, DEFAULT_NOW } from '../../../../test/fakes/createFakeClock';
+import { createMemoryStorage } from '../../../../test/fakes/createMemoryStorage';
 import version1Backup from '../../../../test/fixtures/v1-backup.json';
 import { createLargeAppData } from '../../../sampleData/createLargeAppData';
+import { createDailyCopyStandIn } from '../../../standIns/createDailyCopyStandIn';
 import { createTemplateAppData, createTemplateScene, createTypicalAppData } from '../sceneData';
 
 const ONE_DAY = { treatments: [{}, {}, {}], expenses: [{}] };
@@ -31,19 +34,24 @@ async function restoreAppData(page, appData) {
   await getControl(page, 'button', /^Undo last restore/).waitFor();
 }
 
-/** Reloads with a daily copy of `text`, which the preview otherwise lacks. Without one, it never answers. */
-async function reloadWithDailyCopy(page, text) {
-  await page.addInitScript((copyText) => {
-    const dailyCopy = {
-      getWrittenAt: () => new Promise((resolve) => copyText && resolve(new Date())),
-      isCommitted: async () => false,
-      read: async () => copyText,
-    };
-    Object.defineProperty(globalThis, 'devServices', {
-      set: (services) => Object.assign(services, { dailyCopy }),
-    });
-  }, text);
-  await page.reload();
+/** Relaunches beside a daily copy of `appData`, after overwriting any `storedValues`. */
+async function relaunchWithDailyCopy(page, appData, storedValues) {
+  const storage = createMemoryStorage();
+  const dailyCopy = createDailyCopyStandIn({ storage, clock: createFakeClock(DEFAULT_NOW) });
+  await dailyCopy.write(serializeBackup(appData));
+  await seedBrowserStorage(page, {
+    storedValues: { ...Object.fromEntries(storage.values), ...storedValues },
+  });
+  await page.goto('/');
+}
+
+async function openRecoveryDialog(page) {
+  await pressButtons(page, 'Recover what can be read');
+  await waitForHeading(page, 'Recover what can be read?');
+}
+
+function createPagedAppData() {
+  return createLargeAppData({ treatmentCount: 1481, now: DEFAULT_NOW });
 }
 
 function createDamagedAppData() {
@@ -101,7 +109,7 @@ export const BACKUP_STATE_SCENES = {
   'earlier-copies': createTemplateScene(ONE_DAY, async (page) => {
     await restoreAppData(page, createTemplateAppData(EARLIER_DAY));
     await restoreAppData(page, createTypicalAppData());
-    await reloadWithDailyCopy(page, serializeBackup(createTypicalAppData()));
+    await relaunchWithDailyCopy(page, createTypicalAppData());
     await openFromTab(page, 'Settings', /^Earlier copies/);
   }),
   recovery: createCorruptRootScene('Try again'),
@@ -109,28 +117,47 @@ export const BACKUP_STATE_SCENES = {
   'recovery-impossible': createCorruptRootScene('Recover what can be read'),
   'recovery-copies': createTemplateScene(ONE_DAY, async (page) => {
     await restoreAppData(page, createTemplateAppData(EARLIER_DAY));
-    await page.evaluate((key) => globalThis.devServices.storage.set(key, '{'), APP_DATA_KEY);
-    await reloadWithDailyCopy(page, serializeBackup(createTypicalAppData()));
-    await waitForHeading(page, 'We couldn’t open your records');
+    await relaunchWithDailyCopy(page, createTypicalAppData(), { [APP_DATA_KEY]: '{' });
+    await page
+      .getByText(/Last record 23 Oct/)
+      .nth(1)
+      .waitFor();
   }),
   'recovery-dialog': {
     getAppOptions: () => ({
-      appData: createLargeAppData({ treatmentCount: 1481, now: DEFAULT_NOW }),
+      appData: createPagedAppData(),
       storedValues: { [`${APP_DATA_KEY}/treatments/3/a`]: '' },
     }),
+    runSteps: openRecoveryDialog,
+  },
+  'recovery-lost-root': {
+    getAppOptions: () => ({ appData: createPagedAppData(), storedValues: { [APP_DATA_KEY]: '' } }),
     async runSteps(page) {
-      await pressButtons(page, 'Recover what can be read');
-      await waitForHeading(page, 'Recover what can be read?');
+      await relaunchWithDailyCopy(page, createPagedAppData());
+      await openRecoveryDialog(page);
     },
   },
+  'recovery-lost-rates': createTemplateScene({}, async (page) => {
+    const appData = { ...version1Backup, payTerms: version1Backup.payTerms.slice(1) };
+    await pickFile(page, serializeBackup(appData));
+    await pressButtons(page, 'See what can be recovered');
+  }),
   'recovery-unsaved': createTemplateScene({}, async (page) => {
-    await reloadWithDailyCopy(page, serializeBackup(createTypicalAppData()));
-    await waitForHeading(page, 'Some records were not saved');
+    await relaunchWithDailyCopy(page, createTypicalAppData());
+    await page.getByText(/Last record/).waitFor();
   }),
   migration: {
-    getAppOptions: () => ({ appData: version1Backup }),
+    getAppOptions: () => ({}),
     async runSteps(page) {
-      await reloadWithDailyCopy(page, null);
+      // The daily copy never answers, so the launch stays on this screen.
+      await page.addInitScript(() => {
+        const dailyCopy = { getWrittenAt: () => new Promise(() => {}) };
+        Object.defineProperty(globalThis, 'devServices', {
+          set: (services) => Object.assign(services, { dailyCopy }),
+        });
+      });
+      await seedBrowserStorage(page, { appData: version1Backup });
+      await page.goto('/');
       await waitForHeading(page, 'Updating your records…');
     },
   },
