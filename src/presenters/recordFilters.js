@@ -61,6 +61,6 @@ export function describeEmptyResults({ hasRecords, query, areAmountsHidden }) {
     title: `Nothing found for “${query}”`,
     message: areAmountsHidden
       ? 'Try a note, a payee, a course or an option. Amounts are not searched while they are hidden.'
-      : 'Try a note, a payee, a course, an option or an exact amount.',
+      : 'Try a note, a payee, a course, an option or an amount.',
   };
 }

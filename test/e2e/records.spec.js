@@ -4,15 +4,16 @@ import { expectFigure, fillFields, getControl, pressButtons } from './support/ac
 import { openApp } from './support/openApp';
 import { expect, test } from './support/test';
 
+const FARES = createRange(1, 80).map((number) => ({ memo: `Fare ${number}` }));
+
 async function openRecords(page, description) {
   await openApp(page, { appData: buildAppData(description) });
   await pressButtons(page, 'Search records');
 }
 
 test('the list keeps its scroll position after an edit', async ({ page }) => {
-  const expenses = createRange(1, 80).map((number) => ({ memo: `Fare ${number}` }));
-  await openRecords(page, { expenses });
-  const row = getControl(page, 'button', /Fare 50,/);
+  await openRecords(page, { expenses: FARES });
+  const row = getControl(page, 'button', /Fare 65,/);
   await row.scrollIntoViewIfNeeded();
   const expectedBox = await row.boundingBox();
 
@@ -22,6 +23,15 @@ test('the list keeps its scroll position after an edit', async ({ page }) => {
 
   await expect(row).toContainText('−¥640');
   expect(await row.boundingBox()).toEqual(expectedBox);
+});
+
+test('a new query starts at the top of the list', async ({ page }) => {
+  await openRecords(page, { expenses: FARES });
+  await getControl(page, 'button', /Fare 65,/).scrollIntoViewIfNeeded();
+
+  await fillFields(page, { Search: 'fare' });
+
+  await expect(getControl(page, 'button', /Fare 80,/)).toBeInViewport();
 });
 
 test('an IME composition continues while the results change', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { listEntriesByMonth } from '../../src/domain/reports/recordEntries';
+import { listMonthEntries } from '../../src/domain/reports/recordEntries';
 import { parseQuery } from '../../src/domain/reports/recordSearch';
 import { describeEntry } from '../../src/presenters/recordRows';
 import { formatYen } from '../../src/utils/formatYen';
@@ -8,8 +8,8 @@ const LONG_TEXT = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Describes the first entry of buildAppData(description). */
 function describeRow(description, { query = '', kind } = {}) {
-  const [{ entries }] = listEntriesByMonth(buildAppData(description), { kind });
-  return describeEntry(entries[0], { terms: parseQuery(query), formatYen });
+  const [entry] = listMonthEntries(buildAppData(description), '2026-10', { kind });
+  return describeEntry(entry, { terms: parseQuery(query), formatYen });
 }
 
 /** Returns the caption as shown, with each match in brackets. */

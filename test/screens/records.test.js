@@ -74,6 +74,23 @@ describe('search', () => {
     expectLabels('1 treatment, 5,000 yen', '1 expense, minus 8,800 yen');
   });
 
+  test('finds an amount that is half typed', async () => {
+    await renderRecords();
+
+    await fillFields({ Search: '88' });
+
+    expect(listRows()).toEqual([EXPENSE_ROW]);
+  });
+
+  test('keeps a row mounted while the query changes', async () => {
+    await renderRecords();
+    const row = screen.getByLabelText(NEWEST_ROW);
+
+    await fillFields({ Search: '肩' });
+
+    expect(row).toBeOnTheScreen();
+  });
+
   test('names a query that has no match', async () => {
     await renderRecords();
 
@@ -120,6 +137,16 @@ describe('filters', () => {
     await pickWorkplace('ほぐし処 みどり');
 
     expect(listRows()).toEqual(['Friday, 23 October, Transport, minus 1,000 yen']);
+  });
+
+  test('has chips for period, workplace and kind, in that order', async () => {
+    await renderRecords(appendWorkplace(buildAppData()));
+
+    expect(listLabels(/^(Period|Workplace|Kind), /)).toEqual([
+      'Period, Any time',
+      'Workplace, All workplaces',
+      'Kind, Any kind',
+    ]);
   });
 
   test('offers no workplace filter for one workplace', async () => {

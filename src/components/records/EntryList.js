@@ -1,3 +1,4 @@
+import { memo, useEffect, useRef } from 'react';
 import { SectionList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -12,21 +13,32 @@ import EmptyResults from './EmptyResults';
 import EntryRow from './EntryRow';
 import TotalsCard from './TotalsCard';
 
-const BOTTOM_PADDING = 16;
-
 /** In screen heights. The default of 21 would render over 100 rows after each keystroke. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
-/** Shows a result of useRecordSearch. */
-export default function EntryList({ result, isSearching, onClearFilter }) {
+/** Rows have no state. Keyed by position, they are updated for a new query instead of mounted again. */
+function getRowKey(_entry, index) {
+  return String(index);
+}
+
+function KeyboardSpacer() {
+  return <View style={{ height: useKeyboardState((state) => state.height) }} />;
+}
+
+/** Shows a result of useRecordSearch. A new query starts at the top; an edit keeps the position. */
+function EntryList({ result, onClearFilter }) {
   const { months, totals, filter, query, terms } = result;
   const { tw } = useTheme();
   const { workplaces } = useAppData();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const hasMixedWorkplaces = !filter.workplaceId && workplaces.length > 1;
   useAnnouncement(query !== '' && `${formatRecordCount(totals)} found`);
 
-  function renderMonthHeading({ section: { key: month } }) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [query]);
+
+  function renderMonthHeading({ section: { month } }) {
     return (
       <AppText role="heading" variant="title" style={tw`bg-page px-0.5 pb-2 pt-3`}>
         {filter.period ? formatMonthName(month) : formatMonthWithYear(month)}
@@ -34,41 +46,37 @@ export default function EntryList({ result, isSearching, onClearFilter }) {
     );
   }
 
-  // The list renders rows one by one, so each draws its own part of the month's card.
   function renderEntry({ item: entry, index, section }) {
-    const workplace = hasMixedWorkplaces ? findById(workplaces, entry.record.workplaceId) : null;
     return (
-      <View
-        style={tw.style(
-          'border-l border-r border-border bg-surface px-4',
-          index === 0 && 'rounded-t-card border-t',
-          index === section.data.length - 1 && 'rounded-b-card border-b',
-        )}
-      >
-        {index > 0 && <View style={tw`h-px bg-border`} />}
-        <EntryRow entry={entry} terms={terms} workplace={workplace} />
-      </View>
+      <EntryRow
+        entry={entry}
+        terms={terms}
+        workplace={hasMixedWorkplaces ? findById(workplaces, entry.record.workplaceId) : null}
+        isFirst={index === 0}
+        isLast={index === section.data.length - 1}
+      />
     );
   }
 
   return (
     <SectionList
-      // A new search starts at the top. An edit keeps the key, and so the scroll position.
-      key={JSON.stringify([filter, query])}
-      aria-busy={isSearching}
-      sections={months.map(({ month, entries }) => ({ key: month, data: entries }))}
-      keyExtractor={({ type, record }) => `${type} ${record.id}`}
+      ref={listRef}
+      sections={months.map(({ month, entries }) => ({ month, data: entries }))}
+      keyExtractor={getRowKey}
       renderSectionHeader={renderMonthHeading}
       renderItem={renderEntry}
       ListHeaderComponent={totals.length > 0 && <TotalsCard totals={totals} filter={filter} />}
       ListEmptyComponent={
         <EmptyResults filter={filter} query={query} onClearFilter={onClearFilter} />
       }
+      ListFooterComponent={KeyboardSpacer}
       stickySectionHeadersEnabled
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[tw`px-4 pt-1`, { paddingBottom: BOTTOM_PADDING + keyboardHeight }]}
+      contentContainerStyle={tw`px-4 pb-4 pt-1`}
     />
   );
 }
+
+export default memo(EntryList);

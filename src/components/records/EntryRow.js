@@ -10,14 +10,18 @@ import { formatPeriod } from '../../presenters/formatPeriod';
 import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import { describeEntry } from '../../presenters/recordRows';
 import { joinAccessibilityLabel } from '../../utils/formatText';
+import Caption from '../common/Caption';
 import RecordRow from '../day/RecordRow';
 import CustomerTypeBadge from '../treatment/CustomerTypeBadge';
 import DateTile from './DateTile';
 import { getEntryRoute } from './entryRoutes';
 import HighlightedText from './HighlightedText';
 
-/** Highlights the matches of `terms`. `workplace` is given when the list mixes workplaces. */
-function EntryRow({ entry, terms, workplace }) {
+/**
+ * Highlights the matches of `terms`. `workplace` is given when the list mixes workplaces. The list
+ * renders rows one by one, so each draws its own part of the month's card.
+ */
+function EntryRow({ entry, terms, workplace, isFirst, isLast }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
@@ -40,32 +44,34 @@ function EntryRow({ entry, terms, workplace }) {
   }
 
   return (
-    <RecordRow
-      label={label}
-      leading={<DateTile entry={entry} workplace={workplace} />}
-      title={
-        <HighlightedText segments={row.titleSegments} variant="strong" matchVariant="strong" />
-      }
-      amountYen={entry.type === 'shift' ? null : entry.amountYen}
-      amountColor={entry.type === 'payout' ? 'muted' : undefined}
-      isAmountHighlighted={row.isAmountMatch}
-      onPress={openEntry}
+    <View
+      style={[
+        tw`border-l border-r border-border bg-surface px-4`,
+        isFirst && tw`rounded-t-card border-t`,
+        isLast && tw`rounded-b-card border-b`,
+      ]}
     >
-      <View style={tw.style('flex-row items-start gap-x-1.5', hasLargeText && 'flex-wrap')}>
-        {customerType && <CustomerTypeBadge customerType={customerType} />}
-        {row.caption !== '' && (
-          <HighlightedText
-            segments={row.captionSegments}
-            variant="caption"
-            matchVariant="label"
-            color="muted"
+      {!isFirst && <View style={tw`h-px bg-border`} />}
+      <RecordRow
+        label={label}
+        leading={<DateTile entry={entry} workplace={workplace} />}
+        title={<HighlightedText segments={row.titleSegments} variant="strong" />}
+        amountYen={entry.type === 'shift' ? null : entry.amountYen}
+        amountColor={entry.type === 'payout' ? 'muted' : undefined}
+        isAmountHighlighted={row.isAmountMatch}
+        onPress={openEntry}
+      >
+        <View style={[tw`flex-row items-start gap-x-1.5`, hasLargeText && tw`flex-wrap`]}>
+          {customerType && <CustomerTypeBadge customerType={customerType} />}
+          {row.caption !== '' && (
             // An excerpt is already short, and a line limit could cut off its match.
-            numberOfLines={isCaptionMatch ? undefined : 1}
-            style={tw`shrink`}
-          />
-        )}
-      </View>
-    </RecordRow>
+            <Caption numberOfLines={isCaptionMatch ? undefined : 1} style={tw`shrink`}>
+              <HighlightedText segments={row.captionSegments} variant="label" />
+            </Caption>
+          )}
+        </View>
+      </RecordRow>
+    </View>
   );
 }
 

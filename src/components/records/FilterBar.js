@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 
 import { listWorkplaces } from '../../domain/edits/workplaces';
@@ -11,7 +12,7 @@ import WorkplacePicker from '../pickers/WorkplacePicker';
 import KindFilterPicker from './KindFilterPicker';
 import PeriodFilterPicker from './PeriodFilterPicker';
 
-export default function FilterBar({ filter, onChange }) {
+function FilterBar({ filter, onChange }) {
   const { tw } = useTheme();
   const openPicker = usePickerSheet();
   const today = useToday();
@@ -26,19 +27,19 @@ export default function FilterBar({ filter, onChange }) {
     });
   }
 
-  function openKindPicker() {
-    openPicker('Kind of record', KindFilterPicker, {
-      value: filter,
-      onPick: ({ kind, category }) => onChange({ ...filter, kind, category }),
-    });
-  }
-
   function openWorkplacePicker() {
     openPicker('Workplace', WorkplacePicker, {
       workplaces,
       value: filter.workplaceId ?? null,
       hasAllChoice: true,
       onPick: (workplaceId) => onChange({ ...filter, workplaceId }),
+    });
+  }
+
+  function openKindPicker() {
+    openPicker('Kind of record', KindFilterPicker, {
+      value: filter,
+      onPick: ({ kind, category }) => onChange({ ...filter, kind, category }),
     });
   }
 
@@ -56,12 +57,6 @@ export default function FilterBar({ filter, onChange }) {
         isActive={Boolean(filter.period)}
         onPress={openPeriodPicker}
       />
-      <FilterChip
-        label="Kind"
-        value={formatKindFilter(filter)}
-        isActive={Boolean(filter.kind || filter.category)}
-        onPress={openKindPicker}
-      />
       {workplaces.length > 1 && (
         <FilterChip
           label="Workplace"
@@ -70,6 +65,14 @@ export default function FilterBar({ filter, onChange }) {
           onPress={openWorkplacePicker}
         />
       )}
+      <FilterChip
+        label="Kind"
+        value={formatKindFilter(filter)}
+        isActive={Boolean(filter.kind || filter.category)}
+        onPress={openKindPicker}
+      />
     </ScrollView>
   );
 }
+
+export default memo(FilterBar);

@@ -1,13 +1,20 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { buildSearchIndex, parseQuery, searchRecords } from '../../domain/reports/recordSearch';
+import {
+  createSearchIndexBuilder,
+  parseQuery,
+  searchRecords,
+} from '../../domain/reports/recordSearch';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { getEntrySearchText } from '../../presenters/recordRows';
 
+// It outlives the screen, so that only the first visit indexes the whole history.
+const buildSearchIndex = createSearchIndexBuilder(getEntrySearchText);
+
 /**
- * `result` is that of searchRecords, with the `filter`, `query` and `terms` that it is for. The inputs
- * are deferred, so that a screen, a chip or a typed character appears before the list follows.
+ * `result` is that of searchRecords, with the `filter` and `query` that it is for. The inputs are
+ * deferred, so that a screen, a chip or a typed character appears before the list follows.
  * Meanwhile `result` is null for a new filter, and `isSearching` is true for a new query.
  */
 export function useRecordSearch(latestFilter, latestQuery) {
@@ -16,16 +23,12 @@ export function useRecordSearch(latestFilter, latestQuery) {
   const filter = useDeferredValue(latestFilter, null);
   const query = useDeferredValue(latestQuery.trim());
 
-  const searchIndex = useMemo(
-    () => filter && buildSearchIndex(appData, filter, getEntrySearchText),
-    [appData, filter],
+  const searchIndex = useMemo(() => filter && buildSearchIndex(appData, filter), [appData, filter]);
+  const terms = useMemo(() => parseQuery(query, { areAmountsHidden }), [query, areAmountsHidden]);
+  const result = useMemo(
+    () => searchIndex && { ...searchRecords(searchIndex, terms), filter, query },
+    [searchIndex, terms, filter, query],
   );
-
-  const result = useMemo(() => {
-    if (!searchIndex) return null;
-    const terms = parseQuery(query, { areAmountsHidden });
-    return { ...searchRecords(searchIndex, terms), filter, query, terms };
-  }, [searchIndex, filter, query, areAmountsHidden]);
 
   return {
     result: filter === latestFilter ? result : null,

@@ -8,6 +8,7 @@ import { getDayOfMonth, getPeriodUnit } from '../dates';
 import { DATED_COLLECTION_NAMES } from '../document/collections';
 import {
   getCreationKey,
+  getMonthRecords,
   getRecordPeriod,
   listRecordMonths,
   selectRecords,
@@ -143,23 +144,24 @@ export function listMonthsWithRecords(appData) {
 }
 
 /**
- * Returns `{ month, entries }` for each month, both newest first. `entries` may be empty.
- * Every field of the filter is optional, and `period` is a year or a month. A `category` without a
- * `kind` is a tax account, so SALON_FEE_CATEGORY then includes the salon's fees and charges.
+ * Returns the entries of `month`, newest first. Every field of the filter is optional. A `category`
+ * without a `kind` is a tax account, so SALON_FEE_CATEGORY then includes the salon's fees and charges.
  */
-export function listEntriesByMonth(appData, { period, workplaceId, kind, category }) {
+export function listMonthEntries(appData, month, { workplaceId, kind, category }) {
   const { types, isExpenseSelected = () => true } = getSelection({ kind, category });
-
-  function listEntries(type, month) {
+  const entries = concatBy(types, (type) => {
     const records = ENTRY_SOURCES[type].listRecords(appData, { period: month, workplaceId });
     const selectedRecords = type === 'expense' ? records.filter(isExpenseSelected) : records;
     return selectedRecords.map((record) => createEntry(appData, type, record));
-  }
+  });
+  return entries.sort(compareEntries);
+}
 
-  return listMonthsWithRecords(appData)
-    .filter((month) => !period || month.startsWith(period))
-    .map((month) => ({
-      month,
-      entries: concatBy(types, (type) => listEntries(type, month)).sort(compareEntries),
-    }));
+/** Returns the parts of `appData` whose change can change the entries of `month`. */
+export function listMonthDependencies(appData, month) {
+  return [
+    appData.workplaces,
+    appData.payTermsHistory,
+    ...DATED_COLLECTION_NAMES.map((name) => getMonthRecords(appData, name, month)),
+  ];
 }

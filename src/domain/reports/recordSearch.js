@@ -1,5 +1,10 @@
-// Sorting and normalising happen once, in buildSearchIndex, so that a keystroke only filters and sums.
-import { ENTRY_TYPES, listEntriesByMonth } from './recordEntries';
+// Sorting and normalising happen once, in the index, so that a keystroke only filters and sums.
+import {
+  ENTRY_TYPES,
+  listMonthDependencies,
+  listMonthEntries,
+  listMonthsWithRecords,
+} from './recordEntries';
 import { normalizeSearchText } from './searchText';
 
 // Matches a normalised word such as 8800, 8,800, ¥8800, 8800円 or −¥8,800.
@@ -29,32 +34,54 @@ export function parseQuery(query, { areAmountsHidden = false } = {}) {
   }));
 }
 
-/** An amount matches only in full, whatever its sign. Otherwise "Standard 90" would find ¥9,000. */
+/** Ignores the sign. A `term` with `isPrefix` matches the leading digits of `amountYen`. */
 export function isAmountMatch(term, amountYen) {
-  return term.amountYen === amountYen || term.amountYen === -amountYen;
+  if (!term.isPrefix) return term.amountYen === amountYen || term.amountYen === -amountYen;
+  return `${Math.abs(amountYen)}`.startsWith(term.amountYen);
 }
 
-/** `filter` is as for listEntriesByMonth. `getText(entry)` returns the text that finds an entry. */
-export function buildSearchIndex(appData, filter, getText) {
+/**
+ * Returns `buildSearchIndex(appData, filter)`, which lists `{ month, entries }`, newest first, and adds
+ * the normalised `getText(entry)` to each entry as `searchText`. `filter` is as for listMonthEntries,
+ * with an optional `period`: a year or a month. For the same `filter`, it rebuilds only edited months.
+ */
+export function createSearchIndexBuilder(getText) {
+  const monthCache = new Map();
   // Most texts repeat, and on a phone each normalisation is a call into the platform.
   const normalizedTexts = new Map();
-  function getNormalizedText(entry) {
+
+  function addSearchText(entry) {
     const text = getText(entry);
     if (!normalizedTexts.has(text)) normalizedTexts.set(text, normalizeSearchText(text));
-    return normalizedTexts.get(text);
+    entry.searchText = normalizedTexts.get(text);
   }
 
-  return listEntriesByMonth(appData, filter).map(({ month, entries }) => ({
-    month,
-    entries,
-    texts: entries.map(getNormalizedText),
-  }));
+  function getMonthEntries(appData, month, filter) {
+    const dependencies = [filter, ...listMonthDependencies(appData, month)];
+    const cached = monthCache.get(month);
+    if (cached?.dependencies.every((value, index) => value === dependencies[index])) {
+      return cached.entries;
+    }
+    const entries = listMonthEntries(appData, month, filter);
+    entries.forEach(addSearchText);
+    monthCache.set(month, { dependencies, entries });
+    return entries;
+  }
+
+  return function buildSearchIndex(appData, filter) {
+    return listMonthsWithRecords(appData)
+      .filter((month) => !filter.period || month.startsWith(filter.period))
+      .map((month) => ({ month, entries: getMonthEntries(appData, month, filter) }));
+  };
 }
 
-function isTermMatch(term, entry, text) {
-  if (text.includes(term.word)) return true;
-  if (term.amountYen === null) return false;
-  return isAmountMatch(term, entry.amountYen) || isAmountMatch(term, entry.grossYen);
+function filterEntries(entries, term) {
+  return entries.filter(
+    ({ searchText, amountYen, grossYen }) =>
+      searchText.includes(term.word) ||
+      (term.amountYen !== null &&
+        (isAmountMatch(term, amountYen) || isAmountMatch(term, grossYen))),
+  );
 }
 
 function sumEntriesByType(months) {
@@ -70,18 +97,23 @@ function sumEntriesByType(months) {
   return totals.filter((total) => total.count > 0);
 }
 
+function matchTerms(searchIndex, terms) {
+  const months = searchIndex
+    .map(({ month, entries }) => ({ month, entries: terms.reduce(filterEntries, entries) }))
+    .filter(({ entries }) => entries.length > 0);
+  return { months, totals: sumEntriesByType(months), terms };
+}
+
 /**
- * Returns the entries that match every one of `terms`: `months` is `{ month, entries }` for each month
- * that has one, and `totals` is `{ type, count, amountYen }` for each type that has one.
+ * Returns the entries that match every term: `months` is `{ month, entries }` for each month that has
+ * one, and `totals` is `{ type, count, amountYen }` for each type that has one.
+ *
+ * Amounts match in full, so that "Standard 90" does not also find ¥9,000. If nothing matches, they are
+ * taken as half typed, so that 88 finds ¥8,800. The result's `terms` then have `isPrefix`.
  */
 export function searchRecords(searchIndex, terms) {
-  const months = searchIndex
-    .map(({ month, entries, texts }) => ({
-      month,
-      entries: entries.filter((entry, index) =>
-        terms.every((term) => isTermMatch(term, entry, texts[index])),
-      ),
-    }))
-    .filter(({ entries }) => entries.length > 0);
-  return { months, totals: sumEntriesByType(months) };
+  const result = matchTerms(searchIndex, terms);
+  if (result.months.length > 0 || terms.every((term) => term.amountYen === null)) return result;
+  const prefixTerms = terms.map((term) => ({ ...term, isPrefix: term.amountYen !== null }));
+  return matchTerms(searchIndex, prefixTerms);
 }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useCallback, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import Screen from '../../components/layout/Screen';
 import EntryList from '../../components/records/EntryList';
@@ -10,12 +10,13 @@ import { useTheme } from '../../hooks/useTheme';
 
 const NO_FILTER = {};
 
-/** The route's optional params are the initial filter: see listEntriesByMonth. */
+/** Takes the initial filter, `{ period, workplaceId, kind, category }`, all optional. */
 export default function RecordsScreen({ route }) {
   const { tw, colors } = useTheme();
   const [filter, setFilter] = useState(route.params ?? NO_FILTER);
   const [query, setQuery] = useState('');
   const { result, isSearching } = useRecordSearch(filter, query);
+  const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
 
   return (
     <Screen
@@ -26,11 +27,9 @@ export default function RecordsScreen({ route }) {
     >
       <FilterBar filter={filter} onChange={setFilter} />
       {result ? (
-        <EntryList
-          result={result}
-          isSearching={isSearching}
-          onClearFilter={() => setFilter(NO_FILTER)}
-        />
+        <View aria-busy={isSearching} style={tw`flex-1`}>
+          <EntryList result={result} onClearFilter={clearFilter} />
+        </View>
       ) : (
         <ActivityIndicator
           aria-label="Loading records"

@@ -1,10 +1,10 @@
 import {
-  buildSearchIndex,
+  createSearchIndexBuilder,
   parseQuery,
   searchRecords,
 } from '../../../src/domain/reports/recordSearch';
 import { getEntrySearchText } from '../../../src/presenters/recordRows';
-import { buildAppData } from '../../builders';
+import { appendRecords, buildAppData, changePaySettings } from '../../builders';
 
 // Each record has its own day of the month, which identifies it in a result.
 const APP_DATA = buildAppData({
@@ -23,15 +23,53 @@ const APP_DATA = buildAppData({
   payItems: [{ date: '2026-07-07', amountYen: 88000, memo: '皆勤手当' }],
 });
 
+const buildSearchIndex = createSearchIndexBuilder(getEntrySearchText);
+
 function runSearch(query, options) {
-  const searchIndex = buildSearchIndex(APP_DATA, {}, getEntrySearchText);
-  return searchRecords(searchIndex, parseQuery(query, options));
+  return searchRecords(buildSearchIndex(APP_DATA, {}), parseQuery(query, options));
 }
 
 function listMatchedDays(query, options) {
   const { months } = runSearch(query, options);
   return months.flatMap(({ entries }) => entries.map((entry) => entry.dayOfMonth));
 }
+
+describe('index', () => {
+  test.each([
+    ['2026', ['2026-10', '2026-09', '2026-08', '2026-07']],
+    ['2026-08', ['2026-08']],
+    ['2025', []],
+  ])('selects the period %s', (period, expectedMonths) => {
+    const searchIndex = buildSearchIndex(APP_DATA, { period });
+
+    expect(searchIndex.map(({ month }) => month)).toEqual(expectedMonths);
+  });
+
+  test('rebuilds only the month of an edit', () => {
+    const filter = {};
+    const previousIndex = buildSearchIndex(APP_DATA, filter);
+    const editedAppData = appendRecords(APP_DATA, { treatments: [{ date: '2026-09-10' }] });
+
+    const rebuiltMonths = buildSearchIndex(editedAppData, filter).filter(
+      ({ entries }, index) => entries !== previousIndex[index].entries,
+    );
+
+    expect(rebuiltMonths).toMatchObject([{ month: '2026-09' }]);
+  });
+
+  test('follows a day rule that changes no record', () => {
+    const filter = { kind: 'income' };
+    const appData = buildAppData({ attendances: [{}] });
+    buildSearchIndex(appData, filter);
+
+    const searchIndex = buildSearchIndex(
+      changePaySettings(appData, { dailyAllowanceYen: 500 }),
+      filter,
+    );
+
+    expect(searchIndex).toMatchObject([{ entries: [{ amountYen: 500 }] }]);
+  });
+});
 
 describe('text', () => {
   test.each([
@@ -64,12 +102,19 @@ describe('text', () => {
 });
 
 describe('amounts', () => {
-  test.each(['8800', '8,800', '¥8800', '８８００円', '￥８，８００', '-8800', '−¥8,800', '¥ 8800', '8800 円'])(
-    'matches exactly ¥8,800 with %s',
-    (query) => {
-      expect(listMatchedDays(query)).toEqual([4]);
-    },
-  );
+  test.each([
+    '8800',
+    '8,800',
+    '¥8800',
+    '８８００円',
+    '￥８，８００',
+    '-8800',
+    '−¥8,800',
+    '¥ 8800',
+    '8800 円',
+  ])('matches exactly ¥8,800 with %s', (query) => {
+    expect(listMatchedDays(query)).toEqual([4]);
+  });
 
   test.each([
     ['the commission of a treatment', '5500', [3]],
@@ -77,6 +122,14 @@ describe('amounts', () => {
     ['the part of an expense used for work', '3200', [6]],
     ['the whole price of an expense', '8000', [6]],
   ])('matches %s', (_, query, expectedDays) => {
+    expect(listMatchedDays(query)).toEqual(expectedDays);
+  });
+
+  test.each([
+    ['88', [4, 7]],
+    ['¥8,80', [4, 7]],
+    ['講習 8', [4]],
+  ])('matches leading digits with %s, which matches nothing in full', (query, expectedDays) => {
     expect(listMatchedDays(query)).toEqual(expectedDays);
   });
 
@@ -88,8 +141,8 @@ describe('amounts', () => {
     expect(listMatchedDays('講習 ¥')).toEqual([4]);
   });
 
-  test('matches no amount with areAmountsHidden', () => {
-    expect(listMatchedDays('8800', { areAmountsHidden: true })).toEqual([]);
+  test.each(['8800', '88'])('matches no amount with %s and areAmountsHidden', (query) => {
+    expect(listMatchedDays(query, { areAmountsHidden: true })).toEqual([]);
   });
 });
 

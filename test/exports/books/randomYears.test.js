@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { listDates, listMonths } from '../../../src/domain/dates';
 import { EXPENSE_CATEGORIES } from '../../../src/domain/document/enums';
-import { listEntriesByMonth } from '../../../src/domain/reports/recordEntries';
+import { createSearchIndexBuilder } from '../../../src/domain/reports/recordSearch';
 import { calculateTaxFigures } from '../../../src/domain/reports/taxFigures';
 import { buildBookHtml } from '../../../src/exports/books/bookHtml';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
@@ -119,10 +119,11 @@ test('the accounts of the tax summary add up to its expenses', () => {
 });
 
 test('each line of the tax summary equals the total of the records that it opens', () => {
+  const buildSearchIndex = createSearchIndexBuilder(() => '');
   for (const { appData } of YEARS) {
     const lines = buildTaxSummary(appData, '2026').sections.flatMap((section) => section.lines);
     for (const { recordFilter, amountYen } of lines.filter((line) => line.recordFilter)) {
-      const entries = listEntriesByMonth(appData, recordFilter).flatMap((month) => month.entries);
+      const entries = buildSearchIndex(appData, recordFilter).flatMap((month) => month.entries);
       expect(Math.abs(sumBy(entries, (entry) => entry.amountYen))).toBe(amountYen);
     }
   }
