@@ -7,6 +7,7 @@ import {
   formatSpokenYen,
   formatYen,
   formatYenDigits,
+  formatYenInput,
 } from '../utils/formatYen';
 
 const MASK = '••••';
@@ -16,16 +17,17 @@ const VISIBLE_FORMATTER = {
   formatYen,
   formatSignedYen,
   formatYenDigits,
+  formatYenInput,
   formatCompactYen,
   formatSpokenYen,
 };
 
 const HIDDEN_FORMATTER = {
   areAmountsHidden: true,
-  inputMaskText: MASK,
   formatYen: () => `¥${MASK}`,
   formatSignedYen: () => `¥${MASK}`,
   formatYenDigits: () => MASK,
+  formatYenInput: (text) => text && MASK,
   formatCompactYen: () => '',
   formatSpokenYen: () => 'hidden',
 };

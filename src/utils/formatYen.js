@@ -32,3 +32,8 @@ export function formatCompactYen(amountYen) {
 export function formatSpokenYen(amountYen) {
   return `${amountYen < 0 ? 'minus ' : ''}${formatInteger(Math.abs(amountYen))} yen`;
 }
+
+/** '12345' → '12,345'. Any other text of a yen input is returned as it was typed. */
+export function formatYenInput(text) {
+  return /^[1-9]\d*$/.test(text) ? formatInteger(text) : text;
+}

@@ -87,5 +87,5 @@ test('a logged penalty is shown without a tap on "More"', async () => {
   await pressButtons(/^12:00, /);
 
   expect(getRadio('Penalty')).toBeChecked();
-  expect(screen.getByLabelText('Adjustment amount')).toHaveDisplayValue('1000');
+  expect(screen.getByLabelText('Adjustment amount')).toHaveDisplayValue('1,000');
 });

@@ -89,6 +89,20 @@ describe('a new expense', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('１２，０００');
   });
 
+  test('groups the amount’s digits after it is left', async () => {
+    await fillFields({ Amount: '12000' });
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12,000');
+  });
+
+  test('shows the amount as it was typed when it is focused again', async () => {
+    await fillFields({ Amount: '12000' });
+
+    fireEvent(screen.getByLabelText('Amount'), 'focus');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12000');
+  });
+
   test('clears an error as soon as the text changes', async () => {
     await fillFields({ Amount: 'abc' });
 

@@ -58,7 +58,7 @@ describe('after a total was saved beside a bonus', () => {
   test('the form shows the total apart from the bonus', async () => {
     await pressButtons(FORM_BUTTON);
 
-    expect(screen.getByLabelText('January income')).toHaveDisplayValue('300000');
+    expect(screen.getByLabelText('January income')).toHaveDisplayValue('300,000');
     expectText('Adds to the ¥10,000 already logged');
   });
 

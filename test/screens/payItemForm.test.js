@@ -30,7 +30,7 @@ describe('a new pay item', () => {
   test('suggests the tax withheld from the workplace’s terms', async () => {
     await fillFields({ Amount: '10000' });
 
-    expectWithholdingText('1021');
+    expectWithholdingText('1,021');
   });
 
   test('raises take-home by other pay less its tax', async () => {
@@ -87,7 +87,7 @@ describe('logged other pay', () => {
 
     await fillFields({ Amount: '20000' });
 
-    expectWithholdingText('2042');
+    expectWithholdingText('2,042');
   });
 
   test('keeps tax that was edited', async () => {

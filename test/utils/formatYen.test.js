@@ -4,6 +4,7 @@ import {
   formatSpokenYen,
   formatYen,
   formatYenDigits,
+  formatYenInput,
 } from '../../src/utils/formatYen';
 
 test.each([
@@ -45,4 +46,14 @@ test.each([
   [-1234, 'minus 1,234 yen'],
 ])('formatSpokenYen(%d) is %s', (amountYen, expectedText) => {
   expect(formatSpokenYen(amountYen)).toBe(expectedText);
+});
+
+test.each([
+  ['1120', '1,120'],
+  ['', ''],
+  ['0120', '0120'],
+  ['1,2000', '1,2000'],
+  ['1.2000', '1.2000'],
+])('formatYenInput(%j) is %j', (text, expectedText) => {
+  expect(formatYenInput(text)).toBe(expectedText);
 });

@@ -13,7 +13,7 @@ function getBorderClasses({ isInvalid, isFocused }) {
 }
 
 /**
- * A text input that never rewrites or truncates what is typed. `maskText` stands in for the value
+ * A text input that never rewrites or truncates what is typed. `unfocusedValue` replaces `value`
  * while the input is not focused. Other props go to TextInput.
  */
 export default function LabelledInput({
@@ -24,7 +24,7 @@ export default function LabelledInput({
   prefix,
   suffix,
   value,
-  maskText,
+  unfocusedValue = value,
   onBlur,
   ...inputProps
 }) {
@@ -47,7 +47,7 @@ export default function LabelledInput({
         {prefix && <AppText color="muted">{prefix}</AppText>}
         <TextInput
           aria-label={label}
-          value={maskText && value && !isFocused ? maskText : value}
+          value={isFocused ? value : unfocusedValue}
           maxFontSizeMultiplier={TEXT_VARIANTS.input.maxScale}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

@@ -12,12 +12,12 @@ const UNIT_PROPS = {
 /** A form's text input. `unit` selects the keypad and the unit sign of a number. */
 export default function TextField({ name, unit, shouldShowError = true, ...props }) {
   const { value, setValue, errorMessage, validateField, attachInput } = useFormField(name);
-  const { inputMaskText } = useYenFormatter();
+  const { formatYenInput } = useYenFormatter();
   return (
     <LabelledInput
       ref={attachInput}
       value={value}
-      maskText={unit === 'yen' ? inputMaskText : undefined}
+      unfocusedValue={unit === 'yen' ? formatYenInput(value) : value}
       isInvalid={Boolean(errorMessage)}
       errorMessage={shouldShowError ? errorMessage : undefined}
       onChangeText={setValue}

@@ -35,7 +35,10 @@ export function openTab(page, name) {
 /** `textByLabel` maps each input's label to the text that replaces its value. */
 export async function fillFields(page, textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    await getControl(page, 'textbox', label).fill(text);
+    const input = getControl(page, 'textbox', label);
+    // A yen input drops its commas on focus, which would clear the selection that fill() replaces.
+    await input.focus();
+    await input.fill(text);
   }
 }
 

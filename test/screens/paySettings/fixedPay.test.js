@@ -219,7 +219,7 @@ describe('with amounts typed in the table', () => {
     await selectRadio('Pay');
 
     expect(getRadio('Fixed')).toBeChecked();
-    expect(listAmounts()).toEqual(['1120', '2230', '']);
+    expect(listAmounts()).toEqual(['1,120', '2,230', '']);
   });
 
   test('a course that is archived leaves the others their amounts', async () => {
@@ -240,6 +240,6 @@ describe('with amounts typed in the table', () => {
 
     await selectRadio('Pay');
 
-    expect(listAmounts()).toEqual(['1300', '2230']);
+    expect(listAmounts()).toEqual(['1,300', '2,230']);
   });
 });
