@@ -1,5 +1,5 @@
 // `formatYen` is injected throughout, so that screens can hide amounts.
-import { formatDayOfMonth } from '../utils/formatDate';
+import { formatDayOfMonth, formatMonthName } from '../utils/formatDate';
 import { formatQuantity } from '../utils/formatText';
 
 const MATCH_DESCRIPTION = { status: 'match', text: 'Matches your records' };
@@ -25,11 +25,13 @@ function describeDifference(payoutCheck, formatYen) {
     const text = `${formatYen(addedByTiersYen)} added by steps is still owed`;
     return { status: 'partialMatch', text };
   }
-  const text =
+  const differenceText =
     expectedYen < 0 && receivedYen <= 0
-      ? `You paid the salon ${formatMoreOrLess(-differenceYen, formatYen)} than your records`
-      : `${formatPayoutDifference(differenceYen, formatYen)} than your records`;
-  return { status: 'mismatch', text };
+      ? `You paid the salon ${formatMoreOrLess(-differenceYen, formatYen)}`
+      : formatPayoutDifference(differenceYen, formatYen);
+  return payoutCheck.isOffsetByMonth
+    ? { status: 'match', text: `${differenceText} that day. The month’s payment made up for it.` }
+    : { status: 'mismatch', text: `${differenceText} than your records` };
 }
 
 /** The days of a month can sum to a match while some differ or are unchecked. */
@@ -45,7 +47,7 @@ function describeSumOfDays(payoutCheck) {
   return MATCH_DESCRIPTION;
 }
 
-/** Returns `{ status, text }` for a result of checkPayout or an entry of listDayChecks. */
+/** Returns `{ status, text }` for a result of checkPayout or an entry of listDayMismatches. */
 export function describePayoutCheck(payoutCheck, formatYen) {
   const { date, differenceYen, addedByTiersYen, monthPayout } = payoutCheck;
   if (differenceYen !== 0) return describeDifference(payoutCheck, formatYen);
@@ -54,6 +56,19 @@ export function describePayoutCheck(payoutCheck, formatYen) {
   if (addedByTiersYen === 0) return MATCH_DESCRIPTION;
   const text = `Settled at a lower step. Steps add ${formatYen(addedByTiersYen)} to the month.`;
   return { status: 'match', text };
+}
+
+/** Returns `{ status, text }` for an unchecked day, from a result of findCoveringMonthCheck. */
+export function describeCoveredDay({ differenceYen }, formatYen) {
+  if (differenceYen === 0) return { status: 'match', text: 'Covered by the month’s payment' };
+  const differenceText = formatMoreOrLess(differenceYen, formatYen);
+  const text = `Counted in the month’s payment, which was ${differenceText} than your records`;
+  return { status: 'partialMatch', text };
+}
+
+/** Says that a day's payout adds to `monthPayout`. */
+export function describeMonthPayout({ period, receivedYen }, formatYen) {
+  return `Enter only what was paid on the day. It adds to the ${formatYen(receivedYen)} entered for ${formatMonthName(period)}.`;
 }
 
 /** Names the daily-paid `dates` that a month's payout would be compared with. */

@@ -48,7 +48,9 @@ function listShownAmounts() {
       [props.children, props.content, props['aria-label'], props.accessibilityLabel].flat(),
     )
     .filter((text) => typeof text === 'string' && AMOUNT_PATTERN.test(text));
-  const inputValues = hostProps.map(({ value }) => value).filter((value) => /^[\d,]{4,}$/.test(value));
+  const inputValues = hostProps
+    .map(({ value }) => value)
+    .filter((value) => /^[\d,]{4,}$/.test(value));
   return [...texts, ...inputValues];
 }
 

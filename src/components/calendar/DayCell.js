@@ -27,6 +27,12 @@ function getAmountTone(takeHomeYen, maxTakeHomeYen) {
   return { fill: TINTS[level - 1], color: 'onTint' };
 }
 
+function getMismatchIconProps(payoutMismatches) {
+  return payoutMismatches.every((check) => check.isOffsetByMonth)
+    ? { name: 'checkmark-circle', color: 'accent' }
+    : { name: 'alert-circle', color: 'warning' };
+}
+
 /** `takeHomeYen` is undefined on a day without records. */
 export default function DayCell({
   date,
@@ -80,7 +86,7 @@ export default function DayCell({
       {isToday && <View style={tw`absolute -inset-px rounded-[11px] border-2 border-accent`} />}
       {payoutMismatches.length > 0 && (
         <View style={tw`absolute -right-px -top-px rounded-full bg-surface`}>
-          <Icon name="alert-circle" size={14} color="warning" />
+          <Icon size={14} {...getMismatchIconProps(payoutMismatches)} />
         </View>
       )}
     </Touchable>

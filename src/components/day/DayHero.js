@@ -11,7 +11,7 @@ import SettlementFigure from './SettlementFigure';
 /** `overview` is a result of buildDayOverview. */
 export default function DayHero({ date, overview: { totals, sections }, onDateChange }) {
   const { tw } = useTheme();
-  const settlementSections = sections.filter((section) => section.settlement);
+  const settlementSections = sections.filter((section) => section.settlement?.headline);
   return (
     <Hero>
       <DayStepper date={date} onChange={onDateChange} />

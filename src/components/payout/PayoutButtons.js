@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getPeriodUnit } from '../../domain/dates';
 import { findPayout } from '../../domain/edits/payouts';
-import { calculatePayoutBalance, isPayoutPeriod } from '../../domain/reports/payoutCheck';
+import { calculatePayoutBalance } from '../../domain/reports/payoutCheck';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
@@ -18,8 +18,11 @@ const BUTTON_PROPS = {
   month: { form: { label: 'Enter amount' }, confirm: { label: 'Same as expected' } },
 };
 
-/** Enters or edits what was received for `scope`, a day or a month at one workplace. */
-export default function PayoutButtons({ scope }) {
+/**
+ * Enters or edits what was received for `scope`, a day or a month at one workplace. With `isPayoutDue`,
+ * one tap confirms the expected amount.
+ */
+export default function PayoutButtons({ scope, isPayoutDue }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const appData = useAppData();
@@ -48,10 +51,9 @@ export default function PayoutButtons({ scope }) {
   if (findPayout(appData, scope)) {
     return renderFormButton({ icon: 'create-outline', label: 'Edit amount received' });
   }
-  if (!isPayoutPeriod(appData, scope)) {
-    return renderFormButton({ label: 'Enter a payment for the month' });
-  }
-  const { form, confirm } = BUTTON_PROPS[getPeriodUnit(scope.period)];
+  const periodUnit = getPeriodUnit(scope.period);
+  if (!isPayoutDue) return renderFormButton({ label: `Enter a payment for the ${periodUnit}` });
+  const { form, confirm } = BUTTON_PROPS[periodUnit];
   return (
     <ButtonRow>
       {renderFormButton(form)}

@@ -8,8 +8,9 @@ const STATUS_PROPS = {
   mismatch: { icon: 'alert-circle', tone: 'warning' },
 };
 
-export default function PayoutNotice({ payoutCheck }) {
+/** `describeCheck(payoutCheck, formatYen)` returns its `{ status, text }`. */
+export default function PayoutNotice({ payoutCheck, describeCheck = describePayoutCheck }) {
   const { formatYen } = useYenFormatter();
-  const { status, text } = describePayoutCheck(payoutCheck, formatYen);
+  const { status, text } = describeCheck(payoutCheck, formatYen);
   return <Notice {...STATUS_PROPS[status]} message={text} />;
 }

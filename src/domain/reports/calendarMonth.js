@@ -1,7 +1,7 @@
 import { concatBy, groupBy } from '../../utils/arrays';
 import { listDays } from '../pay/days';
 import { sumDays } from '../pay/totals';
-import { listDayChecks } from './payoutCheck';
+import { listDayMismatches } from './monthPayout';
 import { splitAtToday } from './periodComparison';
 import { filterWorkedWorkplaces, listScopeWorkplaces } from './scopeWorkplaces';
 
@@ -11,7 +11,7 @@ import { filterWorkedWorkplaces, listScopeWorkplaces } from './scopeWorkplaces';
  * - `totals`, and `datedAheadYen`, the part of their take-home that is dated after `today`.
  * - `workedWorkplaces`, here and for each date. They are listed only when `scope` has all workplaces.
  * - `summariesByDate`: `{ takeHomeYen, workedWorkplaces }` for each date that has a record.
- * - `mismatchesByDate`: the entries of listDayChecks that have a difference.
+ * - `mismatchesByDate`: the entries of listDayMismatches.
  */
 export function buildCalendarMonth(appData, scope, today) {
   const days = listDays(appData, scope);
@@ -27,8 +27,8 @@ export function buildCalendarMonth(appData, scope, today) {
     },
   ]);
   const mismatches = concatBy(workplaces, ({ id }) =>
-    listDayChecks(appData, { ...scope, workplaceId: id }),
-  ).filter((check) => check.differenceYen !== 0);
+    listDayMismatches(appData, { ...scope, workplaceId: id }),
+  );
 
   return {
     totals,

@@ -160,13 +160,16 @@ export function calculatePayoutBalance(appData, scope) {
   };
 }
 
-/** A positive `cashSettlementYen` is handed to the salon; a negative one is owed by the salon. */
-export function calculateCashSettlement(appData, scope) {
+/**
+ * Returns `{ cashSalesYen, payYen, cashSettlementYen }`. `payYen` is `receivedYen` if given, or else what
+ * is due. A positive `cashSettlementYen` is handed to the salon; a negative one is owed by the salon.
+ */
+export function calculateCashSettlement(appData, scope, receivedYen) {
   const cashSalesYen = sumBy(listTreatmentsWithTerms(appData, scope), ({ treatment, payTerms }) =>
     calculateCashSales(treatment, payTerms),
   );
-  const { expectedPayoutYen } = calculateTotals(appData, scope);
-  return { cashSalesYen, cashSettlementYen: cashSalesYen - expectedPayoutYen };
+  const payYen = receivedYen ?? calculateTotals(appData, scope).expectedPayoutYen;
+  return { cashSalesYen, payYen, cashSettlementYen: cashSalesYen - payYen };
 }
 
 /** Returns true for a daily-paid payable day, and for a month that pays a monthly-paid one. */

@@ -8,13 +8,12 @@ import SaveButton from '../../components/forms/SaveButton';
 import FormScreen from '../../components/layout/FormScreen';
 import PayoutFields from '../../components/payout/PayoutFields';
 import { payoutFormSchema, toPayoutFormValues } from '../../components/payout/payoutFormSchema';
-import { getPeriodUnit } from '../../domain/dates';
+import PayoutPeriodNotice from '../../components/payout/PayoutPeriodNotice';
 import { findPayout } from '../../domain/edits/payouts';
 import { calculatePayoutBalance } from '../../domain/reports/payoutCheck';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
-import { describePayPeriod } from '../../presenters/describePayPeriod';
 import { describeUncheckedDates } from '../../presenters/formatPayout';
 import { formatPeriod } from '../../presenters/formatPeriod';
 import { listBalanceLines } from '../../presenters/payoutLines';
@@ -30,8 +29,6 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
   const balance = calculatePayoutBalance(appData, scope);
   const { balanceYen, receivedByDayYen, uncheckedDailyDates } = balance;
   const hasUncheckedDays = uncheckedDailyDates.length > 0;
-  const payPeriodText =
-    getPeriodUnit(scope.period) === 'month' && describePayPeriod(appData, scope);
 
   const screenForm = useScreenForm({
     getSchema: () => payoutFormSchema,
@@ -69,7 +66,7 @@ export default function PayoutFormScreen({ navigation, route: { params: scope } 
       subtitle={joinCaption(formatPeriod(scope.period), workplace.name)}
       deleteAction={storedPayout && { label: 'Remove payout', onPress: removePayout }}
     >
-      {payPeriodText && <Notice icon="calendar-outline" tone="info" message={payPeriodText} />}
+      <PayoutPeriodNotice scope={scope} />
       <LedgerCard lines={listBalanceLines(balance)} />
       {hasUncheckedDays && (
         <Notice icon="alert-circle" message={describeUncheckedDates(uncheckedDailyDates)} />

@@ -3,6 +3,7 @@ import PayoutButtons from '../../components/payout/PayoutButtons';
 import PayoutNotice from '../../components/payout/PayoutNotice';
 import StatementPayItems from '../../components/payout/StatementPayItems';
 import ReceiptLayout from '../../components/receipt/ReceiptLayout';
+import { isPayoutPeriod } from '../../domain/reports/payoutCheck';
 import { buildFileName } from '../../exports/fileName';
 import { buildStatementHtml } from '../../exports/statementHtml';
 import { useAppData } from '../../hooks/useAppStore';
@@ -36,7 +37,7 @@ export default function StatementScreen({ route: { params: scope } }) {
         createHtml: () => buildStatementHtml(appData, scope),
       }}
     >
-      <PayoutButtons scope={scope} />
+      <PayoutButtons scope={scope} isPayoutDue={isPayoutPeriod(appData, scope)} />
       <StatementPayItems scope={scope} payItems={statement.payItems} />
     </ReceiptLayout>
   );

@@ -187,6 +187,7 @@ describe('calculateCashSettlement', () => {
       });
       expect(calculateCashSettlement(appData, getScope(appData, '2026-10-23'))).toEqual({
         cashSalesYen,
+        payYen: 14000,
         cashSettlementYen,
       });
     },

@@ -26,6 +26,12 @@ const STEPPED_MONTH = {
   ],
 };
 
+/** The month's payout makes up for the 21st, and covers the unchecked 22nd. */
+const TOPPED_UP_MONTH = {
+  ...STEPPED_MONTH,
+  payouts: [...STEPPED_MONTH.payouts, { period: '2026-10', receivedYen: 10800 }],
+};
+
 const CLOSING_DAY_MONTH = {
   workplace: { closingDay: 15, withholdingOn: true },
   treatments: [{ date: '2026-09-20' }, { date: '2026-10-05', customerType: 'regular' }],
@@ -48,6 +54,12 @@ export const DAY_STATE_SCENES = {
   'day-night': createTemplateScene(DAILY_PAID_NIGHT, (page) => pressButtons(page, TODAY_CELL)),
   'day-settled': createTemplateScene(STEPPED_MONTH, (page) =>
     pressButtons(page, /^Tuesday 20 October/),
+  ),
+  'day-topped-up': createTemplateScene(TOPPED_UP_MONTH, (page) =>
+    pressButtons(page, /^Wednesday 21 October/),
+  ),
+  'day-covered': createTemplateScene(TOPPED_UP_MONTH, (page) =>
+    pressButtons(page, /^Thursday 22 October/),
   ),
   'day-holiday': createTemplateScene(CLOSING_DAY_MONTH, (page) =>
     pressButtons(page, /^Monday 12 October/),
