@@ -1,4 +1,5 @@
 // The words that users see for each enum value, on screen and in exported files.
+import { mapValues } from '../utils/objects';
 
 export const TEMPLATE_LABELS = {
   mensEsthetic: 'Men’s esthetic',
@@ -33,6 +34,12 @@ export const DISCOUNT_POLICY_LABELS = {
   therapist: 'I cover it',
 };
 
+/** For each of BONUS_KINDS, the label of one treatment's bonus and that of a period's sum. */
+export const BONUS_LABELS = {
+  tierBonus: { singular: 'Step bonus', plural: 'Step bonuses' },
+  lateNightBonus: { singular: 'Late-night bonus', plural: 'Late-night bonuses' },
+};
+
 export const EARNING_LABELS = {
   course: 'Courses',
   fixedPayCourse: 'Fixed-pay courses',
@@ -40,8 +47,7 @@ export const EARNING_LABELS = {
   option: 'Options',
   nominationFee: 'Nomination fees',
   regularFee: 'Regular fees',
-  tierBonus: 'Step bonuses',
-  lateNightBonus: 'Late-night bonuses',
+  ...mapValues(BONUS_LABELS, (labels) => labels.plural),
   discount: 'Discounts',
   bonus: 'Bonuses',
   penalty: 'Penalties',

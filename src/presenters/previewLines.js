@@ -1,7 +1,7 @@
 import { getTreatmentMinutes } from '../domain/pay/commission';
 import { applyRateBase, getNominationFee } from '../domain/pay/sales';
 import { joinCaption } from '../utils/formatText';
-import { DISCOUNT_POLICY_LABELS } from './labels';
+import { BONUS_LABELS, DISCOUNT_POLICY_LABELS } from './labels';
 
 const SUMMARY_PART_COUNT = 2;
 const RATE_BASE_SUFFIXES = {
@@ -12,6 +12,8 @@ const RATE_BASE_SUFFIXES = {
 
 /** Returns the `{ label, detail }` that explain one part of a previewed commission. */
 function describePart(part, { treatment, payTerms, commission }, formatYen) {
+  if (part.kind in BONUS_LABELS) return { label: BONUS_LABELS[part.kind].singular };
+
   const { feeYen, sharePct } = getNominationFee(treatment.customerType, payTerms);
   const feeDetail = `${formatYen(feeYen)} × ${sharePct}%`;
 
@@ -47,10 +49,6 @@ function describePart(part, { treatment, payTerms, commission }, formatYen) {
       return { label: 'Nomination fee', detail: feeDetail };
     case 'regularFee':
       return { label: 'Regular fee', detail: feeDetail };
-    case 'tierBonus':
-      return { label: 'Step bonus' };
-    case 'lateNightBonus':
-      return { label: 'Late-night bonus' };
     case 'discount':
       return { label: 'Discount', detail: DISCOUNT_POLICY_LABELS[payTerms.discountPolicy] };
     case 'bonus':

@@ -1,4 +1,5 @@
 import { changeRecords, selectRecords } from '../document/datedRecords';
+import { isPaidWithoutHours } from '../pay/dayRules';
 import { getDay } from '../pay/days';
 
 function selectAttendances(appData, { workplaceId, date }) {
@@ -28,7 +29,7 @@ export function deleteAttendance(appData, { workplaceId, date }) {
  */
 export function removeShiftHours(appData, { workplaceId, date }, context) {
   const { treatments, payTerms } = getDay(appData, { workplaceId, date });
-  const isPaidWithoutHours = payTerms.dailyGuaranteeYen > 0 || payTerms.dailyAllowanceYen > 0;
-  const edit = treatments.length === 0 && isPaidWithoutHours ? saveAttendance : deleteAttendance;
+  const shouldStayWorked = treatments.length === 0 && isPaidWithoutHours(payTerms);
+  const edit = shouldStayWorked ? saveAttendance : deleteAttendance;
   return edit(appData, { workplaceId, date }, context);
 }

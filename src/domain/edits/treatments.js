@@ -22,7 +22,7 @@ function changeTreatment(appData, { before, after }) {
 /** Adds or edits a treatment. Returns `{ appData, treatment, recalculatedCount }`. */
 export function saveTreatment(appData, draft, { now, createId }) {
   const before = findStoredTreatment(appData, draft);
-  const { treatment: fields, payTerms, commission } = calculateDraft(appData, draft, now);
+  const { treatment: fields, payTerms, commission } = calculateDraft(appData, draft);
   const stored = storePayTerms(appData, payTerms, createId);
   const treatment = {
     ...fields,

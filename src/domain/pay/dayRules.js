@@ -38,9 +38,15 @@ const DAY_INCOME_RULES = { guaranteeYen: calculateGuarantee, allowanceYen: calcu
 
 export const DAY_INCOME_NAMES = Object.keys(DAY_INCOME_RULES);
 
+/** Returns true when a worked day with no treatment and no shift hours earns something. */
+export function isPaidWithoutHours(payTerms) {
+  const day = { payTerms, treatments: [] };
+  return Object.values(DAY_INCOME_RULES).some((calculateIncome) => calculateIncome(day, 0) > 0);
+}
+
 /** Returns true when a worked day with no treatment can still earn something. */
-export function isAttendancePaid(terms) {
-  return terms.dailyGuaranteeYen > 0 || terms.hourlyGuaranteeYen > 0 || terms.dailyAllowanceYen > 0;
+export function isAttendancePaid(payTerms) {
+  return isPaidWithoutHours(payTerms) || payTerms.hourlyGuaranteeYen > 0;
 }
 
 /** Returns the day's commissionYen, its salonFeeYen and each of DAY_INCOME_NAMES. */
