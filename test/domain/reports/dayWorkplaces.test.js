@@ -1,6 +1,6 @@
-import { archiveWorkplace } from '../../../src/domain/edits/workplaces';
+import { addWorkplace, archiveWorkplace } from '../../../src/domain/edits/workplaces';
 import { listDayWorkplaces, suggestWorkplace } from '../../../src/domain/reports/dayWorkplaces';
-import { appendWorkplace, buildAppData } from '../../builders';
+import { appendWorkplace, buildAppData, createContext } from '../../builders';
 
 const DATE = '2026-10-23';
 
@@ -26,10 +26,23 @@ describe('suggestWorkplace', () => {
       { treatments: [{ date: '2026-08-02' }] },
       'Midori',
     ],
+    [
+      'the same weekday before a later day',
+      { treatments: [{ date: '2026-10-22' }] },
+      { treatments: [{ date: '2026-10-16' }] },
+      'Midori',
+    ],
     ['the active workplace without any record', {}, {}, 'Salon Hinoki'],
   ])('follows %s', (_description, firstDescription, secondDescription, expectedName) => {
     const appData = buildTwoWorkplaces(firstDescription, secondDescription);
     expect(suggestWorkplace(appData, DATE).name).toBe(expectedName);
+  });
+
+  test('prefers a workplace that was added after the last treatment', () => {
+    const request = { template: 'aroma', name: 'Kaori' };
+    const context = createContext(new Date(2026, 9, 23, 23, 30));
+    const appData = addWorkplace(buildAppData({ treatments: [{}] }), request, context);
+    expect(suggestWorkplace(appData, DATE).name).toBe('Kaori');
   });
 
   test('skips an archived workplace', () => {
