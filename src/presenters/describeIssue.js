@@ -21,6 +21,7 @@ export const RECORD_LABELS = {
   attendances: 'Worked day',
   payouts: 'Payout',
   payItems: 'Pay item',
+  monthTotals: 'Monthly total',
   recurrences: 'Monthly repeat',
   goals: 'Goal',
 };

@@ -2,7 +2,8 @@ import { isAmountMatch } from '../domain/reports/recordSearch';
 import { normalizeSearchText, splitByMatches, splitCharacters } from '../domain/reports/searchText';
 import { joinCaption } from '../utils/formatText';
 import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
-import { PAY_ITEM_KIND_LABELS, TOTAL_LABELS } from './labels';
+import { TOTAL_LABELS } from './labels';
+import { getPayItemLabel } from './payItemLines';
 
 /** The characters that an excerpt keeps on each side of a match. */
 const CONTEXT_LENGTH = 10;
@@ -11,8 +12,8 @@ function describeDayRule({ totalName }) {
   return { title: TOTAL_LABELS[totalName], details: [] };
 }
 
-function describePayItem({ kind, memo }) {
-  return { title: PAY_ITEM_KIND_LABELS[kind], details: [memo] };
+function describePayItem(payItem) {
+  return { title: getPayItemLabel(payItem), details: [payItem.memo] };
 }
 
 /** For each entry type, returns the words of a record. A row shows them, and a search finds them. */

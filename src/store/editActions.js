@@ -8,7 +8,7 @@ import {
   reorderMenuItems,
   updateMenuItem,
 } from '../domain/edits/menu';
-import { saveMonthTotals } from '../domain/edits/monthTotals';
+import { saveMonthTotals, updateRemainders } from '../domain/edits/monthTotals';
 import { deletePayItem, savePayItem } from '../domain/edits/payItems';
 import { deletePayout, savePayout } from '../domain/edits/payouts';
 import { previewPaySettings, savePaySettings } from '../domain/edits/paySettings';
@@ -28,20 +28,27 @@ const UNDOABLE = { isUndoable: true };
 
 /** Binds each domain function `(appData, input, { now, createId })` to the store as `(input)`. */
 export function createEditActions({ get, services, commitAppData }) {
+  function createContext() {
+    return { now: services.clock.getNow(), createId: services.createId };
+  }
+
   function callDomain(domainFunction, input) {
-    const context = { now: services.clock.getNow(), createId: services.createId };
-    return domainFunction(get().appData ?? createEmptyAppData(), input, context);
+    return domainFunction(get().appData ?? createEmptyAppData(), input, createContext());
+  }
+
+  function commitEdit(appData, options) {
+    return commitAppData(updateRemainders(appData, createContext()), options);
   }
 
   function createAction(edit, options) {
-    return (input) => commitAppData(callDomain(edit, input), options);
+    return (input) => commitEdit(callDomain(edit, input), options);
   }
 
   /** A treatment edit also returns what it recalculated, for the toast. */
   function createTreatmentAction(edit) {
     return (input) => {
       const { appData, ...result } = callDomain(edit, input);
-      commitAppData(appData, UNDOABLE);
+      commitEdit(appData, UNDOABLE);
       return result;
     };
   }

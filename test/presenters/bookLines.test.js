@@ -24,8 +24,7 @@ test('a month total says that it is one', () => {
   const appData = buildAppData();
   const request = {
     workplaceId: appData.meta.activeWorkplaceId,
-    months: [{ period: '2026-01', amountYen: 1000, withholdingYen: 0 }],
-    memo: 'Month before Tedori',
+    months: [{ period: '2026-01', incomeYen: 1000, withholdingYen: 0 }],
   };
   const nextAppData = saveMonthTotals(appData, request, createContext());
   expect(listBookLines(nextAppData, { year: '2026', format: 'book' })).toMatchObject([

@@ -2,20 +2,26 @@ import { screen } from '@testing-library/react-native';
 
 import { appendWorkplace, buildAppData } from '../builders';
 import {
+  expectHeading,
   expectLabels,
   expectNoText,
   expectText,
   fillFields,
   listLabels,
   loadStoredAppData,
+  logTreatment,
+  openDay,
+  openTab,
   openYearReport,
   pressButtons,
   renderApp,
+  resumeAppAt,
   selectRadio,
 } from './support';
 
 const FORM_BUTTON = /^Months before Tedori/;
 const EXCESS_MESSAGE = 'January tax withheld: It cannot be more than the income.';
+const PARTLY_LOGGED = buildAppData({ treatments: [{ date: '2026-09-20' }] });
 
 async function renderForm(appData = buildAppData(), options) {
   const services = await renderApp({ appData, ...options });
@@ -49,40 +55,97 @@ test('someone who installs the app in February can enter last year', async () =>
   ]);
 });
 
-describe('after a total was saved beside a bonus', () => {
+describe('after a total was saved for a month with a treatment', () => {
   beforeEach(async () => {
-    await renderForm(buildAppData({ payItems: [{ date: '2026-01-31', amountYen: 10000 }] }));
-    await saveFields({ 'January income': '300000' });
+    await renderForm(PARTLY_LOGGED);
+    await saveFields({ 'September income': '300000' });
   });
 
-  test('the form shows the total apart from the bonus', async () => {
+  test('the treatment is not counted twice', () => {
+    expectLabels('September, 300,000 yen');
+  });
+
+  test('the form shows the total and its logged part', async () => {
     await pressButtons(FORM_BUTTON);
 
-    expect(screen.getByLabelText('January income')).toHaveDisplayValue('300,000');
-    expectText('Adds to the ¥10,000 already logged');
+    expect(screen.getByLabelText('September income')).toHaveDisplayValue('300,000');
+    expectText('You logged ¥5,000 of it');
   });
 
   test('a correction replaces the total', async () => {
     await pressButtons(FORM_BUTTON);
 
-    await saveFields({ 'January income': '280000' });
+    await saveFields({ 'September income': '280000' });
 
-    expectLabels('January, 290,000 yen');
+    expectLabels('September, 280,000 yen');
   });
 
-  test('clearing the total keeps the bonus', async () => {
+  test('clearing the total keeps the treatment', async () => {
     await pressButtons(FORM_BUTTON);
 
-    await saveFields({ 'January income': '' });
+    await saveFields({ 'September income': '' });
 
-    expectLabels('January, 10,000 yen');
+    expectLabels('September, 5,000 yen');
   });
 
   test('Undo removes the total', async () => {
     await pressButtons('Undo');
 
-    expectLabels('January, 10,000 yen');
+    expectLabels('September, 5,000 yen');
   });
+
+  test('its row in Records opens the form', async () => {
+    await pressButtons('September, 300,000 yen', /Pay before Tedori, 295,000 yen/);
+
+    expectHeading('Months before Tedori');
+  });
+
+  describe('on the last day of that month', () => {
+    beforeEach(async () => {
+      await pressButtons('Back');
+      await openTab('Calendar');
+      await pressButtons('Previous month');
+      await openDay('30 September');
+    });
+
+    test('a forgotten treatment comes out of the remainder', async () => {
+      await logTreatment();
+
+      expectLabels('Pay before Tedori, 290,000 yen');
+    });
+
+    test('its row opens the form', async () => {
+      await pressButtons(/^Pay before Tedori/);
+
+      expectHeading('Months before Tedori');
+    });
+  });
+});
+
+test.each([
+  [
+    { 'September income': '4000' },
+    'September income: Enter the whole month, with what you logged.',
+  ],
+  [
+    { 'September income': '5000', 'September tax withheld': '510' },
+    'September tax withheld: It is too much for the income that you did not log.',
+  ],
+])('%j is refused beside ¥5,000 of logged income', async (textByLabel, expectedMessage) => {
+  await renderForm(PARTLY_LOGGED);
+
+  await saveFields(textByLabel);
+
+  expectText(expectedMessage);
+});
+
+test('the form saves after a month has ended while it was open', async () => {
+  const services = await renderForm();
+  await resumeAppAt(services, new Date(2026, 10, 1, 12));
+
+  await saveFields({ 'January income': '300000' });
+
+  expectLabels('January, 300,000 yen');
 });
 
 test('with two workplaces, the totals go to the one that was picked', async () => {

@@ -6,14 +6,16 @@ import { createPayItemLine } from '../../presenters/payItemLines';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';
+import { getPayItemRoute } from '../payItem/getPayItemRoute';
 import RecordRow from './RecordRow';
 
 export default function PayItemRow({ payItem }) {
   const navigation = useNavigation();
   const { formatYen } = useYenFormatter();
-  const { id, kind, withholdingYen, memo } = payItem;
+  const { kind, withholdingYen, memo } = payItem;
   const { label, amountYen } = createPayItemLine(payItem);
   const caption = joinCaption(withholdingYen > 0 && `${formatYen(withholdingYen)} withheld`, memo);
+  const route = getPayItemRoute(payItem);
   return (
     <RecordRow
       label={joinAccessibilityLabel(label, caption)}
@@ -22,7 +24,7 @@ export default function PayItemRow({ payItem }) {
       }
       title={label}
       amountYen={amountYen}
-      onPress={() => navigation.navigate('PayItemForm', { payItemId: id })}
+      onPress={() => navigation.navigate(route.name, route.params)}
     >
       {caption !== '' && <Caption numberOfLines={2}>{caption}</Caption>}
     </RecordRow>

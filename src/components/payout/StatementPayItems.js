@@ -4,6 +4,7 @@ import { suggestPayItemDate } from '../../domain/reports/statementDays';
 import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
 import { createPayItemLine } from '../../presenters/payItemLines';
 import AddPayItemButton from '../day/AddPayItemButton';
+import { getPayItemRoute } from '../payItem/getPayItemRoute';
 import ReceiptSection from '../receipt/ReceiptSection';
 
 /** The pay items behind a statement's lines. Their memos are private, so the PDF has only the sums. */
@@ -12,20 +13,27 @@ export default function StatementPayItems({ scope, payItems }) {
   const appData = useAppData();
   const { workplaceId } = scope;
   const today = useToday(useWorkplace(workplaceId));
-  const openForm = (params) =>
-    navigation.navigate('PayItemForm', { ...params, shouldGoBack: true });
+
+  function editPayItem(payItem) {
+    const { name, params } = getPayItemRoute(payItem, { shouldGoBack: true });
+    navigation.navigate(name, params);
+  }
+
+  function addPayItem() {
+    const date = suggestPayItemDate(appData, scope, today);
+    navigation.navigate('PayItemForm', { workplaceId, date, shouldGoBack: true });
+  }
+
   const lines = payItems.map((payItem) => ({
     ...createPayItemLine(payItem),
-    onPress: () => openForm({ payItemId: payItem.id }),
+    onPress: () => editPayItem(payItem),
   }));
   return (
     <>
       {lines.length > 0 && (
         <ReceiptSection section={{ title: 'Included above', lines, hasChevronColumn: true }} />
       )}
-      <AddPayItemButton
-        onPress={() => openForm({ workplaceId, date: suggestPayItemDate(appData, scope, today) })}
-      />
+      <AddPayItemButton onPress={addPayItem} />
     </>
   );
 }

@@ -1,9 +1,7 @@
+import { getPayItemRoute } from '../payItem/getPayItemRoute';
+
 function getDayRoute({ date, workplaceId }) {
   return { name: 'DayDetail', params: { date, workplaceId } };
-}
-
-function getPayItemRoute({ id }) {
-  return { name: 'PayItemForm', params: { payItemId: id, shouldGoBack: true } };
 }
 
 const ROUTE_GETTERS = {
@@ -12,10 +10,10 @@ const ROUTE_GETTERS = {
     params: { treatmentId: id, shouldGoBack: true },
   }),
   supplement: getDayRoute,
-  otherIncome: getPayItemRoute,
+  otherIncome: (payItem) => getPayItemRoute(payItem, { shouldGoBack: true }),
   expense: ({ id }) => ({ name: 'ExpenseForm', params: { expenseId: id, shouldGoBack: true } }),
   dayFee: getDayRoute,
-  salonCharge: getPayItemRoute,
+  salonCharge: (payItem) => getPayItemRoute(payItem, { shouldGoBack: true }),
   payout: ({ period, workplaceId }) => ({ name: 'PayoutForm', params: { period, workplaceId } }),
   shift: getDayRoute,
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
+import { describeLoggedAmounts } from '../../presenters/monthTotals';
 import { formatMonthName, formatShortMonth } from '../../utils/formatDate';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
@@ -12,7 +13,7 @@ import TextField from '../forms/TextField';
 import TextFieldRow from '../forms/TextFieldRow';
 
 const COLUMNS = [
-  { fieldName: 'amountYen', heading: 'Income', detail: '収入金額', placeholder: 'Income' },
+  { fieldName: 'incomeYen', heading: 'Income', detail: '収入金額', placeholder: 'Income' },
   {
     fieldName: 'withholdingYen',
     heading: 'Tax withheld',
@@ -21,14 +22,13 @@ const COLUMNS = [
   },
 ];
 
-function MonthRow({ index, month: { period, loggedIncomeYen }, hasLargeText }) {
+function MonthRow({ index, month: { period, logged }, hasLargeText }) {
   const { tw } = useTheme();
   const { formatYen } = useYenFormatter();
   const { trigger } = useFormContext();
   const names = COLUMNS.map(({ fieldName }) => `months.${index}.${fieldName}`);
   const { errors } = useFormState({ name: names });
-  const hint =
-    loggedIncomeYen > 0 ? `Adds to the ${formatYen(loggedIncomeYen)} already logged` : undefined;
+  const hint = describeLoggedAmounts(logged, formatYen);
   const fields = COLUMNS.map(({ heading, placeholder }, columnIndex) => ({
     name: names[columnIndex],
     label: `${formatMonthName(period)} ${heading.toLowerCase()}`,

@@ -1,4 +1,5 @@
 import { TIER_MINIMUM_FIELD_NAMES } from './enums';
+import { monthTotalSchema } from './schemas/monthTotalSchema';
 import {
   attendanceSchema,
   courseSchema,
@@ -54,6 +55,7 @@ export const COLLECTIONS = {
   },
   payouts: { schema: payoutSchema, isDated: true, isOptional: true, uniqueFieldNames: ['period'] },
   payItems: { schema: payItemSchema, isDated: true, isOptional: true },
+  monthTotals: { schema: monthTotalSchema, isOptional: true, uniqueFieldNames: ['period'] },
   recurrences: { schema: recurrenceSchema, isOptional: true },
   goals: { schema: goalSchema, isOptional: true, uniqueFieldNames: ['startMonth'] },
 };

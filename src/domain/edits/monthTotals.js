@@ -1,62 +1,103 @@
-// A month total is a workplace's income for a month that was not logged day by day. It is stored as
-// other pay on the month's last day, and `isMonthTotal` tells it from a bonus on the same date.
-import { sumBy } from '../../utils/arrays';
+// A month total is a workplace's income and tax withheld for a whole month that was logged only in
+// part, or not at all. What the logged records do not cover is its remainder: other pay with
+// `isMonthTotal`. Every figure counts the remainder and not the total, so no income counts twice.
 import { getMonth, listDates, listMonths } from '../dates';
-import { changeRecords, selectRecords, sortByCreation } from '../document/datedRecords';
-import { calculateTotals } from '../pay/totals';
-import { saveDatedEntry } from './datedEntries';
+import { selectRecords } from '../document/datedRecords';
+import { listDays } from '../pay/days';
+import { isPaidDaily, sumDays } from '../pay/totals';
+import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
-/** A month has several `payItems` only after one was moved into it from another month or workplace. */
-function getMonthTotal(appData, scope) {
-  const payItems = selectRecords(appData, 'payItems', scope).filter(
-    (item) => item.isMonthTotal && item.kind === 'otherIncome',
-  );
+function findRemainder(appData, scope) {
+  return selectRecords(appData, 'payItems', scope).find((item) => item.isMonthTotal);
+}
+
+function listLoggedDays(appData, scope) {
+  return listDays(appData, scope).map((day) => ({
+    ...day,
+    payItems: day.payItems.filter((item) => !item.isMonthTotal),
+  }));
+}
+
+/** A total of the current month would absorb the treatments that are still to come. */
+export function listEndedMonths(year, today) {
+  return listMonths(year).filter((month) => month < getMonth(today));
+}
+
+/**
+ * Returns `{ period, incomeYen, withholdingYen, logged }` for each ended month of the year `period`.
+ * The amounts are 0 without a remainder. `logged` is the totals of the month's other records.
+ */
+export function listMonthTotals(appData, { period: year, workplaceId }, today) {
+  return listEndedMonths(year, today).map((period) => {
+    const remainder = findRemainder(appData, { period, workplaceId });
+    const logged = sumDays(appData, listLoggedDays(appData, { period, workplaceId }));
+    return {
+      period,
+      incomeYen: remainder ? logged.incomeYen + remainder.amountYen : 0,
+      withholdingYen: remainder ? logged.withholdingYen + remainder.withholdingYen : 0,
+      logged,
+    };
+  });
+}
+
+function subtractLogged(monthTotal, logged) {
   return {
-    payItems: sortByCreation(payItems),
-    amountYen: sumBy(payItems, (item) => item.amountYen),
-    withholdingYen: sumBy(payItems, (item) => item.withholdingYen),
+    amountYen: Math.max(0, monthTotal.incomeYen - logged.incomeYen),
+    withholdingYen: Math.max(0, monthTotal.withholdingYen - logged.withholdingYen),
   };
 }
 
-/**
- * Returns `{ period, amountYen, withholdingYen, loggedIncomeYen }` for each month of the year
- * `period` that has begun by `today`. `loggedIncomeYen` is the month's income from other records.
- */
-export function listMonthTotals(appData, { period: year, workplaceId }, today) {
-  return listMonths(year)
-    .filter((period) => period <= getMonth(today))
-    .map((period) => {
-      const { amountYen, withholdingYen } = getMonthTotal(appData, { period, workplaceId });
-      const { incomeYen } = calculateTotals(appData, { period, workplaceId });
-      return { period, amountYen, withholdingYen, loggedIncomeYen: incomeYen - amountYen };
-    });
+/** Returns true when the remainder of `monthTotal` would withhold more than it pays. */
+export function hasExcessiveRemainderWithholding(monthTotal, logged) {
+  const { amountYen, withholdingYen } = subtractLogged(monthTotal, logged);
+  return withholdingYen > amountYen;
 }
 
-function saveMonthTotal(appData, draft, context) {
-  const { period, workplaceId, amountYen, withholdingYen, memo } = draft;
-  const stored = getMonthTotal(appData, { period, workplaceId });
-  if (stored.amountYen === amountYen && stored.withholdingYen === withholdingYen) return appData;
-
-  const keptItem = amountYen > 0 ? stored.payItems[0] : undefined;
-  const deletions = stored.payItems
-    .filter((item) => item !== keptItem)
-    .map((before) => ({ before }));
-  const nextAppData = changeRecords(appData, 'payItems', deletions);
-  if (amountYen === 0) return nextAppData;
-
-  const date = listDates(period).at(-1);
-  const item = keptItem ?? { workplaceId, date, kind: 'otherIncome', memo, isMonthTotal: true };
-  return saveDatedEntry(nextAppData, 'payItems', { ...item, amountYen, withholdingYen }, context);
+/** Returns the last date of `month` that was not paid daily, where it would change the amount due. */
+function getRemainderDate(month, days) {
+  const dailyPaidDates = days.filter(isPaidDaily).map((day) => day.date);
+  const dates = listDates(month);
+  return dates.findLast((date) => !dailyPaidDates.includes(date)) ?? dates.at(-1);
 }
 
-/**
- * Replaces the total of each of `months`, `{ period, amountYen, withholdingYen }`. An `amountYen` of
- * 0 removes it. `memo` is for a month that has no total yet.
- */
-export function saveMonthTotals(appData, { workplaceId, months, memo }, context) {
-  let nextAppData = appData;
-  for (const month of months) {
-    nextAppData = saveMonthTotal(nextAppData, { ...month, workplaceId, memo }, context);
-  }
-  return nextAppData;
+function updateRemainder(appData, monthTotal, context) {
+  const { period, workplaceId } = monthTotal;
+  const stored = findRemainder(appData, { period, workplaceId });
+  const days = listLoggedDays(appData, { period, workplaceId });
+  const { amountYen, withholdingYen } = subtractLogged(monthTotal, sumDays(appData, days));
+  if (amountYen === 0) return stored ? deleteDatedEntry(appData, 'payItems', stored.id) : appData;
+
+  const fields = {
+    date: getRemainderDate(period, days),
+    amountYen,
+    withholdingYen: Math.min(withholdingYen, amountYen),
+  };
+  if (Object.keys(fields).every((name) => fields[name] === stored?.[name])) return appData;
+
+  const item = stored ?? { workplaceId, kind: 'otherIncome', memo: '', isMonthTotal: true };
+  return saveDatedEntry(appData, 'payItems', { ...item, ...fields }, context);
+}
+
+/** Makes each month with a total add up to it again. The store calls it after every edit. */
+export function updateRemainders(appData, context) {
+  return (appData.monthTotals ?? []).reduce(
+    (nextAppData, monthTotal) => updateRemainder(nextAppData, monthTotal, context),
+    appData,
+  );
+}
+
+function saveMonthTotal(appData, fields, context) {
+  const monthTotals = (appData.monthTotals ?? []).filter(
+    ({ period, workplaceId }) => period !== fields.period || workplaceId !== fields.workplaceId,
+  );
+  if (fields.incomeYen > 0) monthTotals.push({ id: context.createId(), ...fields });
+  return updateRemainder({ ...appData, monthTotals }, fields, context);
+}
+
+/** Replaces the total of each of `months`, `{ period, incomeYen, withholdingYen }`. ¥0 removes it. */
+export function saveMonthTotals(appData, { workplaceId, months }, context) {
+  return months.reduce(
+    (nextAppData, month) => saveMonthTotal(nextAppData, { workplaceId, ...month }, context),
+    appData,
+  );
 }

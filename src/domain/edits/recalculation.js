@@ -9,6 +9,7 @@ import { arePayTermsEqual, getCurrentPayTerms } from '../pay/payTerms';
 import { getPayTermsForDate } from '../pay/payTermsHistory';
 import { createCourseSnapshot, createOptionSnapshot } from '../pay/snapshots';
 import { compareTakeHome } from '../pay/totals';
+import { updateRemainders } from './monthTotals';
 import { changeHistory, changeTreatmentTerms } from './payTermsChanges';
 
 function selectTreatments(appData, { workplaceId, fromDate }) {
@@ -84,7 +85,7 @@ function listArchivedItems(appData, treatments) {
 export function previewRecalculation(appData, request, context) {
   const { workplaceId, fromDate, shouldUseCurrentPrices } = request;
   const period = getMonth(fromDate);
-  const nextAppData = recalculateFromDate(appData, request, context);
+  const nextAppData = updateRemainders(recalculateFromDate(appData, request, context), context);
   const hasSameTerms = (date) =>
     arePayTermsEqual(
       appData,

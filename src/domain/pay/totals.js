@@ -90,7 +90,7 @@ function addPayment(sums, appData, days) {
   sums.withholdingYen += floorScaledWithholding(scaledWithholding);
 }
 
-function isPaidDaily(day) {
+export function isPaidDaily(day) {
   return day.payTerms?.payCycle === 'daily';
 }
 

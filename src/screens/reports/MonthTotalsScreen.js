@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import Notice from '../../components/common/Notice';
 import FormScreen from '../../components/layout/FormScreen';
-import { monthTotalsFormSchema } from '../../components/tax/monthTotalsFormSchema';
+import { createMonthTotalsFormSchema } from '../../components/tax/monthTotalsFormSchema';
 import MonthTotalsTable from '../../components/tax/MonthTotalsTable';
 import { listMonthTotals } from '../../domain/edits/monthTotals';
 import { useActions, useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
@@ -8,12 +10,10 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { joinCaption, toInputText } from '../../utils/formatText';
 
-const MONTH_TOTAL_MEMO = 'Month before Tedori';
-
-function toFormValues({ period, amountYen, withholdingYen }) {
+function toFormValues({ period, incomeYen, withholdingYen }) {
   return {
     period,
-    amountYen: toInputText(amountYen, 0),
+    incomeYen: toInputText(incomeYen, 0),
     withholdingYen: toInputText(withholdingYen, 0),
   };
 }
@@ -21,14 +21,17 @@ function toFormValues({ period, amountYen, withholdingYen }) {
 /** Takes `{ period, workplaceId }` for a year. */
 export default function MonthTotalsScreen({ navigation, route: { params: scope } }) {
   const workplace = useWorkplace(scope.workplaceId);
-  const months = listMonthTotals(useAppData(), scope, useToday());
+  const appData = useAppData();
+  const today = useToday();
+  // A month that ends while the form is open must not add a row without values.
+  const [months] = useState(() => listMonthTotals(appData, scope, today));
   const { saveMonthTotals } = useActions();
   const { showToast } = useOverlays();
   const screenForm = useScreenForm({
-    getSchema: () => monthTotalsFormSchema,
+    getSchema: () => createMonthTotalsFormSchema(months),
     getDefaultValues: () => ({ months: months.map(toFormValues) }),
     onSave(values) {
-      saveMonthTotals({ workplaceId: workplace.id, months: values.months, memo: MONTH_TOTAL_MEMO });
+      saveMonthTotals({ workplaceId: workplace.id, months: values.months });
       showToast({ message: 'Monthly totals saved', canUndo: true });
       navigation.goBack();
     },
@@ -43,7 +46,7 @@ export default function MonthTotalsScreen({ navigation, route: { params: scope }
       <Notice
         icon="information-circle-outline"
         tone="accent"
-        message="Enter what you earned and did not log here, before tax withheld and salon fees."
+        message="Enter each month’s whole income, before tax withheld and salon fees. What you log in that month, now or later, counts as part of it."
       />
       <MonthTotalsTable months={months} />
     </FormScreen>

@@ -7,7 +7,7 @@ import ReceiptLayout from '../../components/receipt/ReceiptLayout';
 import FilingChecksCard from '../../components/tax/FilingChecksCard';
 import { useOpenMonthTotals } from '../../components/tax/useOpenMonthTotals';
 import { useYearSubtitle } from '../../components/tax/useYearSubtitle';
-import { getYear } from '../../domain/dates';
+import { listEndedMonths } from '../../domain/edits/monthTotals';
 import { buildFileName } from '../../exports/fileName';
 import { buildTaxSummaryHtml } from '../../exports/taxSummaryHtml';
 import { useAppData, useToday } from '../../hooks/useAppStore';
@@ -18,7 +18,7 @@ import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../../presenters/taxSummary
 export default function TaxSummaryScreen({ navigation, route }) {
   const year = route.params.period;
   const appData = useAppData();
-  const hasYearBegun = year <= getYear(useToday());
+  const hasEndedMonth = listEndedMonths(year, useToday()).length > 0;
   const yearSubtitle = useYearSubtitle(year);
   const openMonthTotals = useOpenMonthTotals(year);
   const { figures, netIncome, sections } = buildTaxSummary(appData, year);
@@ -61,7 +61,7 @@ export default function TaxSummaryScreen({ navigation, route }) {
         />
       }
     >
-      {hasYearBegun && (
+      {hasEndedMonth && (
         <ListCard>
           <ListRow
             icon="calendar-outline"

@@ -1,101 +1,166 @@
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
-import { listMonthTotals, saveMonthTotals } from '../../../src/domain/edits/monthTotals';
-import { savePayItem } from '../../../src/domain/edits/payItems';
-import { appendWorkplace, buildAppData, createContext, getScope, getTotals } from '../../builders';
+import {
+  listMonthTotals,
+  saveMonthTotals,
+  updateRemainders,
+} from '../../../src/domain/edits/monthTotals';
+import { deletePayItem } from '../../../src/domain/edits/payItems';
+import { previewRecalculation } from '../../../src/domain/edits/recalculation';
+import { deleteWorkplace } from '../../../src/domain/edits/workplaces';
+import { checkPayout } from '../../../src/domain/reports/payoutCheck';
+import {
+  appendRecords,
+  appendWorkplace,
+  buildAppData,
+  changePaySettings,
+  createContext,
+  getScope,
+  getTotals,
+} from '../../builders';
 
-const FEBRUARY = { period: '2026-02', amountYen: 300000, withholdingYen: 30630 };
+const AMOUNTS = { incomeYen: 300000, withholdingYen: 30630 };
+const TREATMENT = { date: '2026-02-20' };
 
-function saveMonths(appData, months, workplaceId = appData.meta.activeWorkplaceId) {
-  return saveMonthTotals(appData, { workplaceId, months, memo: 'Total' }, createContext());
+function saveFebruary(appData, amounts = AMOUNTS, workplaceId = appData.meta.activeWorkplaceId) {
+  const months = [{ period: '2026-02', ...amounts }];
+  return saveMonthTotals(appData, { workplaceId, months }, createContext());
 }
 
-function getFebruary(appData) {
-  return listMonthTotals(appData, getScope(appData, '2026'), '2026-10-23')[1];
+function listMonths(appData, today = '2026-10-23') {
+  return listMonthTotals(appData, getScope(appData, '2026'), today);
 }
 
-function editFirstPayItem(appData, fields) {
-  return savePayItem(appData, { ...appData.payItems[0], ...fields }, createContext());
+function logRecords(appData, records) {
+  return updateRemainders(appendRecords(appData, records), createContext());
 }
 
-test('stores a total as other pay on the last day of its month', () => {
-  expect(saveMonths(buildAppData(), [FEBRUARY]).payItems).toMatchObject([
-    { date: '2026-02-28', kind: 'otherIncome', amountYen: 300000, withholdingYen: 30630 },
-  ]);
+test('lists only the months that have ended', () => {
+  expect(listMonths(buildAppData(), '2026-02-28')).toMatchObject([{ period: '2026-01' }]);
 });
 
-test('lists only the months that have begun', () => {
-  const appData = buildAppData();
-  const months = listMonthTotals(appData, getScope(appData, '2026'), '2026-02-01');
-  expect(months.map((month) => month.period)).toEqual(['2026-01', '2026-02']);
-});
+describe('a total of a month without records', () => {
+  const appData = saveFebruary(buildAppData({ workplace: { withholdingOn: true } }));
 
-describe('with a stored total', () => {
-  const appData = saveMonths(buildAppData(), [FEBRUARY]);
-
-  test('saving the same amounts changes nothing', () => {
-    expect(saveMonths(appData, [FEBRUARY])).toEqual(appData);
-  });
-
-  test('saving other amounts replaces it', () => {
-    expect(saveMonths(appData, [{ ...FEBRUARY, amountYen: 280000 }]).payItems).toMatchObject([
-      { amountYen: 280000 },
+  test('is other pay on the last day of the month', () => {
+    expect(appData.payItems).toMatchObject([
+      { date: '2026-02-28', kind: 'otherIncome', amountYen: 300000, withholdingYen: 30630 },
     ]);
   });
 
-  test('saving 0 removes it', () => {
-    expect(
-      saveMonths(appData, [{ ...FEBRUARY, amountYen: 0, withholdingYen: 0 }]).payItems,
-    ).toEqual([]);
+  test('is replaced by other amounts', () => {
+    expect(saveFebruary(appData, { incomeYen: 280000, withholdingYen: 0 })).toMatchObject({
+      monthTotals: [{ incomeYen: 280000 }],
+      payItems: [{ amountYen: 280000 }],
+    });
   });
 
-  test('a correction keeps a memo that was edited since', () => {
-    const editedAppData = editFirstPayItem(appData, { memo: '支払調書より' });
-    expect(saveMonths(editedAppData, [{ ...FEBRUARY, amountYen: 280000 }]).payItems).toMatchObject([
-      { amountYen: 280000, memo: '支払調書より' },
-    ]);
+  test('is removed by an income of 0', () => {
+    expect(saveFebruary(appData, { incomeYen: 0, withholdingYen: 0 })).toMatchObject({
+      monthTotals: [],
+      payItems: [],
+    });
   });
 
-  test('a total at another workplace leaves it alone', () => {
+  test('stays when another workplace gets one', () => {
     const twoWorkplaces = appendWorkplace(appData);
-    const nextAppData = saveMonths(
-      twoWorkplaces,
-      [{ ...FEBRUARY, amountYen: 50000 }],
-      twoWorkplaces.workplaces[1].id,
-    );
-    expect(getFebruary(nextAppData)).toMatchObject(FEBRUARY);
+
+    const nextAppData = saveFebruary(twoWorkplaces, AMOUNTS, twoWorkplaces.workplaces[1].id);
+
+    expect(nextAppData.monthTotals).toHaveLength(2);
   });
 
-  test('it is still a total after a backup is restored', () => {
-    expect(getFebruary(parseBackup(serializeBackup(appData)))).toMatchObject(FEBRUARY);
+  test('is deleted with its workplace', () => {
+    const nextAppData = deleteWorkplace(appendWorkplace(appData), appData.meta.activeWorkplaceId);
+
+    expect(updateRemainders(nextAppData, createContext()).payItems).toEqual([]);
+  });
+
+  test('needs no update after an edit in another month', () => {
+    const nextAppData = appendRecords(appData, { treatments: [{}] });
+
+    expect(updateRemainders(nextAppData, createContext())).toBe(nextAppData);
+  });
+
+  test('includes a treatment that is logged later', () => {
+    const nextAppData = logRecords(appData, { treatments: [TREATMENT] });
+
+    expect(getTotals(nextAppData, '2026-02')).toMatchObject(AMOUNTS);
+  });
+
+  test('includes a treatment that is logged after a restore', () => {
+    const restoredAppData = parseBackup(serializeBackup(appData));
+
+    const nextAppData = logRecords(restoredAppData, { treatments: [TREATMENT] });
+
+    expect(getTotals(nextAppData, '2026-02')).toMatchObject(AMOUNTS);
+  });
+
+  test('leaves a remainder that withholds at most its amount', () => {
+    const nextAppData = logRecords(appData, {
+      payItems: [{ date: '2026-02-10', amountYen: 299000 }],
+    });
+
+    expect(nextAppData.payItems[0]).toMatchObject({ amountYen: 1000, withholdingYen: 1000 });
+  });
+
+  describe('after more than the total is logged', () => {
+    const exceededAppData = logRecords(appData, {
+      payItems: [{ date: '2026-02-10', amountYen: 500000 }],
+    });
+
+    test('adds nothing', () => {
+      expect(getTotals(exceededAppData, '2026-02').incomeYen).toBe(500000);
+    });
+
+    test('returns when that record is deleted', () => {
+      const nextAppData = deletePayItem(exceededAppData, exceededAppData.payItems[0].id);
+
+      expect(getTotals(updateRemainders(nextAppData, createContext()), '2026-02')).toMatchObject(
+        AMOUNTS,
+      );
+    });
   });
 });
 
-describe('with a bonus on the last day of the month', () => {
-  const bonus = { date: '2026-02-28', amountYen: 10000, memo: 'Total' };
-  const appData = saveMonths(buildAppData({ payItems: [bonus] }), [FEBRUARY]);
+describe('a total of a month with a treatment', () => {
+  const appData = saveFebruary(
+    buildAppData({ workplace: { withholdingOn: true }, treatments: [TREATMENT] }),
+  );
 
-  test('the bonus is listed as logged income', () => {
-    expect(getFebruary(appData)).toEqual({ ...FEBRUARY, loggedIncomeYen: 10000 });
+  test('adds only what was not logged', () => {
+    expect(appData.payItems).toMatchObject([{ amountYen: 295000, withholdingYen: 30120 }]);
   });
 
-  test('removing the total keeps the bonus', () => {
-    expect(
-      saveMonths(appData, [{ ...FEBRUARY, amountYen: 0, withholdingYen: 0 }]).payItems,
-    ).toMatchObject([bonus]);
+  test('is listed whole, with its logged part', () => {
+    expect(listMonths(appData)[1]).toMatchObject({
+      ...AMOUNTS,
+      logged: { incomeYen: 5000, withholdingYen: 510 },
+    });
+  });
+
+  test('keeps its take-home in the preview of a recalculation', () => {
+    const request = {
+      workplaceId: appData.meta.activeWorkplaceId,
+      fromDate: '2026-02-01',
+      shouldUseCurrentRates: true,
+    };
+    const nextAppData = changePaySettings(appData, { rateFreePct: 80 });
+
+    expect(previewRecalculation(nextAppData, request, createContext())).toMatchObject({
+      beforeYen: 269370,
+      afterYen: 269370,
+    });
   });
 });
 
-describe('after a total was moved into a month that has one', () => {
-  const january = { period: '2026-01', amountYen: 1000, withholdingYen: 0 };
-  const appData = editFirstPayItem(saveMonths(buildAppData(), [january, FEBRUARY]), {
-    date: '2026-02-01',
-  });
+test('a total leaves the payout of a daily-paid last day settled', () => {
+  const appData = saveFebruary(
+    buildAppData({
+      workplace: { payCycle: 'daily' },
+      treatments: [{ date: '2026-02-28' }],
+      payouts: [{ period: '2026-02-28', receivedYen: 5000 }],
+    }),
+  );
 
-  test('the month lists their sum', () => {
-    expect(getFebruary(appData).amountYen).toBe(301000);
-  });
-
-  test('a correction replaces both', () => {
-    expect(getTotals(saveMonths(appData, [FEBRUARY]), '2026-02').incomeYen).toBe(300000);
-  });
+  expect(checkPayout(appData, getScope(appData, '2026-02-28')).differenceYen).toBe(0);
 });
