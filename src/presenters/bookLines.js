@@ -42,7 +42,7 @@ function describeIncome({ isWorkedDay, payItems }) {
   return {
     subject: joinDescription(
       isWorkedDay && '施術報酬',
-      payItems.some((item) => item.isMonthTotal) && '報酬の月間合計',
+      payItems.some((item) => item.isMonthTotal) && '報酬の月間合計（個別記帳分を除く）',
       otherPayItems.length > 0 && 'その他の報酬',
     ),
     memo: joinDescription(...otherPayItems.map((item) => item.memo)),

@@ -20,7 +20,7 @@ test('a day with other pay has its memo', () => {
   ]);
 });
 
-test('a month total says that it is one', () => {
+test('the remainder of a month total says what it is', () => {
   const appData = buildAppData();
   const request = {
     workplaceId: appData.meta.activeWorkplaceId,
@@ -28,7 +28,7 @@ test('a month total says that it is one', () => {
   };
   const nextAppData = saveMonthTotals(appData, request, createContext());
   expect(listBookLines(nextAppData, { year: '2026', format: 'book' })).toMatchObject([
-    { subject: '報酬の月間合計', memo: '' },
+    { subject: '報酬の月間合計（個別記帳分を除く）', memo: '' },
   ]);
 });
 

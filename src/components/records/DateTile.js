@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -6,7 +7,7 @@ import AppText from '../common/AppText';
 import WorkplaceMarker from '../workplace/WorkplaceMarker';
 
 /** An entry's day, or its month when it has no day, above the marker of an optional `workplace`. */
-export default function DateTile({ entry, workplace }) {
+function DateTile({ entry, workplace }) {
   const { tw } = useTheme();
   return (
     <View style={tw`min-h-11 w-11 items-center justify-center rounded-field bg-tintLight py-1`}>
@@ -17,3 +18,5 @@ export default function DateTile({ entry, workplace }) {
     </View>
   );
 }
+
+export default memo(DateTile);

@@ -3,7 +3,7 @@ import { sortByCreation } from '../document/datedRecords';
 import { calculateBusinessAmount } from '../pay/businessUse';
 import { isWorkedDay, listDays } from '../pay/days';
 import { sumDays } from '../pay/totals';
-import { listMonthScopes, SALON_FEE_CATEGORY } from './taxFigures';
+import { listWorkplaceMonths, SALON_FEE_CATEGORY } from './taxFigures';
 
 /**
  * Returns `{ day, incomeYen, withholdingYen, dayFeeYen }` for the `days` of one workplace and month.
@@ -71,7 +71,7 @@ function listDayEntries({ day, incomeYen, withholdingYen, dayFeeYen }) {
  * - 'expense', the part of one that was used for work, has `category` and `expense`.
  */
 export function buildJournal(appData, year) {
-  const dayAmounts = concatBy(listMonthScopes(appData, year), (scope) =>
+  const dayAmounts = concatBy(listWorkplaceMonths(appData, year), (scope) =>
     calculateDayAmounts(appData, listDays(appData, scope)),
   );
   return concatBy(

@@ -41,7 +41,7 @@ function sumFigures(totalsList) {
 }
 
 /** Returns a scope for each workplace and each month of `year`. */
-export function listMonthScopes(appData, year) {
+export function listWorkplaceMonths(appData, year) {
   return listWorkplaces(appData).flatMap(({ id: workplaceId }) =>
     listMonths(year).map((period) => ({ period, workplaceId })),
   );
@@ -52,7 +52,7 @@ export function listMonthScopes(appData, year) {
  * the year, for each of its `months`, and for each of its `payers`, the workplaces with income.
  */
 export function calculateTaxFigures(appData, year) {
-  const totalsList = listMonthScopes(appData, year).map((scope) => ({
+  const totalsList = listWorkplaceMonths(appData, year).map((scope) => ({
     ...scope,
     ...calculateTotals(appData, scope),
   }));

@@ -1,13 +1,11 @@
 import { getYear, offsetPeriod } from '../dates';
-import { listRecordMonths } from '../document/datedRecords';
+import { listMonthsWithRecords } from './recordEntries';
 
 /** The last day (MM-DD) for filing the previous year's return. */
 const FILING_DEADLINE = '03-15';
 
 function listRecordYears(appData) {
-  return ['treatments', 'expenses', 'payItems']
-    .flatMap((collectionName) => listRecordMonths(appData, collectionName))
-    .map(getYear);
+  return listMonthsWithRecords(appData).map(getYear);
 }
 
 /** Returns this year, last year and every year with records, latest first. */

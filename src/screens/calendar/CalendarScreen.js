@@ -35,11 +35,11 @@ export default function CalendarScreen() {
         onMonthChange={selectMonth}
       />
       <DueRecurrencesCard />
+      <FilingSeasonCard />
       {calendarMonth.totals.treatmentCount === 0 && (
         <EmptyCard message="No treatments yet — tap a day to add one." />
       )}
       <MonthCards month={month} workplaceId={workplaceId} today={today} />
-      <FilingSeasonCard />
     </Screen>
   );
 }

@@ -10,6 +10,14 @@ describe('listTaxYears', () => {
     const appData = buildAppData({ treatments: [{}], expenses: [{ date: '2023-05-01' }] });
     expect(listTaxYears(appData, '2026-10-23')).toEqual(['2026', '2025', '2023']);
   });
+
+  test('adds a year whose only income is a guarantee', () => {
+    const appData = buildAppData({
+      workplace: { dailyGuaranteeYen: 5000 },
+      attendances: [{ date: '2024-12-30' }],
+    });
+    expect(listTaxYears(appData, '2026-10-23')).toEqual(['2026', '2025', '2024']);
+  });
 });
 
 describe('findYearToFile', () => {

@@ -101,6 +101,7 @@ describe('CP932', () => {
     ['割引\u22125', '割引\uff0d5'],
     ['\u00a5500', '\uffe5500'],
     ['A\u2014B\u00b7C', 'A\u2015B\u30fbC'],
+    ['カ\u3099ーゼ \ufa19田', 'ガーゼ \ufa19田'],
     ['オイル🌿', 'オイル?'],
   ])('writes %j as %j', (memo, expectedText) => {
     expect(readDescription(memo, 'yayoi')).toBe(expectedText);
