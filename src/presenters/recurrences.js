@@ -1,19 +1,24 @@
 import { PAY_ITEM_KIND_ICONS } from '../constants/icons';
+import { isUnrepeated } from '../domain/edits/recurrences';
 import { DEFAULT_BUSINESS_USE_PCT } from '../domain/pay/businessUse';
 import { getNextOccurrenceDate } from '../domain/reports/dueOccurrences';
-import { formatDateWithYear, formatDayAndMonth } from '../utils/formatDate';
+import { formatDateWithYear, formatDayAndMonth, formatLongDate } from '../utils/formatDate';
 import { formatInteger, formatQuantity, joinCaption } from '../utils/formatText';
 import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';
 import { PAY_ITEM_KIND_LABELS } from './labels';
 
 export const RECURRENCE_LABEL = 'Every month';
 
+function getEntryTitle({ kind, category }) {
+  return kind ? PAY_ITEM_KIND_LABELS[kind] : EXPENSE_CATEGORY_DETAILS[category].label;
+}
+
 /** Returns `{ title, icon, tone, caption, signedAmountYen }` for a recurrence's entry or an occurrence. */
 export function describeEntry(entry, formatYen) {
   const { category, kind, amountYen, withholdingYen, businessUsePct } = entry;
   const isIncome = kind === 'otherIncome';
   return {
-    title: kind ? PAY_ITEM_KIND_LABELS[kind] : EXPENSE_CATEGORY_DETAILS[category].label,
+    title: getEntryTitle(entry),
     icon: kind ? PAY_ITEM_KIND_ICONS[kind] : EXPENSE_CATEGORY_DETAILS[category].icon,
     tone: isIncome ? 'accent' : 'warning',
     caption: joinCaption(
@@ -29,8 +34,29 @@ export function formatNextOccurrence(recurrence) {
   return `Next on ${formatDateWithYear(getNextOccurrenceDate(recurrence))}`;
 }
 
+/** Says what saving a record with these form values does to its `recurrence`, which may be undefined. */
+export function describeRecurrenceChoice(recurrence, { isRecurring, date }) {
+  if (!isRecurring) {
+    return recurrence
+      ? 'Saving stops the repeat. What it added stays.'
+      : 'For an amount that repeats.';
+  }
+  const schedule = recurrence && !isUnrepeated(recurrence) ? recurrence : { startDate: date };
+  return `${formatNextOccurrence(schedule)}. The calendar asks before it adds one.`;
+}
+
+/** Names an expense or a pay item, and what deleting it does to its `recurrence`, if it has one. */
+export function describeEntryDeletion(record, recurrence) {
+  const recordText = `${getEntryTitle(record)} on ${formatLongDate(record.date)}.`;
+  if (!recurrence) return recordText;
+  const recurrenceText = isUnrepeated(recurrence)
+    ? 'Its monthly repeat stops too.'
+    : 'It still repeats every month.';
+  return `${recordText} ${recurrenceText}`;
+}
+
 export function formatDuplicateWarning({ duplicateDate }) {
-  return `Will be skipped: the same as one on ${formatDayAndMonth(duplicateDate)}`;
+  return `Will be skipped: looks like the one on ${formatDayAndMonth(duplicateDate)}`;
 }
 
 /** Returns the `{ caption, buttonLabel, resultMessage }` for a result of findDueOccurrences. */

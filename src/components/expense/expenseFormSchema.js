@@ -10,6 +10,7 @@ import {
   payeeInput,
   positiveYenInput,
 } from '../forms/inputSchemas';
+import { RECURRENCE_INPUTS } from '../recurrence/recurrenceFormSchema';
 
 export const expenseAmountsSchema = z.object({
   amountYen: positiveYenInput,
@@ -24,6 +25,6 @@ export function createExpenseFormSchema({ now, storedDate }) {
     category: z.enum(EXPENSE_CATEGORIES),
     payee: payeeInput,
     memo: noteInput,
-    isRecurring: z.boolean(),
+    ...RECURRENCE_INPUTS,
   });
 }

@@ -8,6 +8,7 @@ import {
   positiveYenInput,
   yenOrZeroInput,
 } from '../forms/inputSchemas';
+import { RECURRENCE_INPUTS } from '../recurrence/recurrenceFormSchema';
 
 /** Returns the schema of `fields` and `amountYen`. Other pay also has `withholdingYen`. */
 export function createAmountsSchema(kind, fields) {
@@ -27,6 +28,6 @@ export function createPayItemFormSchema({ kind, now, storedDate }) {
     date: createRecordDateInput({ now, storedDate }),
     kind: z.enum(PAY_ITEM_KINDS),
     memo: noteInput,
-    isRecurring: z.boolean(),
+    ...RECURRENCE_INPUTS,
   });
 }

@@ -3,7 +3,7 @@
 import { findById, updateById } from '../../utils/arrays';
 import { getDayOfMonth, getMonth, listDates } from '../dates';
 import { RECURRING_ENTRY_SCHEMAS } from '../document/schemas/recurrenceSchema';
-import { saveDatedEntry } from './datedEntries';
+import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
 export function listRecurrences(appData) {
   return appData.recurrences ?? [];
@@ -20,12 +20,7 @@ export function getOccurrenceDate({ startDate }, month) {
   return dates[getDayOfMonth(startDate) - 1] ?? dates.at(-1);
 }
 
-/** Returns true when `record` is of the last resolved month, so that later months follow its edits. */
-export function isLatestOccurrence(recurrence, record) {
-  return recurrence.resolvedMonths.every((month) => month <= getMonth(record.date));
-}
-
-/** Returns true until a month after the first is resolved. Until then, `startDate` follows its record. */
+/** Returns true until a second month is resolved. Until then it is edited and deleted with its record. */
 export function isUnrepeated(recurrence) {
   return recurrence.resolvedMonths.length === 1;
 }
@@ -62,10 +57,11 @@ function startRecurrence(appData, collectionName, fields, context) {
 }
 
 /**
- * Like saveDatedEntry. `isRecurring` starts or deletes the record's recurrence; if it is undefined,
- * the record repeats as before.
+ * Saves `fields` like saveDatedEntry. `isRecurring` starts or deletes the record's recurrence; if it is
+ * undefined, the record repeats as before. With `shouldUpdateRecurrence`, later months take `fields` too.
  */
-export function saveRepeatableEntry(appData, collectionName, { isRecurring, ...fields }, context) {
+export function saveRepeatableEntry(appData, collectionName, draft, context) {
+  const { isRecurring, shouldUpdateRecurrence, fields } = draft;
   const stored = fields.id ? findById(appData[collectionName], fields.id) : undefined;
   const recurrenceId = stored?.recurrenceId;
   const recurrence = findRecurrence(appData, recurrenceId);
@@ -76,13 +72,22 @@ export function saveRepeatableEntry(appData, collectionName, { isRecurring, ...f
   const nextAppData = saveDatedEntry(appData, collectionName, fields, context);
   if (!recurrence) return nextAppData;
   if (isRecurring === false) return deleteRecurrence(nextAppData, recurrenceId);
-  if (!isLatestOccurrence(recurrence, stored)) return nextAppData;
+  if (!shouldUpdateRecurrence && !isUnrepeated(recurrence)) return nextAppData;
 
   const { date } = fields;
   return updateRecurrence(nextAppData, recurrenceId, {
     ...pickRepeatedFields(collectionName, fields),
     ...(isUnrepeated(recurrence) && { startDate: date, resolvedMonths: [getMonth(date)] }),
   });
+}
+
+/** Like deleteDatedEntry. It also deletes the record's recurrence if that is unrepeated. */
+export function deleteRepeatableEntry(appData, collectionName, id) {
+  const recurrence = findRecurrence(appData, findById(appData[collectionName], id)?.recurrenceId);
+  const nextAppData = deleteDatedEntry(appData, collectionName, id);
+  return recurrence && isUnrepeated(recurrence)
+    ? deleteRecurrence(nextAppData, recurrence.id)
+    : nextAppData;
 }
 
 export function getEntryCollectionName(entry) {

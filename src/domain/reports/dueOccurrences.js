@@ -6,6 +6,9 @@ import { getEntryCollectionName, getOccurrenceDate, listRecurrences } from '../e
 /** Limits what one tap adds to a readable list. The rest are listed once these are resolved. */
 const MAX_LISTED_COUNT = 12;
 
+/** How far one month's amount of a bill may be from the repeated amount, as a fraction of it. */
+const AMOUNT_TOLERANCE = 0.25;
+
 function listUnresolvedMonths({ startDate, resolvedMonths }, today) {
   const startYear = Number(getYear(startDate));
   const years = createRange(startYear, Number(getYear(today)) - startYear + 1);
@@ -26,6 +29,15 @@ function listRecurrenceOccurrences(recurrence, today) {
     .filter((occurrence) => occurrence.date <= today);
 }
 
+/** Bills vary, so one that was logged by hand with the same payee or memo may have another amount. */
+function hasSimilarAmount(occurrence, other) {
+  const hasSameText = ['payee', 'memo'].some(
+    (name) => other[name] && other[name] === occurrence[name],
+  );
+  const tolerance = hasSameText && !other.recurrenceId ? AMOUNT_TOLERANCE : 0;
+  return Math.abs(other.amountYen - occurrence.amountYen) <= occurrence.amountYen * tolerance;
+}
+
 /** `other` is a record or an occurrence. A payee or a memo tells them apart only if both have one. */
 function isDuplicate(occurrence, other) {
   const isEqual = (name) => occurrence[name] === other[name];
@@ -33,7 +45,8 @@ function isDuplicate(occurrence, other) {
   return (
     other.recurrenceId !== occurrence.recurrenceId &&
     getMonth(other.date) === occurrence.month &&
-    ['workplaceId', 'category', 'kind', 'amountYen'].every(isEqual) &&
+    ['workplaceId', 'category', 'kind'].every(isEqual) &&
+    hasSimilarAmount(occurrence, other) &&
     ['payee', 'memo'].every(isEqualOrBlank)
   );
 }

@@ -6,15 +6,15 @@ import DateField from '../../components/forms/DateField';
 import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
-import RecurrenceField from '../../components/recurrence/RecurrenceField';
+import RecurrenceFields from '../../components/recurrence/RecurrenceFields';
+import { toRecurrenceValues } from '../../components/recurrence/recurrenceFormSchema';
 import { findRecurrence } from '../../domain/edits/recurrences';
 import { DEFAULT_BUSINESS_USE_PCT } from '../../domain/pay/businessUse';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
-import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
-import { formatLongDate } from '../../utils/formatDate';
+import { describeEntryDeletion } from '../../presenters/recurrences';
 import { toInputText } from '../../utils/formatText';
 
 function toFormValues({ amountYen, businessUsePct, ...fields }) {
@@ -31,7 +31,7 @@ function toFormValues({ amountYen, businessUsePct, ...fields }) {
 /** Takes `{ expenseId }` to edit, or `{ workplaceId, date }` to add. */
 export default function ExpenseFormScreen({ route }) {
   const storedExpense = useInitialRecord('expenses', route.params.expenseId);
-  const isRecurring = Boolean(findRecurrence(useAppData(), storedExpense?.recurrenceId));
+  const recurrence = findRecurrence(useAppData(), storedExpense?.recurrenceId);
   const { clock } = useServices();
   const { saveExpense, deleteExpense } = useActions();
   const { showToast } = useOverlays();
@@ -41,12 +41,12 @@ export default function ExpenseFormScreen({ route }) {
     showToast({ message: 'Expense saved', amountYen: draft.amountYen });
   }
 
-  function createDeletion({ id, category, date }) {
+  function createDeletion(expense) {
     return {
       noun: 'expense',
-      message: `${EXPENSE_CATEGORY_DETAILS[category].label} on ${formatLongDate(date)}.`,
+      message: describeEntryDeletion(expense, recurrence),
       onConfirm() {
-        deleteExpense(id);
+        deleteExpense(expense.id);
         showToast({ message: 'Expense deleted', canUndo: true });
       },
     };
@@ -58,7 +58,10 @@ export default function ExpenseFormScreen({ route }) {
       getSchema={() =>
         createExpenseFormSchema({ now: clock.getNow(), storedDate: storedExpense?.date })
       }
-      getDefaultValues={() => ({ ...toFormValues(storedExpense ?? route.params), isRecurring })}
+      getDefaultValues={() => ({
+        ...toFormValues(storedExpense ?? route.params),
+        ...toRecurrenceValues(recurrence),
+      })}
       deletion={storedExpense && createDeletion(storedExpense)}
       onSave={saveDraft}
     >
@@ -69,7 +72,7 @@ export default function ExpenseFormScreen({ route }) {
       <PayeeField />
       <TextField name="memo" label="Memo" placeholder="Optional" />
       <BusinessUseField />
-      <RecurrenceField storedRecord={storedExpense} />
+      <RecurrenceFields recurrence={recurrence} />
     </RecordForm>
   );
 }

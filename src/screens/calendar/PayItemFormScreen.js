@@ -5,7 +5,8 @@ import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
 import { createPayItemFormSchema } from '../../components/payItem/payItemFormSchema';
 import WithholdingField from '../../components/payItem/WithholdingField';
-import RecurrenceField from '../../components/recurrence/RecurrenceField';
+import RecurrenceFields from '../../components/recurrence/RecurrenceFields';
+import { toRecurrenceValues } from '../../components/recurrence/recurrenceFormSchema';
 import { PAY_ITEM_KINDS } from '../../domain/document/enums';
 import { findRecurrence } from '../../domain/edits/recurrences';
 import { useActions, useAppData } from '../../hooks/useAppStore';
@@ -13,7 +14,7 @@ import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { PAY_ITEM_KIND_LABELS } from '../../presenters/labels';
-import { formatLongDate } from '../../utils/formatDate';
+import { describeEntryDeletion } from '../../presenters/recurrences';
 import { toInputText } from '../../utils/formatText';
 
 const KIND_CAPTIONS = {
@@ -37,10 +38,10 @@ function toFormValues({ kind = 'otherIncome', memo = '', amountYen, withholdingY
   };
 }
 
-/** Takes `{ payItemId }` to edit, or `{ workplaceId, date }` and an optional `kind` to add. */
+/** Takes `{ payItemId }` to edit, or `{ workplaceId, date }` to add. */
 export default function PayItemFormScreen({ route }) {
   const storedPayItem = useInitialRecord('payItems', route.params.payItemId);
-  const isRecurring = Boolean(findRecurrence(useAppData(), storedPayItem?.recurrenceId));
+  const recurrence = findRecurrence(useAppData(), storedPayItem?.recurrenceId);
   const { clock } = useServices();
   const { savePayItem, deletePayItem } = useActions();
   const { showToast } = useOverlays();
@@ -50,13 +51,13 @@ export default function PayItemFormScreen({ route }) {
     showToast({ message: `${PAY_ITEM_KIND_LABELS[draft.kind]} saved`, amountYen: draft.amountYen });
   }
 
-  function createDeletion({ id, kind, date }) {
-    const label = PAY_ITEM_KIND_LABELS[kind];
+  function createDeletion(payItem) {
+    const label = PAY_ITEM_KIND_LABELS[payItem.kind];
     return {
       noun: label.toLowerCase(),
-      message: `${label} on ${formatLongDate(date)}.`,
+      message: describeEntryDeletion(payItem, recurrence),
       onConfirm() {
-        deletePayItem(id);
+        deletePayItem(payItem.id);
         showToast({ message: `${label} deleted`, canUndo: true });
       },
     };
@@ -68,7 +69,10 @@ export default function PayItemFormScreen({ route }) {
       getSchema={({ kind }) =>
         createPayItemFormSchema({ kind, now: clock.getNow(), storedDate: storedPayItem?.date })
       }
-      getDefaultValues={() => ({ ...toFormValues(storedPayItem ?? route.params), isRecurring })}
+      getDefaultValues={() => ({
+        ...toFormValues(storedPayItem ?? route.params),
+        ...toRecurrenceValues(recurrence),
+      })}
       deletion={storedPayItem && createDeletion(storedPayItem)}
       onSave={saveDraft}
     >
@@ -78,7 +82,7 @@ export default function PayItemFormScreen({ route }) {
       <DateField />
       {!storedPayItem && <YesterdayPrompt />}
       <TextField name="memo" label="Memo" placeholder="Optional" />
-      <RecurrenceField storedRecord={storedPayItem} />
+      <RecurrenceFields recurrence={recurrence} />
     </RecordForm>
   );
 }

@@ -93,16 +93,29 @@ describe('a record of a recurrence', () => {
     expect(listDueValues(appData, 'date')).toEqual(['2026-10-05']);
   });
 
-  test('passes its edits to later months when it is the latest', () => {
-    const appData = editExpense(withSeptember, 1, { businessUsePct: 50 });
+  test('passes its edits to later months with shouldUpdateRecurrence', () => {
+    const appData = editExpense(withSeptember, 1, {
+      businessUsePct: 50,
+      shouldUpdateRecurrence: true,
+    });
 
     expect(listDueValues(appData, 'businessUsePct')).toEqual([50]);
   });
 
-  test('changes alone when it is not the latest', () => {
-    const appData = editExpense(withSeptember, 0, { businessUsePct: 50 });
+  test('changes alone without shouldUpdateRecurrence', () => {
+    const appData = editExpense(withSeptember, 1, { businessUsePct: 50 });
 
     expect(listDueValues(appData, 'businessUsePct')).toEqual([40]);
+  });
+
+  test('passes its edits to later months while it is the only one', () => {
+    const appData = editExpense(withAugust, 0, { amountYen: 9100 });
+
+    expect(listDueValues(appData, 'amountYen')).toEqual([9100, 9100]);
+  });
+
+  test('is deleted together with the recurrence while it is the only one', () => {
+    expect(deleteExpense(withAugust, withAugust.expenses[0].id).recurrences).toEqual([]);
   });
 
   test('moves the start with its date while it is the only one', () => {

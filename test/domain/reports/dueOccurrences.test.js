@@ -59,6 +59,7 @@ describe('duplicateDate', () => {
   test.each([
     ['an equal record', {}],
     ['an equal record without a memo', { memo: '' }],
+    ['a record with its memo and a similar amount', { amountYen: RENT.amountYen + 230 }],
     ['an equal recurrence', { date: '2026-09-01', isRecurring: true }],
   ])('is the date of %s in that month', (_description, fields) => {
     expect(findLastDuplicateDate(fields)).toBe('2026-10-01');
@@ -66,6 +67,7 @@ describe('duplicateDate', () => {
 
   test.each([
     ['amount', { amountYen: 5000 }],
+    ['amount and no memo', { amountYen: RENT.amountYen + 230, memo: '' }],
     ['category', { category: 'fees' }],
     ['memo', { memo: '305号室' }],
     ['month', { date: '2026-09-30' }],

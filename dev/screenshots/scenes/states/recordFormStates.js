@@ -71,6 +71,9 @@ export const RECORD_FORM_STATE_SCENES = {
   'repeat-correction': createTemplateScene(DUE_RECURRENCES, (page) =>
     pressButtons(page, /^Other pay, 20 Oct/),
   ),
+  'repeat-record': createTemplateScene(DUE_RECURRENCES, (page) =>
+    pressButtons(page, 'Add 2 records', /^Tuesday 20 October/, /^Other pay, /),
+  ),
   'repeats-empty': createTemplateScene({ expenses: [{ isRecurring: true }] }, (page) =>
     openFromTab(page, 'Settings', /^Every month,/, 'Stop Transport'),
   ),
