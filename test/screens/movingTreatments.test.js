@@ -49,6 +49,18 @@ test('says so when an option is dropped', async () => {
   expectText('This workplace has another menu. Check the course and options.');
 });
 
+describe('a course whose name is unique on both menus, with other minutes', () => {
+  beforeEach(() => moveTreatmentTo({ ...MENU, courses: [{}, { name: 'Long 120', minutes: 130 }] }));
+
+  test('is kept', () => {
+    expect(getRadio(/^Long 120/)).toBeChecked();
+  });
+
+  test('is pointed out', () => {
+    expectText('This workplace has another menu. Check the course and options.');
+  });
+});
+
 describe('a 90-minute アロマ', () => {
   const SHORT_AROMA = { name: 'アロマ', minutes: 60, priceYen: 10000 };
   const LONG_AROMA = { name: 'アロマ', minutes: 90, priceYen: 16000 };

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
-import { getSelectableMenu, matchMenuChoices } from '../../domain/edits/menu';
+import { getSelectableMenu } from '../../domain/edits/menu';
+import { matchMenuChoices } from '../../domain/edits/menuMatching';
 import { suggestCourseAndCustomer } from '../../domain/reports/treatmentSuggestions';
 import { useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -28,7 +29,7 @@ export function useWorkplaceMove(storedTreatment) {
       getSelectableMenu(appData, workplaceId, storedTreatment),
       choices,
     );
-    if (matches.courseId && matches.optionIds.length === choices.optionIds.length) return matches;
+    if (matches.isExact) return matches;
     if (isSuggestion) return suggestChoices(workplaceId);
 
     showToast({

@@ -34,26 +34,6 @@ export function getSelectableMenu(appData, workplaceId, storedTreatment) {
   };
 }
 
-/**
- * Maps a course and options to those in `targetMenu` with the same name and, for a course, the same
- * minutes. Among several matches, one with the same price wins. An item without a match is dropped.
- */
-export function matchMenuChoices(sourceMenu, targetMenu, { courseId, optionIds }) {
-  function findMatchingId(collectionName, id) {
-    const { name, minutes, priceYen } = findById(sourceMenu[collectionName], id) ?? {};
-    const matches = targetMenu[collectionName].filter(
-      (item) => item.name === name && item.minutes === minutes,
-    );
-    return (matches.find((item) => item.priceYen === priceYen) ?? matches[0])?.id ?? null;
-  }
-
-  const matchingOptionIds = optionIds.map((id) => findMatchingId('options', id)).filter(Boolean);
-  return {
-    courseId: findMatchingId('courses', courseId),
-    optionIds: [...new Set(matchingOptionIds)],
-  };
-}
-
 export function isMenuItemInUse(appData, { collectionName, id }) {
   return appData.treatments.some((treatment) =>
     collectionName === 'courses' ? treatment.courseId === id : treatment.optionIds.includes(id),
