@@ -19,6 +19,7 @@ import {
 } from '../support';
 import { DAMAGE_FIELDS, damageStorage } from './damage';
 import { EDITS, selectItem } from './edits';
+import { ENTRY_EDITS } from './entryEdits';
 import { expectModelMatch, expectOtherMonthsUnchanged, expectPlannedRecords } from './invariants';
 
 function recordWrite(model, version, isAcknowledged) {
@@ -197,7 +198,7 @@ function createEditArbitrary({ createPlan, fields, weight }) {
 }
 
 export const commandArbitrary = fc.oneof(
-  ...EDITS.map(createEditArbitrary),
+  ...[...EDITS, ...ENTRY_EDITS].map(createEditArbitrary),
   { weight: 3, arbitrary: createCommandArbitrary(undoEdit) },
   { weight: 1, arbitrary: createCommandArbitrary(createBackup) },
   { weight: 2, arbitrary: createCommandArbitrary(restoreBackup, { index: fc.nat(9) }) },

@@ -4,7 +4,7 @@
 //   isUndoable         whether undoLastEdit reverts it
 //   canChange(scope)   whether it may change that month at that workplace; by default it may not
 //   isRemoved(record)  whether it removes that dated record; by default it does not
-//   savedIn            the collection that must then hold a record with the fields of `input`
+//   savedIn            the collection that must then hold a record with `savedFields`, by default `input`
 import * as fc from 'fast-check';
 
 import { getBusinessDate, getMonth } from '../../../src/domain/dates';
@@ -27,7 +27,7 @@ export function selectItem(items, index) {
   return items[index % items.length];
 }
 
-function createMonthPredicate(...records) {
+export function createMonthPredicate(...records) {
   return ({ period, workplaceId }) =>
     records.some((record) => record?.workplaceId === workplaceId && record.date.startsWith(period));
 }
@@ -55,24 +55,6 @@ function planTreatment({ fields, index, isNew }, { appData, workplace }) {
   };
 }
 
-function planExpense({ date, amountYen, index, isNew }, { appData, workplace }) {
-  const stored = isNew ? undefined : selectItem(appData.expenses, index);
-  const input = {
-    category: 'other',
-    memo: '',
-    ...stored,
-    workplaceId: workplace.id,
-    date,
-    amountYen,
-  };
-  return {
-    actionName: 'saveExpense',
-    input,
-    canChange: createMonthPredicate(stored, input),
-    savedIn: 'expenses',
-  };
-}
-
 function planAttendance({ date }, { workplace }) {
   const input = { workplaceId: workplace.id, date };
   return {
@@ -91,7 +73,8 @@ function planPayout({ date, receivedYen }, { workplace }) {
 const DELETION_PLANNERS = {
   treatments: ({ id }) => ({ actionName: 'deleteTreatment', input: id, isUndoable: true }),
   expenses: ({ id }) => ({ actionName: 'deleteExpense', input: id, isUndoable: true }),
-  attendances: (input) => ({ actionName: 'deleteAttendance', input }),
+  payItems: ({ id }) => ({ actionName: 'deletePayItem', input: id, isUndoable: true }),
+  attendances: (input) => ({ actionName: 'deleteAttendance', input, isUndoable: true }),
   payouts: (input) => ({
     actionName: 'deletePayout',
     input,
@@ -164,11 +147,6 @@ export const EDITS = [
     weight: 6,
     createPlan: planTreatment,
     fields: { fields: arbitraries.treatment, isNew: fc.boolean() },
-  },
-  {
-    weight: 1,
-    createPlan: planExpense,
-    fields: { amountYen: priceArbitrary, isNew: fc.boolean() },
   },
   { weight: 1, createPlan: planAttendance, fields: {} },
   { weight: 1, createPlan: planPayout, fields: { receivedYen: priceArbitrary } },

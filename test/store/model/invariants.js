@@ -26,14 +26,15 @@ export function expectOtherMonthsUnchanged(before, after, { canChange = () => fa
   expect(listTotals(after)).toEqual(listTotals(before));
 }
 
-export function expectPlannedRecords(before, after, { input, savedIn, isRemoved = () => false }) {
+export function expectPlannedRecords(before, after, plan) {
+  const { input, savedIn, savedFields = input, isRemoved = () => false } = plan;
   const previousRecords = listDatedRecords(before);
   const remainingIds = new Set(listDatedRecords(after).map(({ id }) => id));
 
   expect(previousRecords.filter(({ id }) => !remainingIds.has(id))).toEqual(
     previousRecords.filter(isRemoved),
   );
-  if (savedIn) expect(after[savedIn]).toContainEqual(expect.objectContaining(input));
+  if (savedIn) expect(after[savedIn]).toContainEqual(expect.objectContaining(savedFields));
 }
 
 /** The state is the model's, and storage holds a valid document no older than the acknowledged. */

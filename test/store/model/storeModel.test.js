@@ -26,6 +26,7 @@ function buildBackupText(treatmentCount) {
       customerType: selectItem(CUSTOMER_TYPES, index),
     })),
     expenses: [{ date: '2026-09-30' }],
+    payItems: [{ date: '2026-08-15', isRecurring: true }],
   });
   return serializeBackup(
     appendWorkplace(appData, {
