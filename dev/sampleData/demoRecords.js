@@ -56,15 +56,21 @@ function addDailyRecords(dayPlan) {
   };
 }
 
+/** Last month's bill repeats, and this month's is left for the calendar to offer. */
+function listPhoneBills(monthsAgo) {
+  return monthsAgo === 0 ? [] : [{ ...PHONE_BILL, isRecurring: monthsAgo === 1 }];
+}
+
 /** The month's bills and bonus go on each workplace's first worked day. The last ones repeat. */
 function addMonthlyRecords(dayPlans, monthIndex, months) {
-  const isRecurring = monthIndex === months.length - 1;
+  const monthsAgo = months.length - 1 - monthIndex;
+  const isRecurring = monthsAgo === 0;
   const findFirstShift = (profile) =>
     dayPlans.find((plan) => plan.isWorked && plan.profile === profile);
   const occasionalExpense = OCCASIONAL_EXPENSES[monthIndex % OCCASIONAL_EXPENSES.length];
   return dayPlans.map((dayPlan) => {
     if (dayPlan === findFirstShift(DEMO_HINOKI_PROFILE)) {
-      const expenses = [...dayPlan.expenses, { ...PHONE_BILL, isRecurring }, occasionalExpense];
+      const expenses = [...dayPlan.expenses, ...listPhoneBills(monthsAgo), occasionalExpense];
       return { ...dayPlan, expenses, payItems: [{ ...ROOM_CHARGE, isRecurring }] };
     }
     return dayPlan === findFirstShift(DEMO_MIDORI_PROFILE)

@@ -2,6 +2,7 @@ import { createDemoAppData } from '../../../dev/sampleData/createDemoAppData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
 import { getActiveWorkplace } from '../../../src/domain/edits/workplaces';
 import { getDay, listDays } from '../../../src/domain/pay/days';
+import { findDueOccurrences } from '../../../src/domain/reports/dueOccurrences';
 import { checkPayout } from '../../../src/domain/reports/payoutCheck';
 import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
 import { getByName, getLedger, getScope } from '../../builders';
@@ -84,6 +85,12 @@ test('has only other pay beside commission at the hourly workplace', () => {
 test('has days with only an expense', () => {
   const days = listDays(appData, getScope(appData, '2026'));
   expect(days).toContainEqual(expect.objectContaining({ payTerms: null }));
+});
+
+test('has this month’s phone bill due', () => {
+  expect(findDueOccurrences(appData, '2026-10-23').occurrences).toMatchObject([
+    { category: 'communication', month: '2026-10' },
+  ]);
 });
 
 test('has a short payout this month', () => {
