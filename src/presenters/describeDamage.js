@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '../domain/document/collections';
 import { formatDateWithYear } from '../utils/formatDate';
 import { formatInteger, formatQuantity } from '../utils/formatText';
 import { RECORD_LABELS } from './describeIssue';
@@ -9,6 +10,14 @@ export function formatRecordCounts(counts) {
   return Object.entries(counts)
     .map(([name, count]) => formatQuantity(count, RECORD_LABELS[name].toLowerCase()))
     .join(', ');
+}
+
+/** ['courses', 'options', 'payouts'] → 'settings, payouts' */
+function formatCollectionNames(names) {
+  const labels = names.map((name) =>
+    COLLECTIONS[name].isDated ? `${RECORD_LABELS[name].toLowerCase()}s` : 'settings',
+  );
+  return [...new Set(labels)].join(', ');
 }
 
 function describeTreatments({ treatments }, { lostCounts }) {
@@ -37,9 +46,7 @@ export function describeDamage({ appData, damage }) {
   const { treatments, ...otherLostCounts } = damage.lostCounts;
   const lostText = formatRecordCounts(otherLostCounts);
   const rebuiltText = formatRecordCounts(damage.rebuiltCounts);
-  const truncatedText = damage.truncatedNames
-    .map((name) => `${RECORD_LABELS[name].toLowerCase()}s`)
-    .join(', ');
+  const truncatedText = formatCollectionNames(damage.truncatedNames);
   const details = [
     damage.unpricedTreatments && describeUnpricedTreatments(damage.unpricedTreatments),
     lostText && { title: 'Cannot be recovered', caption: lostText },

@@ -1,4 +1,5 @@
 import { createLargeAppData } from '../../dev/sampleData/createLargeAppData';
+import { buildAppData } from '../builders';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';
 import { downloadFile, getControl, pressButtons, uploadFile } from './support/actions';
 import { openApp, seedBrowserStorage } from './support/openApp';
@@ -29,6 +30,27 @@ async function eraseStorageAndReload(page) {
   await page.goto('/');
   await getControl(page, 'button', 'Start tracking').waitFor();
 }
+
+async function moveToBackground(page) {
+  await getControl(page, 'tab', 'Settings').waitFor();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  const readCopyTime = () => page.evaluate(() => globalThis.devServices.dailyCopy.getWrittenAt());
+  await expect.poll(readCopyTime).not.toBeNull();
+}
+
+test('the daily copy restores the records after storage has lost them', async ({ page }) => {
+  await openApp(page, { appData: buildAppData({ treatments: [{}] }) });
+  await moveToBackground(page);
+  await page.evaluate(() => globalThis.devServices.storage.remove('tedori/appData'));
+  await page.reload();
+
+  await pressButtons(page, /Daily copy, 1 treatment/, 'Restore');
+
+  await expect(page.getByLabel('October take-home, 5,000 yen')).toBeVisible();
+});
 
 test('ten years with a cut page are recovered, backed up, and restored on an empty install', async ({
   page,

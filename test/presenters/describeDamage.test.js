@@ -28,9 +28,9 @@ test.each([
 test.each([
   [{ lostCounts: { expenses: 1, payouts: 200 } }, 'Cannot be recovered', '1 expense, 200 payouts'],
   [
-    { truncatedNames: ['expenses', 'payouts'] },
+    { truncatedNames: ['expenses', 'payouts', 'recurrences', 'goals'] },
     'May be missing',
-    'An unknown number of expenses, payouts',
+    'An unknown number of expenses, payouts, settings',
   ],
   [
     { rebuiltCounts: { courses: 1 } },

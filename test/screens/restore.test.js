@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildAppData } from '../builders';
 import {
   expectHeading,
@@ -95,6 +97,12 @@ describe('from Settings', () => {
       await pressButtons('Cancel');
 
       expect(await loadStoredAppData(services)).toEqual(PHONE_DATA);
+    });
+
+    test('shows no error toast beside the dialog', () => {
+      expect(
+        screen.queryByText('Could not save, try again', { includeHiddenElements: true }),
+      ).toBeNull();
     });
 
     test('goes on without one after a second confirmation', async () => {

@@ -76,6 +76,7 @@ function DailyCopyRow({ writtenAt, onRestore }) {
 
 /** Lists the daily copy and the earlier copies, to restore or delete. Without any, it shows nothing. */
 export default function CopyList({ onRestored }) {
+  const { tw } = useTheme();
   const dailyCopy = useAppStore((state) => state.dailyCopy);
   const earlierCopies = useAppStore((state) => state.earlierCopies);
   const { removeEarlierCopy } = useActions();
@@ -83,20 +84,24 @@ export default function CopyList({ onRestored }) {
   if (!dailyCopy && earlierCopies.length === 0) return null;
 
   return (
-    <Section title="Tap a copy to restore it">
-      <ListCard>
-        {dailyCopy && <DailyCopyRow writtenAt={dailyCopy.writtenAt} onRestore={restoreDailyCopy} />}
-        {earlierCopies.map((copy) => (
-          <CopyRow
-            key={copy.key}
-            title={formatDateAndTime(copy.replacedAt)}
-            badge={copy.isDamaged ? { label: 'Did not open', tone: 'warning' } : undefined}
-            caption={formatSummary(copy.summary)}
-            onRestore={() => restoreEarlierCopy(copy)}
-            onDelete={() => removeEarlierCopy(copy.key)}
-          />
-        ))}
-      </ListCard>
-    </Section>
+    <View style={tw`mb-2`}>
+      <Section title="Tap a copy to restore it">
+        <ListCard>
+          {dailyCopy && (
+            <DailyCopyRow writtenAt={dailyCopy.writtenAt} onRestore={restoreDailyCopy} />
+          )}
+          {earlierCopies.map((copy) => (
+            <CopyRow
+              key={copy.key}
+              title={formatDateAndTime(copy.replacedAt)}
+              badge={copy.isDamaged ? { label: 'Did not open', tone: 'warning' } : undefined}
+              caption={formatSummary(copy.summary)}
+              onRestore={() => restoreEarlierCopy(copy)}
+              onDelete={() => removeEarlierCopy(copy.key)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </View>
   );
 }

@@ -82,8 +82,8 @@ export function createRestoreDialog({ title, recovery, current, replacedAt, isRe
   const { appData, damage, dailyAppData } = recovery;
   const { message = '', details = [] } = damage ? describeDamage(recovery) : {};
   const rows = [
-    ...details,
     isRecovery && dailyAppData && describeDailyCopyRecords(dailyAppData, appData),
+    ...details,
     current.appData && {
       title: 'On this phone now',
       caption: formatAppDataSummary(current.appData),

@@ -41,7 +41,7 @@ export function useRestore({ onRestored } = {}) {
     (state) => state.status !== 'empty' || state.dailyCopy !== null,
   );
   const actions = useActions();
-  const { showDialog, showToast } = useOverlays();
+  const { hideErrorToast, showDialog, showToast } = useOverlays();
   const runBusyTask = useBusyTask();
 
   function writeAppData(appData, options) {
@@ -62,7 +62,10 @@ export function useRestore({ onRestored } = {}) {
     if (!(await showDialog(createRestoreDialog({ ...options, recovery, current })))) return;
 
     const isRestored = await writeAppData(recovery.appData, { isRecovery: options.isRecovery });
-    if (!isRestored && hasDataToKeep && (await showDialog(WITHOUT_COPY_DIALOG))) {
+    if (isRestored || !hasDataToKeep) return;
+
+    hideErrorToast();
+    if (await showDialog(WITHOUT_COPY_DIALOG)) {
       await writeAppData(recovery.appData, { shouldKeepCopy: false });
     }
   }

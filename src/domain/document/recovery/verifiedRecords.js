@@ -5,6 +5,10 @@ import { getRecordSchema } from '../appDataSchema';
 import { listConsistentRecords } from '../integrity';
 import { getCollections } from '../migrations';
 
+function collectIds(records) {
+  return new Set(records.map((record) => record?.id));
+}
+
 /** Returns those of `records`, which may be any values, that pass the schema of `collection`. */
 function listValidRecords(collection, records = []) {
   const schema = getRecordSchema(collection);
@@ -14,27 +18,25 @@ function listValidRecords(collection, records = []) {
 }
 
 /**
- * An invalid record shows where a page was altered. Without one, any of its records may hold a wrong
- * figure, so this returns the ids of all that no other document holds unchanged.
+ * Returns the records of an altered page that can be trusted. An invalid record shows where the damage
+ * is. Without one, any record may hold a wrong figure, unless another document holds it unchanged.
  */
-function listUnverifiedIds(appData, { collectionName, records }, otherDocuments) {
+function listVerifiedRecords(appData, { collectionName, records }, otherDocuments) {
   const collection = getCollections(appData.meta.schemaVersion)[collectionName];
   const validRecords = listConsistentRecords(
     { ...appData, [collectionName]: listValidRecords(collection, records) },
     collectionName,
   );
-  if (validRecords.length < records.length) return [];
+  if (validRecords.length < records.length) return validRecords;
 
-  const ids = new Set(validRecords.map(({ id }) => id));
+  const pageIds = collectIds(records);
   const otherRecords = otherDocuments.flatMap(
-    (content) => content[collectionName]?.filter((record) => ids.has(record?.id)) ?? [],
+    (content) => content[collectionName]?.filter((record) => pageIds.has(record?.id)) ?? [],
   );
   const otherTexts = new Set(
     listValidRecords(collection, otherRecords).map((record) => JSON.stringify(record)),
   );
-  return validRecords
-    .filter((record) => !otherTexts.has(JSON.stringify(record)))
-    .map(({ id }) => id);
+  return validRecords.filter((record) => otherTexts.has(JSON.stringify(record)));
 }
 
 /** Returns the valid records of `salvage` by collection name, without those that may be altered. */
@@ -44,9 +46,10 @@ export function selectVerifiedRecords(salvage, { schemaVersion, otherDocuments }
   );
   const appData = { meta: { schemaVersion }, ...recordsByName };
   for (const page of salvage.alteredPages) {
-    const unverifiedIds = new Set(listUnverifiedIds(appData, page, otherDocuments));
+    const pageIds = collectIds(page.records);
+    const verifiedIds = collectIds(listVerifiedRecords(appData, page, otherDocuments));
     recordsByName[page.collectionName] = recordsByName[page.collectionName].filter(
-      ({ id }) => !unverifiedIds.has(id),
+      ({ id }) => !pageIds.has(id) || verifiedIds.has(id),
     );
   }
   return recordsByName;

@@ -11,7 +11,6 @@ const storedAppData = buildAppData(450);
 
 const cutDigit = (text) => text.replace(/("commissionYen":\d+)\d/, '$1');
 const mergeRecords = (text) => text.replace(/"commissionYen".*?"commissionYen"/, '"commissionYen"');
-const breakReference = (text) => text.replace('"payTermsId":"', '"payTermsId":"unknown-');
 
 async function createAlteredHarness(alterText) {
   const harness = await createSavedHarness(storedAppData);
@@ -48,13 +47,18 @@ test('recovery keeps the records of that page that another document holds unchan
   expect(appData.treatments).toEqual(storedAppData.treatments.slice(1));
 });
 
-test('recovery keeps the rest of a page whose altered record is invalid', async () => {
-  const { repository } = await createAlteredHarness(breakReference);
+test.each(['payTermsId', 'courseId'])(
+  'an altered %s costs only its treatment',
+  async (fieldName) => {
+    const { repository } = await createAlteredHarness((text) =>
+      text.replace(`"${fieldName}":"`, '$&unknown-'),
+    );
 
-  const { appData } = await repository.recoverAppData();
+    const { appData } = await repository.recoverAppData();
 
-  expect(appData.treatments).toEqual(storedAppData.treatments.slice(1));
-});
+    expect(appData.treatments).toEqual(storedAppData.treatments.slice(1));
+  },
+);
 
 test('without pageLengths, recovery detects merged records by their count', async () => {
   const { storage, repository } = await createAlteredHarness(mergeRecords);
