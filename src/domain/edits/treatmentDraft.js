@@ -37,15 +37,28 @@ export function getDraftPayTerms(appData, draft) {
   return isUnmoved ? getRecordPayTerms(appData, stored) : getPayTermsForDate(appData, draft);
 }
 
-/** An item that stays selected keeps its price. Its fixed pay stays only while the terms do. */
+/**
+ * Terms from version 1 list no fixed pay, so a snapshot may be the only record of an earlier amount. It
+ * stays while the treatment keeps its course, its terms and its month.
+ */
+function getDraftFixedPay(appData, { draft, stored, payTerms }) {
+  const isSnapshotKept =
+    stored?.courseId === draft.courseId &&
+    stored.payTermsId === payTerms.id &&
+    getMonth(stored.date) === getMonth(draft.date);
+  return isSnapshotKept
+    ? stored.courseFixedPaySnap
+    : getCourseFixedPay(payTerms, findById(appData.courses, draft.courseId));
+}
+
+/** An item that stays selected keeps its price. */
 function createSnapshots(appData, draft, payTerms) {
   const stored = findStoredTreatment(appData, draft);
   const course = applyCourseSnapshot(findById(appData.courses, draft.courseId), stored);
   const options = draft.optionIds.map((optionId) =>
     applyOptionSnapshot(findById(appData.options, optionId), stored),
   );
-  const keepsFixedPay = stored?.courseId === course.id && stored.payTermsId === payTerms.id;
-  const fixedPayYen = keepsFixedPay ? course.fixedPayYen : getCourseFixedPay(payTerms, course);
+  const fixedPayYen = getDraftFixedPay(appData, { draft, stored, payTerms });
   return {
     ...createCourseSnapshot({ ...course, fixedPayYen }),
     optionSnap: options.map(createOptionSnapshot),
@@ -79,5 +92,7 @@ export function calculateDraft(appData, draft) {
 
 /** Returns true when extension minutes change a figure under `terms`. */
 export function isExtensionPaid(terms) {
-  return terms.payMethod === 'hourly' || terms.extensionPriceYen > 0;
+  return (
+    terms.payMethod === 'hourly' || terms.extensionPriceYen > 0 || terms.extensionFixedPayYen > 0
+  );
 }
