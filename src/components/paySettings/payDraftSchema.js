@@ -30,14 +30,12 @@ const nominationSchema = z.object({
 
 const withholdingRateSchema = z.object({ withholdingPct: percentInput });
 
-function indexByCourseId(rows, getValue) {
-  return Object.fromEntries(rows.map((row) => [row.courseId, getValue(row)]));
-}
-
 function createFixedPaySchema({ isPayByType }) {
   const rowInput = z.object({ courseId: z.string(), fixedPayYen: getFixedPayInput(isPayByType) });
   return z.object({ fixedPayRows: z.array(rowInput) }).transform(({ fixedPayRows }) => ({
-    fixedPayByCourseId: indexByCourseId(fixedPayRows, (row) => row.fixedPayYen),
+    fixedPayByCourseId: Object.fromEntries(
+      fixedPayRows.map((row) => [row.courseId, row.fixedPayYen]),
+    ),
   }));
 }
 
@@ -58,11 +56,14 @@ function listInputSchemas(values) {
 }
 
 /** Returns the fields that are chosen rather than typed, and so are always valid. */
-function getChosenFields({ payScheme, fixedPayRows, payCycle, closingDay, withholdingOn, rules }) {
+function getChosenFields(values) {
+  const { payScheme, fixedPayCourseIds, payCycle, closingDay, withholdingOn, rules } = values;
   return {
     ...rules,
     payMethod: payScheme === 'hourly' ? 'hourly' : 'salesShare',
-    ...(payScheme === 'share' && { fixedPayByCourseId: indexByCourseId(fixedPayRows, () => null) }),
+    ...(payScheme === 'share' && {
+      fixedPayByCourseId: Object.fromEntries(fixedPayCourseIds.map((id) => [id, null])),
+    }),
     payCycle,
     ...(payCycle === 'monthly' && { closingDay }),
     withholdingOn,

@@ -6,7 +6,7 @@ import { getClosingDay } from '../../domain/pay/payPeriods';
 import { differsByCustomerType, getPayScheme } from '../../domain/pay/payScheme';
 import { getCurrentPayTerms } from '../../domain/pay/payTerms';
 import { toInputText } from '../../utils/formatText';
-import { mapValues, pickKeys } from '../../utils/objects';
+import { mapValues, pickBy, pickKeys } from '../../utils/objects';
 import { copyWalkInPay, toFixedPayTexts } from '../menu/fixedPayValues';
 import { getRuleValues } from './ruleValues';
 import { toTierValues } from './tierValues';
@@ -21,6 +21,12 @@ const NUMBER_FIELD_NAMES = [
   'withholdingPct',
 ];
 
+/** Returns the courses whose fixed pay the choice of Share ends. Archived ones follow the others. */
+function listFixedPayCourseIds({ fixedPayByCourseId }, activeCourses) {
+  if (!activeCourses.some((course) => course.fixedPayYen)) return [];
+  return Object.keys(pickBy(fixedPayByCourseId, Boolean));
+}
+
 export function toDraftValues(appData, workplace) {
   const terms = getCurrentPayTerms(appData, workplace.id);
   const courses = listActiveMenuItems(appData, 'courses', workplace.id);
@@ -34,6 +40,7 @@ export function toDraftValues(appData, workplace) {
       courseId: course.id,
       fixedPayYen: toFixedPayTexts(course.fixedPayYen),
     })),
+    fixedPayCourseIds: listFixedPayCourseIds(terms, courses),
     payCycle: terms.payCycle,
     closingDay: getClosingDay(appData, workplace.id),
     withholdingOn: terms.withholdingOn,
@@ -64,5 +71,6 @@ export function rebaseDraftValues(values, { previous, stored }) {
     payScheme: values.payScheme === previous.payScheme ? stored.payScheme : values.payScheme,
     isPayByType: fixedPayRows.some((row) => differsByCustomerType(row.fixedPayYen)),
     fixedPayRows,
+    fixedPayCourseIds: stored.fixedPayCourseIds,
   };
 }

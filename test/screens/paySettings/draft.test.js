@@ -112,6 +112,18 @@ describe('a rule screen', () => {
     expectText('A day with ¥5,000 of commission is topped up by ¥0.');
   });
 
+  test('discards only its own edits when it is closed', async () => {
+    await renderWorkplaceEditor();
+    await fillFields({ Nominated: '80' });
+    await openRule('Transport allowance');
+    await fillFields({ 'Allowance a day': '500' });
+
+    await pressButtons('Close', 'Discard', 'Back');
+
+    expectText('A nominated Standard 60 pays ¥8,000');
+    expectLabels('More salon rules, Add a salon fee, a guarantee or a bonus');
+  });
+
   test('stores nothing, and does not say that it saved', async () => {
     const services = await renderWorkplaceEditor();
     const appData = await loadStoredAppData(services);

@@ -10,13 +10,14 @@ import {
   getRadio,
   listLabels,
   logTreatment,
+  openDay,
   openTab,
   pressButtons,
   renderWorkplaceEditor,
   selectRadio,
   toggleSwitch,
 } from '../support';
-import { createFixedPay, listTreatmentPay, saveDraft } from './support';
+import { createFixedPay, listTreatmentPay, saveDraft, saveDraftAndAnswer } from './support';
 
 const FIXED_PAY_COURSES = [
   { name: 'Body 30', minutes: 30, fixedPayYen: createFixedPay(1120) },
@@ -113,6 +114,40 @@ test('Share ends the fixed pay of every course', async () => {
 
   await logTreatment();
   expect(listTreatmentPay()).toEqual(['Body 30, Walk-in, 5,000 yen']);
+});
+
+test('Share ends the fixed pay of a course that was archived meanwhile', async () => {
+  await renderFixedPayEditor({ treatments: [{}] });
+  await selectRadio('Share');
+  await selectRadio('Courses');
+  await pressButtons(/^Body 30, /, 'Delete course', 'Archive');
+  await selectRadio('Pay');
+
+  await saveDraftAndAnswer(/^Yes, /);
+
+  await openDay();
+  expect(listTreatmentPay()).toEqual(['Body 30, Walk-in, 5,000 yen']);
+});
+
+test('fixed pay is as it was after a time on hourly pay', async () => {
+  await renderFixedPayEditor();
+  await selectRadio('Hourly');
+  await pressButtons('Save changes', /^Salon Hinoki, /);
+
+  await selectRadio('Fixed');
+  await pressButtons('Save changes');
+
+  expectLabels('Salon Hinoki, Active, Fixed pay · ¥1,120–¥2,230');
+});
+
+test('a switch to Share and back leaves nothing to save', async () => {
+  await renderFixedPayEditor();
+  await selectRadio('Share');
+  await selectRadio('Fixed');
+
+  await pressButtons('Back');
+
+  expectHeading('Settings');
 });
 
 test('one course keeps the fixed pay of its editor when Share is saved', async () => {
