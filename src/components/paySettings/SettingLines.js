@@ -13,17 +13,19 @@ export default function SettingLines({ lines }) {
         <LabelledGroup
           key={index}
           label={previousText ? `${label}, from ${previousText} to ${text}` : `${label}, ${text}`}
-          style={tw`flex-row flex-wrap justify-end gap-x-1`}
+          style={tw`flex-row flex-wrap justify-end gap-x-3`}
         >
-          <AppText style={tw`shrink grow pr-2`}>{label}</AppText>
-          {previousText && (
-            <AppText color="muted" style={tw`shrink text-right`}>
-              {previousText}
+          <AppText style={tw`shrink grow`}>{label}</AppText>
+          <View style={tw`shrink flex-row flex-wrap justify-end gap-x-1`}>
+            {previousText && (
+              <AppText color="muted" style={tw`shrink text-right`}>
+                {previousText}
+              </AppText>
+            )}
+            <AppText variant="strong" style={tw`shrink text-right`}>
+              {previousText ? `→ ${text}` : text}
             </AppText>
-          )}
-          <AppText variant="strong" style={tw`shrink text-right`}>
-            {previousText ? `→ ${text}` : text}
-          </AppText>
+          </View>
         </LabelledGroup>
       ))}
     </View>

@@ -6,7 +6,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { listAnswerChoices } from '../../presenters/paySettings/answerChoices';
 import { listEditLines } from '../../presenters/paySettings/settings';
-import SettingLines from './SettingLines';
+import EditList from './EditList';
 
 /** Returns the draft's `onSave`, which first asks whether new terms apply to this month's records. */
 export function usePaySettingsSave(workplaceId) {
@@ -26,7 +26,7 @@ export function usePaySettingsSave(workplaceId) {
     if (lines.length === 0) return 'no';
     return showDialog({
       title: "Apply to this month's treatments?",
-      content: <SettingLines lines={lines} />,
+      content: <EditList lines={lines} />,
       choices: listAnswerChoices(preview, formatYen),
       confirmLabel: 'Save',
     });

@@ -2,7 +2,7 @@
 // `fields` holds any Workplace fields, and optionally `tiers`, which replaces all of its tiers, and
 // `fixedPayByCourseId`, which sets the fixed pay of the courses that it lists. `today` defaults to the
 // business date; passing that of a preview saves exactly what was previewed.
-import { findById } from '../../utils/arrays';
+import { findById, sortBy } from '../../utils/arrays';
 import { pickKeys } from '../../utils/objects';
 import { getBusinessDate, getFirstDate, getMonth, offsetPeriod } from '../dates';
 import { selectRecords, selectRecordsFrom } from '../document/datedRecords';
@@ -18,6 +18,11 @@ import { changeHistory, changeTreatmentTerms, storeInitialHistory } from './payT
 
 const TIER_FIELD_NAMES = ['tierBasis', 'tiers'];
 const WITHHOLDING_FIELD_NAMES = ['withholdingOn', 'withholdingPct'];
+
+function getFieldSubject(fieldName) {
+  if (TIER_FIELD_NAMES.includes(fieldName)) return 'tiers';
+  return WITHHOLDING_FIELD_NAMES.includes(fieldName) ? 'withholding' : 'rates';
+}
 
 /** `edit` is `{ workplaceId, startDate, change }`. Logged treatments keep their terms. */
 function applyToDates(appData, edit, context) {
@@ -76,12 +81,13 @@ function prepareChange(appData, request, context) {
     monthRange,
     previousTerms,
     change,
+    areTiersApplied,
     isDecided:
       areTiersApplied && Object.keys(change).every((name) => TIER_FIELD_NAMES.includes(name)),
   };
 }
 
-/** Returns `{ appData, startDate }` for one answer to a result of prepareChange. */
+/** Returns `{ appData, startDate, paymentStartDate }` for one answer to a result of prepareChange. */
 function applyAnswer({ appData, today, monthRange, change }, shouldApplyToMonth, context) {
   const { workplaceId } = monthRange;
   const startDate = shouldApplyToMonth
@@ -90,12 +96,17 @@ function applyAnswer({ appData, today, monthRange, change }, shouldApplyToMonth,
   const applyChange = shouldApplyToMonth ? applyToDatesAndTreatments : applyToDates;
   const nextAppData = applyChange(appData, { workplaceId, startDate, change }, context);
 
+  const paymentStartDate = findOpenPaymentStartDate(nextAppData, { workplaceId, today });
   const withholdingEdit = {
     workplaceId,
-    startDate: findOpenPaymentStartDate(nextAppData, { workplaceId, today }),
+    startDate: paymentStartDate,
     change: pickKeys(change, WITHHOLDING_FIELD_NAMES),
   };
-  return { appData: applyToDatesAndTreatments(nextAppData, withholdingEdit, context), startDate };
+  return {
+    appData: applyToDatesAndTreatments(nextAppData, withholdingEdit, context),
+    startDate,
+    paymentStartDate,
+  };
 }
 
 export function savePaySettings(appData, request, context) {
@@ -112,10 +123,27 @@ function listWorkedMonths(appData, range) {
 }
 
 /**
+ * Returns `{ subject, startDate }` for each edited part of a change: 'withholding', 'tiers', or 'rates'
+ * for every other field. The latest start comes first.
+ */
+function listStarts(prepared, { startDate, paymentStartDate }) {
+  const { change, monthRange, areTiersApplied } = prepared;
+  const startDates = {
+    rates: startDate,
+    tiers: areTiersApplied ? monthRange.startDate : startDate,
+    withholding: paymentStartDate < startDate ? paymentStartDate : startDate,
+  };
+  const subjects = [...new Set(Object.keys(change).map(getFieldSubject))];
+  const starts = subjects.map((subject) => ({ subject, startDate: startDates[subject] }));
+  return sortBy(starts, (start) => start.startDate).reverse();
+}
+
+/**
  * Returns what "Apply to this month's treatments?" shows, or null when there is nothing to ask:
  * `{ today, previousTerms, change, treatmentCount, no, yes }`. `treatmentCount` is this month's. Each
- * answer is `{ startDate, coversEarlierDates, takeHomeYen, monthChanges }`, with this month's take-home
- * and a result of compareTakeHome for every month whose take-home changes.
+ * answer is `{ startDate, earlierStarts, coversEarlierDates, takeHomeYen, monthChanges }`, with the
+ * entries of listStarts that precede `startDate`, this month's take-home, and a result of
+ * compareTakeHome for every month whose take-home changes.
  */
 export function previewPaySettings(appData, request, context) {
   const prepared = prepareChange(appData, request, context);
@@ -131,9 +159,12 @@ export function previewPaySettings(appData, request, context) {
   });
 
   const [no, yes] = [false, true].map((shouldApplyToMonth) => {
-    const { appData: nextAppData, startDate } = applyAnswer(prepared, shouldApplyToMonth, context);
+    const { appData: nextAppData, ...dates } = applyAnswer(prepared, shouldApplyToMonth, context);
+    const starts = listStarts(prepared, dates);
+    const { startDate } = starts[0];
     return {
       startDate,
+      earlierStarts: starts.filter((start) => start.startDate < startDate),
       coversEarlierDates: coversEarlierDates(appData, { workplaceId, startDate }),
       takeHomeYen: calculateTotals(nextAppData, scope).takeHomeYen,
       monthChanges: workedMonths

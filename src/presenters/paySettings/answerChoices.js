@@ -1,9 +1,16 @@
 import { formatDayAndMonth, formatMonthName } from '../../utils/formatDate';
 import { formatInteger } from '../../utils/formatText';
 
-function formatStart({ startDate, coversEarlierDates }, today) {
+const SUBJECT_PHRASES = { tiers: 'Steps change', withholding: 'Tax withheld changes' };
+
+function formatStart({ startDate, earlierStarts, coversEarlierDates }, today) {
   const dateText = startDate === today ? 'today' : formatDayAndMonth(startDate);
-  return `From ${dateText}${coversEarlierDates ? ', and for any earlier day that you add' : ''}.`;
+  return [
+    `From ${dateText}${coversEarlierDates ? ', and for any earlier day that you add' : ''}.`,
+    ...earlierStarts.map(
+      (start) => `${SUBJECT_PHRASES[start.subject]} from ${formatDayAndMonth(start.startDate)}.`,
+    ),
+  ].join(' ');
 }
 
 function formatKeptTreatments({ treatmentCount, no }) {

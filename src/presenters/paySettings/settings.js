@@ -23,9 +23,13 @@ export function isSettingOn(setting, context) {
   return setting.formatValue(context) !== null;
 }
 
+function isUsed(item, terms) {
+  return !item.isUsed || item.isUsed(terms);
+}
+
 /** Returns the settings, or a rule's fields, that have an effect under `terms`. */
 export function filterUsed(items, terms) {
-  return items.filter((item) => !item.isUsed || item.isUsed(terms));
+  return items.filter((item) => isUsed(item, terms));
 }
 
 function formatSetting(setting, context) {
@@ -48,30 +52,37 @@ function listSettings({ terms, courses }) {
   return filterUsed(settings, terms);
 }
 
+function createLine(setting, context) {
+  return { label: setting.label, text: formatSetting(setting, context) };
+}
+
 /** Returns `{ label, text }` for each setting that is on under `terms`. */
 export function listSettingLines(appData, terms, formatYen) {
   const context = createContext(appData, terms, formatYen);
   return listSettings(context)
     .filter((setting) => isSettingOn(setting, context))
-    .map((setting) => ({ label: setting.label, text: formatSetting(setting, context) }));
+    .map((setting) => createLine(setting, context));
 }
 
-/** Returns `{ label, previousText, text }` for each setting that differs between two sets of terms. */
+/** Hidden amounts all read the same, so this compares visible ones. */
+function isSettingEdited(setting, context, previousTerms) {
+  const formatUnder = (terms) =>
+    formatSetting(setting, { ...context, terms, formatYen: formatVisibleYen });
+  return formatUnder(previousTerms) !== formatUnder(context.terms);
+}
+
+/**
+ * Returns `{ label, previousText, text }` for each setting that differs between two sets of terms. One
+ * that comes into use, as the rates do after hourly pay, is listed without a `previousText`.
+ */
 export function listEditLines(appData, { previousTerms, terms }, formatYen) {
   const context = createContext(appData, terms, formatYen);
-  const createLine = (setting, lineContext) => ({
-    label: setting.label,
-    previousText: formatSetting(setting, { ...lineContext, terms: previousTerms }),
-    text: formatSetting(setting, lineContext),
+  return listSettings(context).flatMap((setting) => {
+    const line = createLine(setting, context);
+    if (!isUsed(setting, previousTerms)) return isSettingOn(setting, context) ? [line] : [];
+    if (!isSettingEdited(setting, context, previousTerms)) return [];
+    return [
+      { ...line, previousText: formatSetting(setting, { ...context, terms: previousTerms }) },
+    ];
   });
-
-  // Hidden amounts all read the same, so the comparison uses visible ones.
-  function isEdited(setting) {
-    const { previousText, text } = createLine(setting, { ...context, formatYen: formatVisibleYen });
-    return previousText !== text;
-  }
-
-  return listSettings(context)
-    .filter(isEdited)
-    .map((setting) => createLine(setting, context));
 }

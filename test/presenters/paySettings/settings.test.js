@@ -89,6 +89,21 @@ test('fixed pay that differs by customer type names each amount', () => {
   ]);
 });
 
+test('a return from hourly pay lists the rates and the fixed pay that come into use', () => {
+  const fixedPayYen = { free: 5000, nominated: 5000, regular: 5000 };
+  const previousFields = {
+    payMethod: 'hourly',
+    fixedPayByCourseId: { [appData.courses[0].id]: fixedPayYen },
+  };
+  expect(listEdits({ payMethod: 'salesShare' }, { previousFields })).toEqual([
+    'How you are paid: Fixed pay',
+    'Standard 60: ¥5,000',
+    'Walk-in rate: 50%',
+    'Nominated rate: 60%',
+    'Regular rate: 70%',
+  ]);
+});
+
 test('an edit is listed while amounts are hidden', () => {
   expect(listEdits({ nominationFeeYen: 500 }, { formatAmount: () => '¥••••' })).toEqual([
     'Nomination fee: ¥••••',

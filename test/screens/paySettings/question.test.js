@@ -1,5 +1,6 @@
 import {
   expectLabels,
+  expectText,
   fillFields,
   getRadio,
   listLabels,
@@ -13,7 +14,7 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../support';
-import { fillRule, listTreatmentPay, saveDraftAndAnswer } from './support';
+import { createFixedPay, fillRule, listTreatmentPay, saveDraftAndAnswer } from './support';
 
 const ANSWER_PATTERN = /^(No|Yes), /;
 
@@ -66,8 +67,27 @@ describe('the question', () => {
     await pressButtons('Save changes');
 
     expectLabels(
-      'No, 4,490 yen, From today. The treatment you logged keeps its commission. October’s take-home falls by ¥510.',
+      'No, 4,490 yen, From 1 October. The treatment you logged keeps its commission. October’s take-home falls by ¥510.',
     );
+  });
+
+  test('gives the earlier start of withholding beside that of a raise', async () => {
+    await typeRaise();
+    await toggleSwitch(/^Tax withheld/);
+
+    await pressButtons('Save changes');
+
+    expectText(/^From today\. Tax withheld changes from 1 October\./);
+  });
+
+  test('gives the earlier start of a new step beside that of a raise', async () => {
+    await typeRaise();
+    await pressButtons('Add a step');
+    await fillFields({ 'Step 1 from': '10', 'Step 1 adds': '5' });
+
+    await pressButtons('Save changes');
+
+    expectText(/^From today\. Steps change from 1 October\./);
   });
 
   test('starts on No', async () => {
@@ -95,6 +115,25 @@ describe('the question', () => {
     await pressButtons('Save');
 
     expect((await loadStoredAppData(services)).treatments).toMatchObject([{ commissionYen: 8000 }]);
+  });
+});
+
+describe('with more edits than fit above the answers', () => {
+  beforeEach(async () => {
+    const courses = Array(9).fill({ fixedPayYen: createFixedPay(2000) });
+    await renderWorkplaceEditor({ courses, treatments: [{}] });
+    await selectRadio('Share');
+    await pressButtons('Save changes');
+  });
+
+  test('the question lists the first ones', () => {
+    expect(listLabels(/, from /)).toHaveLength(6);
+  });
+
+  test('a tap lists them all', async () => {
+    await pressButtons('4 more changes');
+
+    expect(listLabels(/, from /)).toHaveLength(10);
   });
 });
 

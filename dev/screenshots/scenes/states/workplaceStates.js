@@ -1,4 +1,9 @@
-import { fillFields, pressButtons, selectRadio } from '../../../../test/e2e/support/actions';
+import {
+  fillFields,
+  pressButtons,
+  selectRadio,
+  toggleSwitch,
+} from '../../../../test/e2e/support/actions';
 import { openFromTab, openWorkplaceEditor } from '../../../../test/e2e/support/routes';
 import { createTemplateScene } from '../sceneData';
 
@@ -52,6 +57,14 @@ export const WORKPLACE_STATE_SCENES = {
     await pressButtons(page, /^More salon rules/, /^Transport allowance/);
     await fillFields(page, { 'Allowance a day': '500' });
     await pressButtons(page, 'Done', 'Save changes');
+  }),
+  'pay-question-many-edits': createTemplateScene(FIXED_PAY_SALON, async (page) => {
+    await openWorkplaceEditor(page);
+    await selectRadio(page, 'Share');
+    await selectRadio(page, 'Daily');
+    await fillFields(page, { 'Walk-in': '55', Nominated: '58', Fee: '500' });
+    await toggleSwitch(page, /^Tax withheld/);
+    await pressButtons(page, 'Save changes');
   }),
   'pay-closing-day-question': createTemplateScene(FIXED_PAY_SALON, async (page) => {
     await openWorkplaceEditor(page, /^Closing day/);
