@@ -130,5 +130,5 @@ describe('a bill of ¥21,000 paid by both', () => {
 test('a logged split bill shows its card part under monthly pay too', async () => {
   await openLoggedTreatment({}, { paymentMethod: 'split', cardSalesYen: 4000 });
 
-  expect(screen.getByLabelText('Paid by card or QR')).toHaveDisplayValue('4000');
+  expect(screen.getByLabelText('Paid by card or QR')).toHaveDisplayValue('4,000');
 });
