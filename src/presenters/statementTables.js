@@ -82,7 +82,7 @@ export function buildPayoutTable({ month, payoutCheck }) {
     rows: [...dayRows, ...monthRows],
     totalRow: createPayoutRow('Total', { dueYen: expectedYen, receivedYen }),
     note: joinNotes(
-      'A negative difference is still owed by the salon.',
+      'A negative total difference is still owed by the salon.',
       addedByTiersYen !== 0 &&
         'A day that was paid in full at a lower step shows what was due at that step, and the rest is added by steps.',
       uncheckedDates.length > 0 &&

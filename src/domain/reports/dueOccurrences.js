@@ -62,7 +62,7 @@ function findDuplicateDate(appData, occurrence, earlierOccurrences) {
 /**
  * Returns `{ occurrences, dueCount }` for the unarchived workplaces. `occurrences` are the oldest that
  * are due by `today`. Each has the fields of its entry, `recurrenceId`, `workplaceId`, `month` and
- * `date`, and a `duplicateDate` if its month already has the same amount for the same thing.
+ * `date`, and a `duplicateDate` if its month already has a record that looks the same.
  */
 export function findDueOccurrences(appData, today) {
   const recurrences = listRecurrences(appData).filter(
