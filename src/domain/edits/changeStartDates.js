@@ -14,19 +14,28 @@ export function findDefaultStartDate(appData, { workplaceId, today }) {
   return lastWorkedDate === today ? today : offsetPeriod(lastWorkedDate, 1);
 }
 
-/** Returns the first date of the payment that covers `today`. An earlier daily-paid date is closed. */
-export function findOpenPaymentStartDate(appData, { workplaceId, today }) {
+/**
+ * Returns the dates of the payment that covers `today`, and all later ones, as `{ startDate, endDate }`
+ * ranges for changeHistory, oldest first. An earlier daily-paid date is closed, so it splits a range.
+ */
+export function listOpenPaymentRanges(appData, { workplaceId, today }) {
   const isPaidMonthly = (date) =>
     getPayTermsForDate(appData, { workplaceId, date }).payCycle === 'monthly';
-  if (!isPaidMonthly(today)) return today;
+  const ranges = [{ startDate: today, endDate: null }];
+  if (!isPaidMonthly(today)) return ranges;
 
   const closingDay = getClosingDay(appData, workplaceId);
   const { firstDate } = getPayPeriodRange(getClosingMonth(today, closingDay), closingDay);
-  let startDate = today;
-  while (startDate > firstDate && isPaidMonthly(offsetPeriod(startDate, -1))) {
-    startDate = offsetPeriod(startDate, -1);
+  for (let endDate = today; endDate > firstDate; endDate = offsetPeriod(endDate, -1)) {
+    const startDate = offsetPeriod(endDate, -1);
+    if (!isPaidMonthly(startDate)) continue;
+    if (ranges[0].startDate === endDate) {
+      ranges[0].startDate = startDate;
+    } else {
+      ranges.unshift({ startDate, endDate });
+    }
   }
-  return startDate;
+  return ranges;
 }
 
 /** Returns true when no day before `startDate` was worked, so that a change covers those dates too. */

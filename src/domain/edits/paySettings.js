@@ -11,7 +11,7 @@ import { calculateTotals, compareTakeHome } from '../pay/totals';
 import {
   coversEarlierDates,
   findDefaultStartDate,
-  findOpenPaymentStartDate,
+  listOpenPaymentRanges,
 } from './changeStartDates';
 import { updateCurrentSettings } from './currentSettings';
 import { changeHistory, changeTreatmentTerms, storeInitialHistory } from './payTermsChanges';
@@ -24,7 +24,7 @@ function getFieldSubject(fieldName) {
   return WITHHOLDING_FIELD_NAMES.includes(fieldName) ? 'withholding' : 'rates';
 }
 
-/** `edit` is `{ workplaceId, startDate, change }`. Logged treatments keep their terms. */
+/** `edit` is as for changeHistory. Logged treatments keep their terms. */
 function applyToDates(appData, edit, context) {
   if (isEmptyChange(edit.change)) return appData;
   const startDate = coversEarlierDates(appData, edit) ? null : edit.startDate;
@@ -33,7 +33,9 @@ function applyToDates(appData, edit, context) {
 
 function applyToDatesAndTreatments(appData, edit, context) {
   if (isEmptyChange(edit.change)) return appData;
-  const treatments = selectRecordsFrom(appData, 'treatments', edit);
+  const treatments = selectRecordsFrom(appData, 'treatments', edit).filter(
+    ({ date }) => !edit.endDate || date < edit.endDate,
+  );
   return changeTreatmentTerms(
     applyToDates(appData, edit, context),
     { treatments, change: edit.change },
@@ -94,19 +96,14 @@ function applyAnswer({ appData, today, monthRange, change }, shouldApplyToMonth,
     ? monthRange.startDate
     : findDefaultStartDate(appData, { workplaceId, today });
   const applyChange = shouldApplyToMonth ? applyToDatesAndTreatments : applyToDates;
-  const nextAppData = applyChange(appData, { workplaceId, startDate, change }, context);
+  let nextAppData = applyChange(appData, { workplaceId, startDate, change }, context);
 
-  const paymentStartDate = findOpenPaymentStartDate(nextAppData, { workplaceId, today });
-  const withholdingEdit = {
-    workplaceId,
-    startDate: paymentStartDate,
-    change: pickKeys(change, WITHHOLDING_FIELD_NAMES),
-  };
-  return {
-    appData: applyToDatesAndTreatments(nextAppData, withholdingEdit, context),
-    startDate,
-    paymentStartDate,
-  };
+  const withholdingEdit = { workplaceId, change: pickKeys(change, WITHHOLDING_FIELD_NAMES) };
+  const paymentRanges = listOpenPaymentRanges(nextAppData, { workplaceId, today });
+  for (const range of paymentRanges) {
+    nextAppData = applyToDatesAndTreatments(nextAppData, { ...withholdingEdit, ...range }, context);
+  }
+  return { appData: nextAppData, startDate, paymentStartDate: paymentRanges[0].startDate };
 }
 
 export function savePaySettings(appData, request, context) {

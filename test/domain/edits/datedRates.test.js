@@ -121,6 +121,17 @@ describe('withholding that is switched on and answered No', () => {
     const nextAppData = changePaySettings(appData, { withholdingOn: true, payCycle: 'monthly' });
     expect(getTotals(nextAppData, '2026-10').withholdingYen).toBe(0);
   });
+
+  test('reaches the monthly-paid days on both sides of a daily-paid one', () => {
+    let appData = changePaySettings(buildWorkedDays(['2026-10-01']), { payCycle: 'daily' });
+    appData = appendRecords(appData, { treatments: [{ date: '2026-10-16' }] });
+    appData = changePaySettings(appData, { payCycle: 'monthly' });
+    appData = appendRecords(appData, { treatments: [{ date: '2026-10-23' }] });
+    appData = changePaySettings(appData, { withholdingOn: true });
+    expect(DATES.slice(2).map((date) => getTotals(appData, date).withholdingYen)).toEqual([
+      510, 0, 510,
+    ]);
+  });
 });
 
 describe('fixed pay', () => {
