@@ -1,5 +1,6 @@
 import {
   fillFields,
+  openTab,
   pressButtons,
   selectRadio,
   toggleSwitch,
@@ -9,14 +10,21 @@ import {
   openMenuSection,
   openWorkplaceEditor,
 } from '../../../../test/e2e/support/routes';
+import { selectFirstWorkplace } from './calendarScenes';
+
+async function openRecalculate(page, ...buttonNames) {
+  await openTab(page, 'Reports');
+  await selectFirstWorkplace(page);
+  await pressButtons(page, /^Recalculate/, ...buttonNames);
+}
 
 function openSalonRule(page, ruleName) {
   return openWorkplaceEditor(page, /^More salon rules/, ruleName);
 }
 
 export const WORKPLACE_SCENES = {
-  recalculate: (page) => openFromTab(page, 'Reports', /^Recalculate/),
-  'recalculate-dialog': (page) => openFromTab(page, 'Reports', /^Recalculate/, 'Preview'),
+  recalculate: (page) => openRecalculate(page),
+  'recalculate-dialog': (page) => openRecalculate(page, 'Preview'),
   'workplace-new': (page) => openFromTab(page, 'Settings', 'Add workplace'),
   'workplace-editor': (page) => openWorkplaceEditor(page),
   'workplace-apply': async (page) => {
