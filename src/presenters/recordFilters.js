@@ -44,11 +44,17 @@ export function isFiltered(filter) {
 }
 
 /** Returns the `{ title, message }` of a list with no entry. `hasRecords` is of the whole document. */
-export function describeEmptyResults({ hasRecords, query, areAmountsHidden }) {
+export function describeEmptyResults({ hasRecords, filter, query, areAmountsHidden }) {
   if (!hasRecords) {
     return {
       title: 'No records yet',
       message: 'Add a treatment or an expense on the calendar, and you can find it here.',
+    };
+  }
+  if (query === '' && filter.kind === 'unexplainedExpense') {
+    return {
+      title: 'Every “Other” expense here has a memo',
+      message: 'Go back to your tax summary.',
     };
   }
   if (query === '') {

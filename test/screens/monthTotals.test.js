@@ -139,6 +139,12 @@ test.each([
   expectText(expectedMessage);
 });
 
+test('a workplace with a closing day is asked for calendar months', async () => {
+  await renderForm(buildAppData({ workplace: { closingDay: 15 } }));
+
+  expectText(/not to your closing day/);
+});
+
 test('the form saves after a month has ended while it was open', async () => {
   const services = await renderForm();
   await resumeAppAt(services, new Date(2026, 10, 1, 12));

@@ -130,15 +130,24 @@ describe('what to look at before filing', () => {
     expectHeading('Months before Tedori');
   });
 
-  test('leads to an "Other" expense, and goes once that has a memo', async () => {
-    await renderTaxSummary(buildAppData({ expenses: [{ category: 'other' }] }));
+  describe('after its "Other" expense was given a memo', () => {
+    beforeEach(async () => {
+      await renderTaxSummary(buildAppData({ expenses: [{ category: 'other' }] }));
+      await pressButtons(/^1 “Other” expense has no memo/, /^Friday, 23 October, Other/);
+      await fillFields({ Memo: 'Locker' });
+      await pressButtons('Save');
+    });
 
-    await pressButtons(/^1 “Other” expense has no memo/, /^Friday, 23 October, Other/);
-    await fillFields({ Memo: 'Locker' });
-    await pressButtons('Save', 'Back');
+    test('the list says that none is left', () => {
+      expectHeading('Every “Other” expense here has a memo');
+    });
 
-    expectHeading('Tax summary');
-    expectNoLabel(/no memo/);
+    test('the summary drops the row', async () => {
+      await pressButtons('Back');
+
+      expectHeading('Tax summary');
+      expectNoLabel(/no memo/);
+    });
   });
 
   test('leads to the items of ¥100,000 or more', async () => {

@@ -14,7 +14,7 @@ export default function EmptyResults({ filter, query, onClearFilter }) {
   const { tw } = useTheme();
   const { areAmountsHidden } = useYenFormatter();
   const hasRecords = listMonthsWithRecords(useAppData()).length > 0;
-  const { title, message } = describeEmptyResults({ hasRecords, query, areAmountsHidden });
+  const { title, message } = describeEmptyResults({ hasRecords, filter, query, areAmountsHidden });
   return (
     <View style={tw`items-center gap-2 px-4 pt-6`}>
       <IconTile icon={hasRecords ? 'search-outline' : 'leaf-outline'} size={64} />

@@ -1,6 +1,5 @@
 import { memo, useEffect, useRef } from 'react';
-import { SectionList, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { SectionList } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppStore';
@@ -19,10 +18,6 @@ const WINDOW_SIZE = 3;
 /** Rows have no state. Keyed by position, they are updated for a new query instead of mounted again. */
 function getRowKey(_entry, index) {
   return String(index);
-}
-
-function KeyboardSpacer() {
-  return <View style={{ height: useKeyboardState((state) => state.height) }} />;
 }
 
 /** Shows a result of useRecordSearch. A new query starts at the top; an edit keeps the position. */
@@ -69,7 +64,6 @@ function EntryList({ result, onClearFilter }) {
       ListEmptyComponent={
         <EmptyResults filter={filter} query={query} onClearFilter={onClearFilter} />
       }
-      ListFooterComponent={KeyboardSpacer}
       stickySectionHeadersEnabled
       windowSize={WINDOW_SIZE}
       keyboardDismissMode="on-drag"

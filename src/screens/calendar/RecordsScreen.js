@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import Screen from '../../components/layout/Screen';
 import EntryList from '../../components/records/EntryList';
 import FilterBar from '../../components/records/FilterBar';
+import KeyboardSpacer from '../../components/records/KeyboardSpacer';
 import SearchHeader from '../../components/records/SearchHeader';
 import { useRecordSearch } from '../../components/records/useRecordSearch';
 import { useTheme } from '../../hooks/useTheme';
@@ -38,6 +39,7 @@ export default function RecordsScreen({ route }) {
           style={tw`pt-12`}
         />
       )}
+      <KeyboardSpacer />
     </Screen>
   );
 }

@@ -10,6 +10,8 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { joinCaption, toInputText } from '../../utils/formatText';
 
+const CLOSING_DAY_DETAIL = 'Count from the 1st to the month’s end, not to your closing day.';
+
 function toFormValues({ period, incomeYen, withholdingYen }) {
   return {
     period,
@@ -47,6 +49,7 @@ export default function MonthTotalsScreen({ navigation, route: { params: scope }
         icon="information-circle-outline"
         tone="accent"
         message="Enter each month’s whole income, before tax withheld and salon fees. What you log in that month, now or later, counts as part of it."
+        detail={workplace.closingDay ? CLOSING_DAY_DETAIL : undefined}
       />
       <MonthTotalsTable months={months} />
     </FormScreen>

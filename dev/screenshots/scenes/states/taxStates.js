@@ -35,6 +35,11 @@ export const TAX_STATE_SCENES = {
     });
     await pressButtons(page, 'Save');
   }),
+  'tax-month-remainder': createFilingScene(async (page) => {
+    await pressButtons(page, FILING_CARD, /^No income/);
+    await fillFields(page, { 'October income': '284000', 'October tax withheld': '28996' });
+    await pressButtons(page, 'Save', /^October, /);
+  }),
   'books-export-empty': createFilingScene(async (page) => {
     await pressButtons(page, FILING_CARD, 'Export books', /^Year, /);
     await selectRadio(page, '2027');
