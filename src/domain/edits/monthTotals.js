@@ -4,18 +4,20 @@
 import { getMonth, listDates, listMonths } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { listDays } from '../pay/days';
-import { isPaidDaily, sumDays } from '../pay/totals';
+import { sumDays } from '../pay/totals';
+import { isPayoutPeriod } from '../reports/payoutCheck';
 import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
 function findRemainder(appData, scope) {
   return selectRecords(appData, 'payItems', scope).find((item) => item.isMonthTotal);
 }
 
-function listLoggedDays(appData, scope) {
-  return listDays(appData, scope).map((day) => ({
+function calculateLoggedTotals(appData, scope) {
+  const days = listDays(appData, scope).map((day) => ({
     ...day,
     payItems: day.payItems.filter((item) => !item.isMonthTotal),
   }));
+  return sumDays(appData, days);
 }
 
 /** A total of the current month would absorb the treatments that are still to come. */
@@ -30,7 +32,7 @@ export function listEndedMonths(year, today) {
 export function listMonthTotals(appData, { period: year, workplaceId }, today) {
   return listEndedMonths(year, today).map((period) => {
     const remainder = findRemainder(appData, { period, workplaceId });
-    const logged = sumDays(appData, listLoggedDays(appData, { period, workplaceId }));
+    const logged = calculateLoggedTotals(appData, { period, workplaceId });
     return {
       period,
       incomeYen: remainder ? logged.incomeYen + remainder.amountYen : 0,
@@ -53,22 +55,24 @@ export function hasExcessiveRemainderWithholding(monthTotal, logged) {
   return withholdingYen > amountYen;
 }
 
-/** Returns the last date of `month` that was not paid daily, where it would change the amount due. */
-function getRemainderDate(month, days) {
-  const dailyPaidDates = days.filter(isPaidDaily).map((day) => day.date);
+/** Returns the month's last date that has no daily payout, whose amount due a remainder would change. */
+function getRemainderDate(appData, { period: month, workplaceId }) {
   const dates = listDates(month);
-  return dates.findLast((date) => !dailyPaidDates.includes(date)) ?? dates.at(-1);
+  return (
+    dates.findLast((period) => !isPayoutPeriod(appData, { period, workplaceId })) ?? dates.at(-1)
+  );
 }
 
 function updateRemainder(appData, monthTotal, context) {
   const { period, workplaceId } = monthTotal;
-  const stored = findRemainder(appData, { period, workplaceId });
-  const days = listLoggedDays(appData, { period, workplaceId });
-  const { amountYen, withholdingYen } = subtractLogged(monthTotal, sumDays(appData, days));
+  const scope = { period, workplaceId };
+  const stored = findRemainder(appData, scope);
+  const logged = calculateLoggedTotals(appData, scope);
+  const { amountYen, withholdingYen } = subtractLogged(monthTotal, logged);
   if (amountYen === 0) return stored ? deleteDatedEntry(appData, 'payItems', stored.id) : appData;
 
   const fields = {
-    date: getRemainderDate(period, days),
+    date: getRemainderDate(appData, scope),
     amountYen,
     withholdingYen: Math.min(withholdingYen, amountYen),
   };

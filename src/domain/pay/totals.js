@@ -90,7 +90,7 @@ function addPayment(sums, appData, days) {
   sums.withholdingYen += floorScaledWithholding(scaledWithholding);
 }
 
-export function isPaidDaily(day) {
+function isPaidDaily(day) {
   return day.payTerms?.payCycle === 'daily';
 }
 

@@ -90,10 +90,31 @@ function listUncheckedDays(appData, scope, dayChecks) {
   );
 }
 
-function checkMonth(appData, scope, monthPayout) {
-  const dayChecks = listPayPeriodDayChecks(appData, scope);
-  if (!monthPayout && dayChecks.length === 0) return null;
+/** Under daily pay, the remainder of a month total was received on the days that were not logged. */
+function isSettledRemainder(appData, day) {
+  return (
+    !isWorkedDay(day) &&
+    day.payItems.every((item) => item.isMonthTotal) &&
+    getPayCycle(appData, day) === 'daily'
+  );
+}
 
+/** Returns `dayChecks` with a matching check for a settled remainder, which needs no payout. */
+function addRemainderCheck(appData, scope, dayChecks) {
+  const remainderDay = listUncheckedDays(appData, scope, dayChecks).find((day) =>
+    isSettledRemainder(appData, day),
+  );
+  if (!remainderDay) return dayChecks;
+  const receivedYen = sumDays(appData, [remainderDay]).expectedPayoutYen;
+  const check = checkDay(appData, remainderDay, { period: remainderDay.date, receivedYen });
+  return sortBy([...dayChecks, check], ({ date }) => date);
+}
+
+function checkMonth(appData, scope, monthPayout) {
+  const enteredChecks = listPayPeriodDayChecks(appData, scope);
+  if (!monthPayout && enteredChecks.length === 0) return null;
+
+  const dayChecks = addRemainderCheck(appData, scope, enteredChecks);
   const checkedDueYen = sumBy(dayChecks, (check) => check.expectedYen);
   const expectedYen = monthPayout
     ? calculatePayPeriodTotals(appData, scope).expectedPayoutYen
@@ -147,7 +168,7 @@ export function calculatePayoutBalance(appData, scope) {
     const dueYen = calculateTotals(appData, scope).expectedPayoutYen;
     return { dueYen, receivedByDayYen: 0, balanceYen: dueYen, uncheckedDailyDates: [] };
   }
-  const dayChecks = listPayPeriodDayChecks(appData, scope);
+  const dayChecks = addRemainderCheck(appData, scope, listPayPeriodDayChecks(appData, scope));
   const dueYen = calculatePayPeriodTotals(appData, scope).expectedPayoutYen;
   const receivedByDayYen = sumBy(dayChecks, (check) => check.receivedYen);
   return {
@@ -177,5 +198,10 @@ export function isPayoutPeriod(appData, scope) {
   const isDay = getPeriodUnit(scope.period) === 'day';
   const days = isDay ? listDays(appData, scope) : listPayPeriodDays(appData, scope);
   const payCycle = isDay ? 'daily' : 'monthly';
-  return days.some((day) => isPayableDay(day) && getPayCycle(appData, day) === payCycle);
+  return days.some(
+    (day) =>
+      isPayableDay(day) &&
+      getPayCycle(appData, day) === payCycle &&
+      !isSettledRemainder(appData, day),
+  );
 }

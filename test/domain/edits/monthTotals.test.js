@@ -7,7 +7,11 @@ import {
 import { deletePayItem } from '../../../src/domain/edits/payItems';
 import { previewRecalculation } from '../../../src/domain/edits/recalculation';
 import { deleteWorkplace } from '../../../src/domain/edits/workplaces';
-import { checkPayout } from '../../../src/domain/reports/payoutCheck';
+import {
+  calculatePayoutBalance,
+  checkPayout,
+  isPayoutPeriod,
+} from '../../../src/domain/reports/payoutCheck';
 import {
   appendRecords,
   appendWorkplace,
@@ -153,7 +157,7 @@ describe('a total of a month with a treatment', () => {
   });
 });
 
-test('a total leaves the payout of a daily-paid last day settled', () => {
+describe('a total under daily pay, with a settled last day', () => {
   const appData = saveFebruary(
     buildAppData({
       workplace: { payCycle: 'daily' },
@@ -161,6 +165,24 @@ test('a total leaves the payout of a daily-paid last day settled', () => {
       payouts: [{ period: '2026-02-28', receivedYen: 5000 }],
     }),
   );
+  const monthScope = getScope(appData, '2026-02');
 
-  expect(checkPayout(appData, getScope(appData, '2026-02-28')).differenceYen).toBe(0);
+  test('dates its remainder on the day before', () => {
+    expect(appData.payItems).toMatchObject([{ date: '2026-02-27' }]);
+  });
+
+  test('needs no payout for its remainder', () => {
+    expect(isPayoutPeriod(appData, getScope(appData, '2026-02-27'))).toBe(false);
+  });
+
+  test('leaves no day unchecked', () => {
+    expect(checkPayout(appData, monthScope)).toMatchObject({
+      differenceYen: 0,
+      uncheckedDates: [],
+    });
+  });
+
+  test('leaves nothing due for the month', () => {
+    expect(calculatePayoutBalance(appData, monthScope).balanceYen).toBe(0);
+  });
 });
