@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -8,13 +9,7 @@ import { COMPACT_MAX_SCALE, TEXT_VARIANTS } from '../../theme/typography';
  * A yen amount on one line, which shrinks when its parent is too narrow for it. `format` names a
  * function of useYenFormatter.
  */
-export default function Amount({
-  amountYen,
-  format = 'formatYen',
-  variant = 'body',
-  color = 'text',
-  isCompact,
-}) {
+function Amount({ amountYen, format = 'formatYen', variant = 'body', color = 'text', isCompact }) {
   const { textColorStyles } = useTheme();
   const text = useYenFormatter()[format](amountYen);
   const { fittedStyle, maxScale } = TEXT_VARIANTS[variant];
@@ -30,3 +25,5 @@ export default function Amount({
     </Text>
   );
 }
+
+export default memo(Amount);

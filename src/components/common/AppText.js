@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { COMPACT_MAX_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 
 /** `color` is a colour role. `isCompact` limits font scaling, for text in a fixed bar or grid. */
-export default function AppText({ variant = 'body', color = 'text', isCompact, style, ...props }) {
+function AppText({ variant = 'body', color = 'text', isCompact, style, ...props }) {
   const { textColorStyles } = useTheme();
   const { style: variantStyle, maxScale } = TEXT_VARIANTS[variant];
   return (
@@ -15,3 +16,5 @@ export default function AppText({ variant = 'body', color = 'text', isCompact, s
     />
   );
 }
+
+export default memo(AppText);

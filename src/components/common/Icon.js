@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -9,7 +10,7 @@ const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily()
  * A decorative icon. The control around it carries the accessibility label. App loads the font, so
  * the glyph needs none of the Ionicons component's loading state.
  */
-export default function Icon({ name, size = 20, color = 'accent' }) {
+function Icon({ name, size = 20, color = 'accent' }) {
   const { textColorStyles } = useTheme();
   return (
     <Text
@@ -21,3 +22,5 @@ export default function Icon({ name, size = 20, color = 'accent' }) {
     </Text>
   );
 }
+
+export default memo(Icon);

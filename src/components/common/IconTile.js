@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { TONES } from '../../theme';
 import Icon from './Icon';
 
-export default function IconTile({ icon, tone = 'accent', size = 40 }) {
+function IconTile({ icon, tone = 'accent', size = 40 }) {
   const { tw } = useTheme();
   const { color, fill } = TONES[tone];
   const dimensions = { width: size, height: size, borderRadius: size * 0.3 };
@@ -14,3 +15,5 @@ export default function IconTile({ icon, tone = 'accent', size = 40 }) {
     </View>
   );
 }
+
+export default memo(IconTile);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -27,9 +28,11 @@ export function getWorkplaceColor({ sortOrder }) {
 }
 
 /** A workplace's own shape and colour. It is decorative, so the text or label beside it has the name. */
-export default function WorkplaceMarker({ workplace, size = 10 }) {
+function WorkplaceMarker({ workplace, size = 10 }) {
   const { colors } = useTheme();
   const getShapeStyle = SHAPE_STYLES.at(workplace.sortOrder % SHAPE_STYLES.length);
   const shapeStyle = getShapeStyle(size, colors[getWorkplaceColor(workplace)]);
   return <View style={{ width: size, height: size, ...shapeStyle }} />;
 }
+
+export default memo(WorkplaceMarker);
