@@ -3,10 +3,21 @@ import { getDayCutoffHour } from '../domain/times';
 import { sortBy } from '../utils/arrays';
 import { useActions, useAppData, useAppStore, useToday, useWorkplace } from './useAppStore';
 
+/** Returns the workplace of `workplaceId`, or all unarchived ones, earliest dayCutoffHour first. */
+function useWorkplacesByCutoff(workplaceId) {
+  const appData = useAppData();
+  const workplace = useWorkplace(workplaceId);
+  return workplace ? [workplace] : sortBy(listUnarchivedWorkplaces(appData), getDayCutoffHour);
+}
+
 /** Returns the business date at `workplaceId`. For all workplaces, it lasts until the latest cutoff. */
 export function useScopeToday(workplaceId) {
-  const workplaces = listUnarchivedWorkplaces(useAppData());
-  return useToday(useWorkplace(workplaceId) ?? sortBy(workplaces, getDayCutoffHour).at(-1));
+  return useToday(useWorkplacesByCutoff(workplaceId).at(-1));
+}
+
+/** Returns the latest date that is today at a workplace of the scope. Later records are dated ahead. */
+export function useLatestToday(workplaceId) {
+  return useToday(useWorkplacesByCutoff(workplaceId)[0]);
 }
 
 /**

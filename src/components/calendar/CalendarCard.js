@@ -3,24 +3,25 @@ import { useNavigation } from '@react-navigation/native';
 import { offsetPeriod } from '../../domain/dates';
 import MonthGrid from '../pickers/MonthGrid';
 import PeriodCard from '../pickers/PeriodCard';
+import { useCalendarMonth } from './CalendarMonthContext';
 import DayCell from './DayCell';
 import SwipePager from './SwipePager';
 import WorkplaceLegend from './WorkplaceLegend';
 
-/** `calendarMonth` is the result of buildCalendarMonth for `scope`. */
-export default function CalendarCard({ scope, today, calendarMonth, onMonthChange }) {
+export default function CalendarCard() {
   const navigation = useNavigation();
+  const { scope, today, selectMonth, summariesByDate, mismatchesByDate, workedWorkplaces } =
+    useCalendarMonth();
   const { period: month, workplaceId } = scope;
-  const { summariesByDate, mismatchesByDate, workedWorkplaces } = calendarMonth;
   const maxTakeHomeYen = Math.max(
     ...[...summariesByDate.values()].map((summary) => summary.takeHomeYen),
   );
 
-  function renderDate(date, restDayColor) {
+  function renderDate({ date, ...cellProps }) {
     return (
       <DayCell
         date={date}
-        restDayColor={restDayColor}
+        {...cellProps}
         isToday={date === today}
         {...summariesByDate.get(date)}
         maxTakeHomeYen={maxTakeHomeYen}
@@ -31,8 +32,8 @@ export default function CalendarCard({ scope, today, calendarMonth, onMonthChang
   }
 
   return (
-    <PeriodCard period={month} today={today} onChange={onMonthChange}>
-      <SwipePager onPageChange={(offset) => onMonthChange(offsetPeriod(month, offset))}>
+    <PeriodCard period={month} today={today} onChange={selectMonth}>
+      <SwipePager onPageChange={(offset) => selectMonth(offsetPeriod(month, offset))}>
         <MonthGrid month={month} renderDate={renderDate} />
       </SwipePager>
       {workedWorkplaces.length > 0 && <WorkplaceLegend workplaces={workedWorkplaces} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { listUnarchivedWorkplaces } from '../../domain/edits/workplaces';
@@ -14,7 +13,7 @@ import HeaderBar from '../layout/HeaderBar';
 import WorkplacePicker from '../pickers/WorkplacePicker';
 import WorkplaceButton from '../workplace/WorkplaceButton';
 
-function CalendarHeader() {
+export default function CalendarHeader() {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const workplaces = listUnarchivedWorkplaces(useAppData());
@@ -52,5 +51,3 @@ function CalendarHeader() {
     </HeaderBar>
   );
 }
-
-export default memo(CalendarHeader);

@@ -12,6 +12,7 @@ import Touchable from '../common/Touchable';
 import Hero from '../layout/Hero';
 import HeroFigure from '../layout/HeroFigure';
 import DatedAheadNote from '../reports/DatedAheadNote';
+import { useCalendarMonth } from './CalendarMonthContext';
 import GoalProgress from './GoalProgress';
 
 /** Sits in the corner above Sales, so that an unset goal takes no room. */
@@ -29,10 +30,11 @@ function SetGoalButton({ onPress }) {
   );
 }
 
-export default function CalendarHero({ scope, today, calendarMonth: { totals, datedAheadYen } }) {
+export default function CalendarHero() {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const appData = useAppData();
+  const { scope, today, totals, datedAheadYen } = useCalendarMonth();
   const month = scope.period;
   const currentMonth = getMonth(today);
   // With a current goal every month has a bar, so that the arrows below it stay under the finger.

@@ -16,7 +16,7 @@ import WorkplaceMarker from '../workplace/WorkplaceMarker';
 const TINTS = ['tintLight', 'tintMedium', 'tintStrong'];
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: 54, alignItems: 'center', borderRadius: 10, paddingVertical: 3 },
+  cell: { minHeight: 54, alignItems: 'center', borderRadius: 10, paddingVertical: 3 },
   markers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
 });
 
@@ -42,17 +42,20 @@ export default function DayCell({
   maxTakeHomeYen,
   workedWorkplaces = [],
   payoutMismatches = [],
+  style,
   onPress,
 }) {
   const { tw, colors } = useTheme();
   const { areAmountsHidden, formatSpokenYen } = useYenFormatter();
   const hasRecords = takeHomeYen !== undefined;
-  const hasMarkers = workedWorkplaces.length > 0;
+  const markers = workedWorkplaces.map((workplace, index) => (
+    <WorkplaceMarker key={index} workplace={workplace} size={7} />
+  ));
   const { fill, color } = getAmountTone(areAmountsHidden ? 0 : takeHomeYen, maxTakeHomeYen);
   const label = joinAccessibilityLabel(
     formatSpokenDate(date),
     hasRecords && `take-home ${formatSpokenYen(takeHomeYen)}`,
-    hasMarkers && `at ${workedWorkplaces.map(({ name }) => name).join(' and ')}`,
+    markers.length > 0 && `at ${workedWorkplaces.map(({ name }) => name).join(' and ')}`,
     ...payoutMismatches.map((check) => describePayoutCheck(check, formatSpokenYen).text),
     getHolidayName(date),
   );
@@ -62,7 +65,7 @@ export default function DayCell({
       aria-label={label}
       accessibilityHint={isToday ? 'Today' : undefined}
       onPress={onPress}
-      style={[styles.cell, hasRecords && { backgroundColor: colors[fill] }]}
+      style={[styles.cell, style, hasRecords && { backgroundColor: colors[fill] }]}
     >
       <AppText variant={isToday ? 'strong' : 'body'} color={restDayColor} isCompact>
         {getDayOfMonth(date)}
@@ -76,13 +79,7 @@ export default function DayCell({
           isCompact
         />
       )}
-      {hasMarkers && (
-        <View style={styles.markers}>
-          {workedWorkplaces.map((workplace) => (
-            <WorkplaceMarker key={workplace.id} workplace={workplace} size={7} />
-          ))}
-        </View>
-      )}
+      {markers.length > 1 ? <View style={styles.markers}>{markers}</View> : markers}
       {isToday && <View style={tw`absolute -inset-px rounded-[11px] border-2 border-accent`} />}
       {payoutMismatches.length > 0 && (
         <View style={tw`absolute -right-px -top-px rounded-full bg-surface`}>

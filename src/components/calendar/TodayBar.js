@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { getBusinessDate } from '../../domain/dates';
@@ -11,7 +10,7 @@ import { formatQuantity, joinCaption } from '../../utils/formatText';
 import Button from '../common/Button';
 import Figure from '../common/Figure';
 
-function TodayBar({ workplaceId, today }) {
+export default function TodayBar({ workplaceId, today }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const appData = useAppData();
@@ -47,5 +46,3 @@ function TodayBar({ workplaceId, today }) {
     </View>
   );
 }
-
-export default memo(TodayBar);

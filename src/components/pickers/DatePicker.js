@@ -17,9 +17,9 @@ export default function DatePicker({ value, today, isMonthFixed, onPick }) {
   const [month, setMonth] = useState(getMonth(value));
   const maxDate = getMaxRecordDate(now);
 
-  function renderDate(date, restDayColor) {
+  function renderDate({ date, restDayColor, style }) {
     return (
-      <View style={tw`flex-1`}>
+      <View style={style}>
         <PickerCell
           text={getDayOfMonth(date)}
           label={formatSpokenDate(date)}

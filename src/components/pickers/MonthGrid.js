@@ -1,35 +1,28 @@
 import { Fragment, memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getWeekdayIndex, listDates } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
 import { getHolidayName } from '../../presenters/holidays';
 import { WEEKDAY_LABELS } from '../../presenters/labels';
-import { createRange } from '../../utils/arrays';
 import AppText from '../common/AppText';
 
-const WEEK_LENGTH = WEEKDAY_LABELS.length;
 const WEEKEND_COLORS = { 0: 'holiday', 6: 'saturday' };
-const ROW_CLASSES = 'flex-row gap-[3px]';
+// A seventh, rounded down so that Saturday cannot wrap to the next row.
+const COLUMN_WIDTH_PCT = 14.28;
+const COLUMN_GAP_PCT = 0.88;
 
-/** Returns the weeks of `month` from Sunday. A day outside the month is undefined. */
-function listWeeks(month) {
-  const dates = listDates(month);
-  const offset = getWeekdayIndex(dates[0]);
-  const weekCount = Math.ceil((offset + dates.length) / WEEK_LENGTH);
-  return createRange(0, weekCount).map((weekIndex) =>
-    createRange(weekIndex * WEEK_LENGTH - offset, WEEK_LENGTH).map((index) => dates[index]),
-  );
-}
-
-function getRestDayColor(date, weekdayIndex) {
-  return getHolidayName(date) ? 'holiday' : WEEKEND_COLORS[weekdayIndex];
-}
+const styles = StyleSheet.create({
+  cell: {
+    width: `${COLUMN_WIDTH_PCT - COLUMN_GAP_PCT}%`,
+    marginHorizontal: `${COLUMN_GAP_PCT / 2}%`,
+  },
+});
 
 const WeekdayHeadings = memo(function WeekdayHeadings() {
   const { tw } = useTheme();
   return (
-    <View aria-hidden style={tw.style(ROW_CLASSES)}>
+    <View aria-hidden style={tw`w-full flex-row`}>
       {WEEKDAY_LABELS.map((label, weekdayIndex) => (
         <AppText
           key={label}
@@ -46,27 +39,30 @@ const WeekdayHeadings = memo(function WeekdayHeadings() {
 });
 
 /**
- * Lays out a month. `renderDate(date, restDayColor)` returns a cell with `flex: 1`, and gets a colour
- * role on a Saturday, a Sunday and a public holiday.
+ * Lays out a month from Sunday. `renderDate({ date, restDayColor, style })` returns a cell that has
+ * `style`. `restDayColor` is a colour role on a Saturday, a Sunday and a public holiday. The cells
+ * are one wrapping row, so a change of month moves them instead of mounting new ones.
  */
 export default function MonthGrid({ month, renderDate }) {
   const { tw } = useTheme();
+  const dates = listDates(month);
+  const firstWeekdayIndex = getWeekdayIndex(dates[0]);
+
+  function renderCell(date, index) {
+    const weekdayIndex = (firstWeekdayIndex + index) % WEEKDAY_LABELS.length;
+    const restDayColor = getHolidayName(date) ? 'holiday' : WEEKEND_COLORS[weekdayIndex];
+    return (
+      <Fragment key={index}>{renderDate({ date, restDayColor, style: styles.cell })}</Fragment>
+    );
+  }
+
   return (
-    <View style={tw`gap-[3px] p-px`}>
+    <View style={tw`flex-row flex-wrap gap-y-[3px] py-px`}>
       <WeekdayHeadings />
-      {listWeeks(month).map((week, weekIndex) => (
-        <View key={weekIndex} style={tw.style(ROW_CLASSES)}>
-          {week.map((date, weekdayIndex) => (
-            <Fragment key={weekdayIndex}>
-              {date ? (
-                renderDate(date, getRestDayColor(date, weekdayIndex))
-              ) : (
-                <View style={tw`flex-1`} />
-              )}
-            </Fragment>
-          ))}
-        </View>
-      ))}
+      {firstWeekdayIndex > 0 && (
+        <View style={{ width: `${firstWeekdayIndex * COLUMN_WIDTH_PCT}%` }} />
+      )}
+      {dates.map(renderCell)}
     </View>
   );
 }

@@ -21,12 +21,13 @@ import { useReportFilter } from '../../components/reports/useReportFilter';
 import WorkplaceButton from '../../components/workplace/WorkplaceButton';
 import { buildReport } from '../../domain/reports/report';
 import { useAppData } from '../../hooks/useAppStore';
+import { useLatestToday } from '../../hooks/useWorkplaceFilter';
 import { PERIOD_UNIT_LABELS } from '../../presenters/labels';
 
 export default function ReportsScreen({ navigation }) {
   const { scope, unit, today, setUnit, selectPeriod, openWorkplacePicker } =
     useScopeSelection(useReportFilter());
-  const report = buildReport(useAppData(), scope, today);
+  const report = buildReport(useAppData(), scope, useLatestToday(scope.workplaceId));
   const { subperiods, totals, hasRecords } = report;
   const isYear = unit === 'year';
   const Chart = isYear ? MonthlyLineChart : DailyBarChart;
