@@ -90,9 +90,9 @@ export function listCustomerTypeShares({ treatmentCount, nominationCount, regula
 }
 
 /** '17 days worked · ¥23,407 a day' */
-export function formatDailyAverage({ totals, averages }, formatYen) {
+export function formatDailyAverage({ workedDayCount, takeHomePerDayYen }, formatYen) {
   return joinCaption(
-    `${formatQuantity(totals.workedDayCount, 'day')} worked`,
-    `${formatYen(averages.takeHomePerDayYen)} a day`,
+    `${formatQuantity(workedDayCount, 'day')} worked`,
+    `${formatYen(takeHomePerDayYen)} a day`,
   );
 }

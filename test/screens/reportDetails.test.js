@@ -92,8 +92,6 @@ test('the ratio of regulars shows its counts when the previous month has no trea
 test('a pay item has no part in a weekday’s average', async () => {
   await renderReport({ treatments: [{ date: '2026-10-16' }, {}, {}], payItems: [{}] });
 
-  await pressButtons(/^Average take-home by weekday/);
-
   expectLabels('Fri, 7,500 yen over 2 days');
 });
 
@@ -103,9 +101,8 @@ test('two courses of one name and different minutes are two rows', async () => {
   });
   const treatments = appData.courses.map((course) => ({ courseId: course.id }));
   await renderApp({ appData: appendRecords(appData, { treatments }) });
-  await openTab('Reports');
 
-  await pressButtons('Commission by course');
+  await openTab('Reports');
 
   expect(listLabels(/^アロマ/)).toEqual([
     'アロマ, 90 min · 1 treatment, 8,000 yen',
@@ -113,10 +110,37 @@ test('two courses of one name and different minutes are two rows', async () => {
   ]);
 });
 
-test('an open breakdown stays open in another month', async () => {
+describe('with four courses', () => {
+  beforeEach(() =>
+    renderReport({
+      courses: [30, 60, 90, 120].map((minutes) => ({
+        name: `Body ${minutes}`,
+        minutes,
+        priceYen: minutes * 100,
+      })),
+      treatments: [30, 60, 90, 120].map((minutes) => ({ courseName: `Body ${minutes}` })),
+    }),
+  );
+
+  test('the three that paid the most are listed', () => {
+    expect(listLabels(/^Body/)).toEqual([
+      'Body 120, 120 min · 1 treatment, 6,000 yen',
+      'Body 90, 90 min · 1 treatment, 4,500 yen',
+      'Body 60, 60 min · 1 treatment, 3,000 yen',
+    ]);
+  });
+
+  test('a tap lists the rest', async () => {
+    await pressButtons('Show all 4 courses');
+
+    expectLabels('Body 30, 30 min · 1 treatment, 1,500 yen');
+  });
+});
+
+test('the courses follow a change of month', async () => {
   await renderReport({ treatments: [{ date: '2026-09-10' }, {}, {}] });
 
-  await pressButtons('Commission by course', 'Previous month');
+  await pressButtons('Previous month');
 
   expectLabels('Standard 60, 60 min · 1 treatment, 5,000 yen');
 });

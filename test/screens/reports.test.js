@@ -64,9 +64,7 @@ describe('the month report', () => {
     expectLabels('Regular, 1 · 33%', 'Nominated, 1 · 33%', 'Walk-in, 1 · 33%');
   });
 
-  test('breaks commission down by course', async () => {
-    await pressButtons('Commission by course');
-
+  test('breaks commission down by course', () => {
     expect(listLabels(/ min · /)).toEqual([
       'Standard 60, 60 min · 2 treatments, 13,000 yen',
       'Long 90, 90 min · 1 treatment, 9,000 yen',
@@ -77,9 +75,7 @@ describe('the month report', () => {
     expectText('2 days worked · ¥8,877 a day');
   });
 
-  test('shows the average of each worked weekday', async () => {
-    await pressButtons(/^Average take-home by weekday/);
-
+  test('shows the average of each worked weekday', () => {
     expectLabels('Mon, 5,388 yen over 1 day', 'Tue, not worked', 'Fri, 13,867 yen over 1 day');
   });
 

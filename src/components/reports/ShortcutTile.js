@@ -7,12 +7,15 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
 /** A compact card that opens a screen. `leading` is the icon or marker before its title. */
-export default function ShortcutTile({ leading, title, caption, warning, ...props }) {
+export default function ShortcutTile({ leading, title, caption, warning, style, ...props }) {
   const { tw } = useTheme();
   return (
     <Touchable
       aria-label={joinAccessibilityLabel(title, caption, warning)}
-      style={tw`grow rounded-card border border-tintStrong bg-tintLight py-2 pl-2.5 pr-1.5`}
+      style={[
+        tw`grow rounded-card border border-tintStrong bg-tintLight py-2 pl-2.5 pr-1.5`,
+        style,
+      ]}
       {...props}
     >
       <View style={tw`flex-row items-center gap-1`}>

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { listStatements } from '../../domain/reports/workplacePayouts';
 import { useAppData } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { describePayoutCheck, formatPayoutDifference } from '../../presenters/formatPayout';
 import { joinAccessibilityLabel } from '../../utils/formatText';
@@ -28,10 +29,33 @@ function summarizeCheck(payoutCheck, formatYen) {
   return STATUS_SUMMARIES[describePayoutCheck(payoutCheck, formatYen).status];
 }
 
-/**
- * Opens a month's statement and payout check. When several workplaces have one, each gets a tile for
- * its statement, which includes its check.
- */
+/** One workplace's two tiles, joined into a column. */
+function WorkplaceShortcuts({ workplace, scope, summary }) {
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const summaryText = summary.warning ?? summary.caption;
+  return (
+    <>
+      <ShortcutTile
+        aria-label={joinAccessibilityLabel('Pay statement', workplace.name)}
+        leading={<WorkplaceMarker workplace={workplace} size={8} />}
+        title="Statement"
+        caption={workplace.name}
+        style={tw`grow-0 rounded-b-none border-b-0 pb-1 pt-1.5`}
+        onPress={() => navigation.navigate('Statement', scope)}
+      />
+      <ShortcutTile
+        aria-label={joinAccessibilityLabel('Payout check', workplace.name, summaryText)}
+        title="Payout"
+        {...summary}
+        style={tw`rounded-t-none pb-1.5 pt-1`}
+        onPress={() => navigation.navigate('PayoutForm', scope)}
+      />
+    </>
+  );
+}
+
+/** Opens a month's statement and payout check, for each workplace that has one. */
 export default function StatementShortcuts({ scope }) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -65,20 +89,8 @@ export default function StatementShortcuts({ scope }) {
   const maxColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
   return (
     <Grid columnCount={Math.min(statements.length, maxColumnCount)}>
-      {statements.map(({ workplace, summary, scope: workplaceScope }) => (
-        <ShortcutTile
-          key={workplace.id}
-          aria-label={joinAccessibilityLabel(
-            'Pay statement',
-            workplace.name,
-            summary.warning ?? summary.caption,
-          )}
-          leading={<WorkplaceMarker workplace={workplace} size={8} />}
-          title="Statement"
-          caption={workplace.name}
-          warning={summary.warning}
-          onPress={() => navigation.navigate('Statement', workplaceScope)}
-        />
+      {statements.map((statement) => (
+        <WorkplaceShortcuts key={statement.workplace.id} {...statement} />
       ))}
     </Grid>
   );

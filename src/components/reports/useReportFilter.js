@@ -15,13 +15,14 @@ function isReportOnly(appData, workplaceId) {
 export function useReportFilter() {
   const appData = useAppData();
   const sharedFilter = useWorkplaceFilter();
-  const [pickedId, setPickedId] = useState();
+  const [reportOnlyId, setReportOnlyId] = useState();
 
   function selectWorkplace(workplaceId) {
-    setPickedId(workplaceId);
-    if (!isReportOnly(appData, workplaceId)) sharedFilter.selectWorkplace(workplaceId);
+    const isShared = !isReportOnly(appData, workplaceId);
+    setReportOnlyId(isShared ? undefined : workplaceId);
+    if (isShared) sharedFilter.selectWorkplace(workplaceId);
   }
 
-  const workplaceId = isReportOnly(appData, pickedId) ? pickedId : sharedFilter.workplaceId;
+  const workplaceId = isReportOnly(appData, reportOnlyId) ? reportOnlyId : sharedFilter.workplaceId;
   return { workplaceId, selectWorkplace };
 }

@@ -41,16 +41,16 @@ export function calculateAverages(appData, days) {
   };
 }
 
-/** Returns only the takeHomePerDayYen of calculateAverages. */
-export function calculateTakeHomePerDay(appData, days) {
-  return divideByWorkedDays(sumWithoutPayItems(appData, days));
+/** Returns `{ workedDayCount, takeHomePerDayYen }`, the latter as calculateAverages does. */
+export function calculateDailyAverage(appData, days) {
+  const totals = sumWithoutPayItems(appData, days);
+  return { workedDayCount: totals.workedDayCount, takeHomePerDayYen: divideByWorkedDays(totals) };
 }
 
-/** Returns `{ workedDayCount, takeHomePerDayYen }` for the worked days of each weekday, from Sunday. */
+/** Returns calculateDailyAverage for the worked days of each weekday, from Sunday. */
 export function listWeekdayAverages(appData, days) {
   const daysByWeekday = groupBy(days.filter(isWorkedDay), (day) => getWeekdayIndex(day.date));
-  return createRange(0, DAYS_PER_WEEK).map((weekdayIndex) => {
-    const totals = sumWithoutPayItems(appData, daysByWeekday.get(weekdayIndex) ?? []);
-    return { workedDayCount: totals.workedDayCount, takeHomePerDayYen: divideByWorkedDays(totals) };
-  });
+  return createRange(0, DAYS_PER_WEEK).map((weekdayIndex) =>
+    calculateDailyAverage(appData, daysByWeekday.get(weekdayIndex) ?? []),
+  );
 }

@@ -2,15 +2,15 @@ import { getDayOfMonth, getMonth, listDates, offsetPeriod } from '../dates';
 import { getGoalYen } from '../edits/goals';
 import { listDays } from '../pay/days';
 import { sumDays } from '../pay/totals';
-import { calculateTakeHomePerDay } from './averages';
+import { calculateDailyAverage } from './averages';
 
 /** Divides by this month's average so far, or by last month's until a day has been worked. */
 function countRemainingDays(appData, { days, today, remainingYen }) {
   const previousScope = { period: offsetPeriod(getMonth(today), -1), workplaceId: null };
   const elapsedDays = days.filter((day) => day.date <= today);
   const averageYen =
-    calculateTakeHomePerDay(appData, elapsedDays) ??
-    calculateTakeHomePerDay(appData, listDays(appData, previousScope));
+    calculateDailyAverage(appData, elapsedDays).takeHomePerDayYen ??
+    calculateDailyAverage(appData, listDays(appData, previousScope)).takeHomePerDayYen;
   return averageYen > 0 ? Math.ceil(remainingYen / averageYen) : null;
 }
 

@@ -5,15 +5,7 @@ import { selectFirstWorkplace } from './calendarScenes';
 export const REPORT_SCENES = {
   'report-month': (page) => openTab(page, 'Reports'),
   'report-detail': (page) =>
-    openFromTab(
-      page,
-      'Reports',
-      /^Commission,/,
-      /by course/,
-      /by weekday/,
-      /by workplace/,
-      /by category/,
-    ),
+    openFromTab(page, 'Reports', /^Commission,/, /by workplace/, /by category/),
   'report-year': (page) => openYearReport(page),
   'report-one-workplace': async (page) => {
     await openTab(page, 'Reports');

@@ -1,13 +1,16 @@
 import { View } from 'react-native';
 
-import { listWeekdayAverages } from '../../domain/reports/averages';
+import { listDays } from '../../domain/pay/days';
+import { calculateDailyAverage, listWeekdayAverages } from '../../domain/reports/averages';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { WEEKDAY_LABELS } from '../../presenters/labels';
+import { formatDailyAverage } from '../../presenters/reportFigures';
 import { formatQuantity, joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';
+import Card from '../common/Card';
 import LabelledGroup from '../common/LabelledGroup';
 
 const MIN_BAR_HEIGHT = 3;
@@ -48,21 +51,32 @@ function WeekdayColumn({ label, average: { workedDayCount, takeHomePerDayYen }, 
   );
 }
 
-/** `days` are entries of listDays. */
-export default function WeekdayBars({ days }) {
+/** Renders nothing for a `scope` without a worked day. */
+export default function WeekdaysCard({ scope }) {
   const { tw } = useTheme();
-  const averages = listWeekdayAverages(useAppData(), days);
+  const appData = useAppData();
+  const { formatYen } = useYenFormatter();
+  const days = listDays(appData, scope);
+  const dailyAverage = calculateDailyAverage(appData, days);
+  if (dailyAverage.workedDayCount === 0) return null;
+
+  const averages = listWeekdayAverages(appData, days);
   const maxAmountYen = Math.max(1, ...averages.map((average) => average.takeHomePerDayYen ?? 0));
   return (
-    <View style={tw`-mx-2 flex-row items-end gap-0.5`}>
-      {WEEKDAY_LABELS.map((label, weekdayIndex) => (
-        <WeekdayColumn
-          key={label}
-          label={label}
-          average={averages[weekdayIndex]}
-          maxAmountYen={maxAmountYen}
-        />
-      ))}
-    </View>
+    <Card
+      title="Average take-home by weekday"
+      caption={formatDailyAverage(dailyAverage, formatYen)}
+    >
+      <View style={tw`-mx-2 flex-row items-end gap-0.5`}>
+        {WEEKDAY_LABELS.map((label, weekdayIndex) => (
+          <WeekdayColumn
+            key={label}
+            label={label}
+            average={averages[weekdayIndex]}
+            maxAmountYen={maxAmountYen}
+          />
+        ))}
+      </View>
+    </Card>
   );
 }
