@@ -4,6 +4,7 @@
 import { getMonth, listDates, listMonths } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { listDays } from '../pay/days';
+import { getPayMonth } from '../pay/payPeriods';
 import { sumDays } from '../pay/totals';
 import { isPayoutPeriod } from '../reports/payoutCheck';
 import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
@@ -55,12 +56,13 @@ export function hasExcessiveRemainderWithholding(monthTotal, logged) {
   return withholdingYen > amountYen;
 }
 
-/** Returns the month's last date that has no daily payout, whose amount due a remainder would change. */
+/** Returns the month's last date on which a remainder changes no day's or other month's amount due. */
 function getRemainderDate(appData, { period: month, workplaceId }) {
   const dates = listDates(month);
-  return (
-    dates.findLast((period) => !isPayoutPeriod(appData, { period, workplaceId })) ?? dates.at(-1)
-  );
+  const isAvailable = (date) =>
+    getPayMonth(appData, { workplaceId, date }) === month &&
+    !isPayoutPeriod(appData, { period: date, workplaceId });
+  return dates.findLast(isAvailable) ?? dates.at(-1);
 }
 
 function updateRemainder(appData, monthTotal, context) {

@@ -157,6 +157,15 @@ describe('a total of a month with a treatment', () => {
   });
 });
 
+test('under a closing day, a total stays out of the next month’s payout', () => {
+  const appData = buildAppData({
+    workplace: { closingDay: 15 },
+    treatments: [{ date: '2026-03-02' }],
+    payouts: [{ period: '2026-03', receivedYen: 5000 }],
+  });
+  expect(checkPayout(saveFebruary(appData), getScope(appData, '2026-03')).differenceYen).toBe(0);
+});
+
 describe('a total under daily pay, with a settled last day', () => {
   const appData = saveFebruary(
     buildAppData({
