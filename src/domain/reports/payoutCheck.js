@@ -7,16 +7,18 @@ import { calculateCommission } from '../pay/commission';
 import { isWorkedDay, listDays } from '../pay/days';
 import { calculateMonthTierMeasures, listTreatmentsWithTerms } from '../pay/monthCommissions';
 import { getPayMonth, listPayPeriodDays, listPayPeriodScopes } from '../pay/payPeriods';
+import { getRecordPayTerms } from '../pay/payTerms';
 import { getPayTermsForDate } from '../pay/payTermsHistory';
 import { calculateCashSales } from '../pay/sales';
 import { getTierMinimum, ZERO_TIER_MEASURES } from '../pay/tiers';
 import { calculatePayPeriodTotals, calculateTotals, sumDays } from '../pay/totals';
 
-/** Returns what would be due for `day` just below each tier that its month has reached, and with none. */
-function listDueAtLowerTiers(appData, day) {
-  const { date, workplaceId } = day;
-  const entries = listTreatmentsWithTerms(appData, { period: date, workplaceId });
-  const measures = calculateMonthTierMeasures(appData, { period: getMonth(date), workplaceId });
+/** Returns what would be due for `day` just below each tier that `measures` reach, and with none. */
+function listDueAtLowerTiers(appData, day, measures) {
+  const entries = day.treatments.map((treatment) => ({
+    treatment,
+    payTerms: getRecordPayTerms(appData, treatment),
+  }));
   const lowerMeasuresList = [...new Set(entries.map((entry) => entry.payTerms))].flatMap(
     ({ tiers, tierBasis }) =>
       tiers
@@ -39,11 +41,13 @@ function listDueAtLowerTiers(appData, day) {
   });
 }
 
-/** `day` is an entry of listDays, or undefined for a date without records. */
-function checkDay(appData, day, { period: date, receivedYen }) {
+/** `day` is an entry of listDays, or undefined for a date without records. `measures` are its month's. */
+function checkDay(appData, { day, measures }, { period: date, receivedYen }) {
   const expectedYen = day ? sumDays(appData, [day]).expectedPayoutYen : 0;
   const isPaidAtLowerTier =
-    day && receivedYen !== expectedYen && listDueAtLowerTiers(appData, day).includes(receivedYen);
+    day &&
+    receivedYen !== expectedYen &&
+    listDueAtLowerTiers(appData, day, measures).includes(receivedYen);
   const addedByTiersYen = isPaidAtLowerTier ? expectedYen - receivedYen : 0;
   return {
     date,
@@ -52,6 +56,19 @@ function checkDay(appData, day, { period: date, receivedYen }) {
     addedByTiersYen,
     differenceYen: receivedYen - expectedYen + addedByTiersYen,
   };
+}
+
+/** Checks `payouts`, each of which is for a day in `scope`. */
+function checkDays(appData, scope, payouts) {
+  if (payouts.length === 0) return [];
+  const daysByDate = new Map(listDays(appData, scope).map((day) => [day.date, day]));
+  const measures = calculateMonthTierMeasures(appData, {
+    ...scope,
+    period: getMonth(scope.period),
+  });
+  return payouts.map((payout) =>
+    checkDay(appData, { day: daysByDate.get(payout.period), measures }, payout),
+  );
 }
 
 /**
@@ -63,10 +80,10 @@ export function listDayChecks(appData, scope) {
   const payouts = selectRecords(appData, 'payouts', scope).filter(
     ({ period }) => getPeriodUnit(period) === 'day',
   );
-  if (payouts.length === 0) return [];
-  const daysByDate = new Map(listDays(appData, scope).map((day) => [day.date, day]));
-  return sortBy(payouts, (payout) => payout.period).map((payout) =>
-    checkDay(appData, daysByDate.get(payout.period), payout),
+  return checkDays(
+    appData,
+    scope,
+    sortBy(payouts, (payout) => payout.period),
   );
 }
 
@@ -106,8 +123,8 @@ function addRemainderCheck(appData, scope, dayChecks) {
   );
   if (!remainderDay) return dayChecks;
   const receivedYen = sumDays(appData, [remainderDay]).expectedPayoutYen;
-  const check = checkDay(appData, remainderDay, { period: remainderDay.date, receivedYen });
-  return sortBy([...dayChecks, check], ({ date }) => date);
+  const checks = checkDays(appData, scope, [{ period: remainderDay.date, receivedYen }]);
+  return sortBy([...dayChecks, ...checks], ({ date }) => date);
 }
 
 function checkMonth(appData, scope, monthPayout) {
@@ -137,7 +154,7 @@ function checkMonth(appData, scope, monthPayout) {
 /** Returns what checkPayout would, with `payout` stored for `scope`. It may be undefined. */
 function comparePayout(appData, scope, payout) {
   if (getPeriodUnit(scope.period) === 'month') return checkMonth(appData, scope, payout);
-  return payout ? checkDay(appData, listDays(appData, scope)[0], payout) : null;
+  return payout ? checkDays(appData, scope, [payout])[0] : null;
 }
 
 /**
