@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '../domain/document/collections';
 import { MAX_BACKUP_MEGABYTES } from '../domain/document/limits';
 
 const FILE_ISSUE_MESSAGES = {
@@ -56,7 +57,7 @@ function getFieldLabel(fieldName) {
 }
 
 /** Returns the predicate of a sentence whose subject is the record. */
-function describeFieldIssue(code, fieldName) {
+function describeFieldIssue(code, collectionName, fieldName) {
   const fieldLabel = getFieldLabel(fieldName);
   switch (code) {
     case 'other_date_format':
@@ -64,7 +65,9 @@ function describeFieldIssue(code, fieldName) {
     case 'duplicate_id':
       return 'has the same ID as an earlier one';
     case 'duplicate_value':
-      return `has the same ${fieldLabel} as an earlier one at its workplace`;
+      return 'workplaceId' in COLLECTIONS[collectionName].schema.shape
+        ? `has the same ${fieldLabel} as an earlier one at its workplace`
+        : `has the same ${fieldLabel} as an earlier one`;
     case 'duplicate_tier':
       return 'has two steps with the same number of nominations';
     case 'dangling_workplace':
@@ -108,6 +111,7 @@ export function describeIssue({ code, path }) {
   if (recordIndex === undefined) {
     return `Its list of ${recordLabel.toLowerCase()}s is missing or damaged.`;
   }
-  const predicate = fieldName === undefined ? 'is damaged' : describeFieldIssue(code, fieldName);
+  const predicate =
+    fieldName === undefined ? 'is damaged' : describeFieldIssue(code, collectionName, fieldName);
   return `${recordLabel} ${recordIndex + 1} ${predicate}.`;
 }

@@ -131,6 +131,14 @@ describe('from Settings', () => {
     expectNoText('See what can be recovered');
   });
 
+  test('refuses a file over 50 MB whose size the phone does not report', async () => {
+    services.files.setPickedFile({ text: BACKUP_TEXT.padEnd(50 * 1024 * 1024 + 1), sizeBytes: 0 });
+
+    await openSetting('Restore');
+
+    expectText('It is larger than 50 MB. Nothing was changed.');
+  });
+
   test('refuses a file over 50 MB before reading it', async () => {
     services.files.setPickedFile({ text: BACKUP_TEXT, sizeBytes: 50 * 1024 * 1024 + 1 });
 

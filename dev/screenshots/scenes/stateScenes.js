@@ -136,6 +136,22 @@ export const STATE_SCENES = {
     await openTab(page, 'Settings');
     await pressButtons(page, /^Export CSV/, 'Export');
   }),
+  'overlay-error': {
+    ...createTemplateScene({}, async (page) => {
+      await page.evaluate(() => {
+        globalThis.devServices.pickTime = ({ title, openSheet }) =>
+          openSheet({
+            title,
+            renderContent() {
+              throw new Error('renderContent failed');
+            },
+          });
+      });
+      await pressButtons(page, 'Add treatment', /^Start time/);
+      await waitForButton(page, 'Try again');
+    }),
+    expectsError: true,
+  },
   error: {
     getAppOptions: () => ({ appData: { ...createTemplateAppData(PLAIN_DAY), payTerms: [] } }),
     runSteps: (page) => waitForButton(page, 'Save a backup'),

@@ -136,6 +136,11 @@ describe('parseBackup integrity checks', () => {
       { ...payout, id: 'payout-2' },
       'Payout 2 has the same date as an earlier one at its workplace.',
     ],
+    [
+      'goals',
+      ['goal-1', 'goal-2'].map((id) => ({ id, startMonth: '2026-10', takeHomeYen: 300000 })),
+      'Goal 2 has the same month as an earlier one.',
+    ],
   ])('rejects a duplicate at %s', (path, value, expectedReason) => {
     expect(describeIssue(getParseError(buildBackupText(path, value)).issue)).toBe(expectedReason);
   });
