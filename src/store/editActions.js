@@ -23,6 +23,7 @@ import {
   updateWorkplace,
 } from '../domain/edits/workplaces';
 import { markBackedUp } from '../domain/reports/backupReminder';
+import { previewClosingDay } from '../domain/reports/closingDayPreview';
 
 const UNDOABLE = { isUndoable: true };
 
@@ -81,6 +82,7 @@ export function createEditActions({ get, services, commitAppData }) {
     deleteMenuItem: createAction(deleteMenuItem, UNDOABLE),
     reorderMenuItems: createAction(reorderMenuItems),
 
+    previewClosingDay: (request) => callDomain(previewClosingDay, request),
     previewPaySettings: (request) => callDomain(previewPaySettings, request),
     savePaySettings: createAction(savePaySettings, UNDOABLE),
     previewRecalculation: (request) => callDomain(previewRecalculation, request),

@@ -1,5 +1,4 @@
-import { previewClosingDay } from '../../domain/reports/closingDayPreview';
-import { useAppData } from '../../hooks/useAppStore';
+import { useActions } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
@@ -14,7 +13,7 @@ const LABEL = 'Closing day';
 
 /** The closing day has no start date, so a new one first shows what it does to entered payouts. */
 export default function ClosingDayRow() {
-  const appData = useAppData();
+  const { previewClosingDay } = useActions();
   const workplace = useDraftWorkplace();
   const { formatYen } = useYenFormatter();
   const { showDialog } = useOverlays();
@@ -33,7 +32,7 @@ export default function ClosingDayRow() {
 
   async function changeClosingDay(closingDay) {
     if (closingDay === value) return;
-    const payoutChanges = previewClosingDay(appData, { workplaceId: workplace.id, closingDay });
+    const payoutChanges = previewClosingDay({ workplaceId: workplace.id, closingDay });
     if (payoutChanges.length === 0 || (await confirmPayoutChanges(payoutChanges))) {
       setValue(closingDay);
     }

@@ -84,7 +84,7 @@ function updateRemainder(appData, monthTotal, context) {
   return saveDatedEntry(appData, 'payItems', { ...item, ...fields }, context);
 }
 
-/** Makes each month with a total add up to it again. The store calls it after every edit. */
+/** Makes each month with a total add up to it again. Every edit and its preview end with this. */
 export function updateRemainders(appData, context) {
   return (appData.monthTotals ?? []).reduce(
     (nextAppData, monthTotal) => updateRemainder(nextAppData, monthTotal, context),

@@ -14,6 +14,7 @@ import {
   listOpenPaymentRanges,
 } from './changeStartDates';
 import { updateCurrentSettings } from './currentSettings';
+import { updateRemainders } from './monthTotals';
 import { changeHistory, changeTreatmentTerms, storeInitialHistory } from './payTermsChanges';
 
 const TIER_FIELD_NAMES = ['tierBasis', 'tiers'];
@@ -156,8 +157,9 @@ export function previewPaySettings(appData, request, context) {
   });
 
   const [no, yes] = [false, true].map((shouldApplyToMonth) => {
-    const { appData: nextAppData, ...dates } = applyAnswer(prepared, shouldApplyToMonth, context);
-    const starts = listStarts(prepared, dates);
+    const answer = applyAnswer(prepared, shouldApplyToMonth, context);
+    const nextAppData = updateRemainders(answer.appData, context);
+    const starts = listStarts(prepared, answer);
     const { startDate } = starts[0];
     return {
       startDate,

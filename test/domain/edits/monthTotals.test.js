@@ -5,8 +5,10 @@ import {
   updateRemainders,
 } from '../../../src/domain/edits/monthTotals';
 import { deletePayItem } from '../../../src/domain/edits/payItems';
+import { previewPaySettings } from '../../../src/domain/edits/paySettings';
 import { previewRecalculation } from '../../../src/domain/edits/recalculation';
 import { deleteWorkplace } from '../../../src/domain/edits/workplaces';
+import { previewClosingDay } from '../../../src/domain/reports/closingDayPreview';
 import {
   calculatePayoutBalance,
   checkPayout,
@@ -164,6 +166,30 @@ test('under a closing day, a total stays out of the next month’s payout', () =
     payouts: [{ period: '2026-03', receivedYen: 5000 }],
   });
   expect(checkPayout(saveFebruary(appData), getScope(appData, '2026-03')).differenceYen).toBe(0);
+});
+
+test('the preview of a closing day moves no total into the next month’s payout', () => {
+  const appData = buildAppData({
+    treatments: [{ date: '2026-03-02' }],
+    payouts: [{ period: '2026-03', receivedYen: 5000 }],
+  });
+  const request = { workplaceId: appData.meta.activeWorkplaceId, closingDay: 15 };
+
+  expect(previewClosingDay(saveFebruary(appData), request, createContext())).toEqual([]);
+});
+
+test('the preview of withholding lists no month whose total keeps its take-home', () => {
+  const now = new Date(2026, 2, 5, 12);
+  const appData = buildAppData({
+    workplace: { closingDay: 15 },
+    treatments: [TREATMENT, { date: '2026-03-02' }],
+    now,
+  });
+  const request = { workplaceId: appData.meta.activeWorkplaceId, fields: { withholdingOn: true } };
+
+  const preview = previewPaySettings(saveFebruary(appData), request, createContext(now));
+
+  expect(preview.no.monthChanges).toEqual([{ period: '2026-03', beforeYen: 5000, afterYen: 4490 }]);
 });
 
 describe('a total under daily pay, with a settled last day', () => {

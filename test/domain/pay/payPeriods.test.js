@@ -1,7 +1,7 @@
 import { getPayPeriodRange, listPayPeriodDays } from '../../../src/domain/pay/payPeriods';
 import { calculatePayPeriodTotals } from '../../../src/domain/pay/totals';
 import { previewClosingDay } from '../../../src/domain/reports/closingDayPreview';
-import { appendRecords, buildAppData, getScope, getTotals } from '../../builders';
+import { appendRecords, buildAppData, createContext, getScope, getTotals } from '../../builders';
 
 const DATES = ['2026-09-15', '2026-09-16', '2026-10-15', '2026-10-16', '2026-10-17'];
 
@@ -47,7 +47,7 @@ test('previewClosingDay lists each payout whose difference would change', () => 
   ];
   const appData = appendRecords(buildWorkedDays(), { payouts });
   const request = { workplaceId: appData.meta.activeWorkplaceId, closingDay: 15 };
-  expect(previewClosingDay(appData, request)).toEqual([
+  expect(previewClosingDay(appData, request, createContext())).toEqual([
     { period: '2026-10', beforeYen: -5000, afterYen: 0 },
   ]);
 });
