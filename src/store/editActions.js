@@ -16,6 +16,7 @@ import { previewRecalculation, recalculateFromDate } from '../domain/edits/recal
 import { deleteRecurrence, resolveOccurrences } from '../domain/edits/recurrences';
 import { deleteTreatment, saveTreatment } from '../domain/edits/treatments';
 import {
+  activateWorkplace,
   addWorkplace,
   archiveWorkplace,
   deleteWorkplace,
@@ -90,9 +91,11 @@ export function createEditActions({ get, services, commitAppData }) {
 
     markBackedUp: () => commitAppData(markBackedUp(get().appData, services.clock.getNow())),
 
+    /** Selecting a workplace is no edit, so the selection stays. */
     undoLastEdit() {
-      const { undoAppData } = get();
-      if (undoAppData) commitAppData(undoAppData);
+      const { appData, undoAppData } = get();
+      if (!undoAppData) return;
+      commitAppData(activateWorkplace(undoAppData, appData.meta.activeWorkplaceId));
     },
   };
 }

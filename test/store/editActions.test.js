@@ -1,4 +1,9 @@
-import { buildAppData, buildTreatmentDraft, listTreatmentValues } from '../builders';
+import {
+  appendWorkplace,
+  buildAppData,
+  buildTreatmentDraft,
+  listTreatmentValues,
+} from '../builders';
 import { addExpense, listExpenseAmounts, loadStoredAppData, startStore } from './support';
 
 function addTreatment({ getState, actions }, fields) {
@@ -77,6 +82,20 @@ describe('undoLastEdit', () => {
     expect(store.getState().appData).toMatchObject({
       treatments: [{ commissionYen: 5000 }],
       expenses: [{ amountYen: 100 }],
+    });
+  });
+
+  test('keeps a workplace that was selected since the edit', async () => {
+    const appData = appendWorkplace(buildAppData());
+    const otherWorkplaceId = appData.workplaces[1].id;
+    const store = await startStore({ appData });
+    addTreatment(store);
+    store.actions.selectWorkplace(otherWorkplaceId);
+    store.actions.undoLastEdit();
+
+    expect(store.getState().appData).toMatchObject({
+      meta: { activeWorkplaceId: otherWorkplaceId },
+      treatments: [],
     });
   });
 
