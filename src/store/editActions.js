@@ -2,6 +2,7 @@ import { createEmptyAppData } from '../domain/document/appData';
 import { deleteAttendance, removeShiftHours, saveAttendance } from '../domain/edits/attendances';
 import { deleteExpense, saveExpense } from '../domain/edits/expenses';
 import { saveGoal } from '../domain/edits/goals';
+import { markBackedUp } from '../domain/edits/lastBackup';
 import {
   addMenuItem,
   deleteMenuItem,
@@ -23,7 +24,6 @@ import {
   unarchiveWorkplace,
   updateWorkplace,
 } from '../domain/edits/workplaces';
-import { markBackedUp } from '../domain/reports/backupReminder';
 import { previewClosingDay } from '../domain/reports/closingDayPreview';
 
 const UNDOABLE = { isUndoable: true };

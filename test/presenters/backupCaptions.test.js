@@ -1,4 +1,4 @@
-import { markBackedUp } from '../../src/domain/reports/backupReminder';
+import { markBackedUp } from '../../src/domain/edits/lastBackup';
 import { formatAppDataSummary, formatLastBackup } from '../../src/presenters/backupCaptions';
 import { buildAppData } from '../builders';
 import { DEFAULT_NOW } from '../fakes/createFakeClock';

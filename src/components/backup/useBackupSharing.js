@@ -1,5 +1,5 @@
 import { InvalidBackupError, serializeRestorableBackup } from '../../domain/document/backup';
-import { markBackedUp } from '../../domain/reports/backupReminder';
+import { markBackedUp } from '../../domain/edits/lastBackup';
 import { useAppData, useToday } from '../../hooks/useAppStore';
 import { useBusyTask } from '../../hooks/useBusyTask';
 import { useFileSharing } from '../../hooks/useFileSharing';

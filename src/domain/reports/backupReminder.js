@@ -1,12 +1,9 @@
 import { countDaysBetween, getLocalDate } from '../dates';
+import { DATED_COLLECTION_NAMES } from '../document/collections';
 import { listRecordMonths, selectRecords } from '../document/datedRecords';
 
 const REMINDER_INTERVAL_DAYS = 30;
 const DISMISSAL_DAYS = 7;
-
-export function markBackedUp(appData, now) {
-  return { ...appData, meta: { ...appData.meta, lastBackupAt: now.toISOString() } };
-}
 
 /** Returns null without a `date`, and for one after `today`, which a wrong clock has recorded. */
 function countDaysSince(date, today) {
@@ -18,12 +15,13 @@ export function countDaysSinceBackup({ meta: { lastBackupAt } }, today) {
   return countDaysSince(lastBackupAt && getLocalDate(lastBackupAt), today);
 }
 
+/** Payouts have no date of their own. */
 function findFirstRecordDate(appData) {
-  const firstRecords = ['treatments', 'expenses', 'attendances'].flatMap((collectionName) => {
+  const firstRecords = DATED_COLLECTION_NAMES.flatMap((collectionName) => {
     const [period] = listRecordMonths(appData, collectionName);
     return period ? selectRecords(appData, collectionName, { period, workplaceId: null }) : [];
   });
-  return firstRecords.map((record) => record.date).sort()[0];
+  return firstRecords.flatMap((record) => record.date ?? []).sort()[0];
 }
 
 /** Returns true when records have gone REMINDER_INTERVAL_DAYS without a backup. */

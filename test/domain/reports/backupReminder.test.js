@@ -1,7 +1,7 @@
+import { markBackedUp } from '../../../src/domain/edits/lastBackup';
 import {
   countDaysSinceBackup,
   isBackupOverdue,
-  markBackedUp,
   shouldShowBackupReminder,
 } from '../../../src/domain/reports/backupReminder';
 import { buildAppData } from '../../builders';
@@ -33,6 +33,11 @@ describe('isBackupOverdue', () => {
     ['2026-10-10', true],
   ])('counts 30 days from the last backup: on %s it is %s', (today, expected) => {
     expect(isBackupOverdue(backedUpAppData, today)).toBe(expected);
+  });
+
+  test('counts from a pay item like any other record', () => {
+    const payItemAppData = buildAppData({ payItems: [{ date: '2026-09-01' }], now: setupAt });
+    expect(isBackupOverdue(payItemAppData, '2026-10-01')).toBe(true);
   });
 
   test('is false with no records', () => {

@@ -1,0 +1,3 @@
+export function markBackedUp(appData, now) {
+  return { ...appData, meta: { ...appData.meta, lastBackupAt: now.toISOString() } };
+}
