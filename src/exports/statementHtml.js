@@ -1,7 +1,7 @@
-import { buildStatementDays } from '../domain/reports/statementDays';
-import { describePayoutCheck } from '../presenters/formatPayout';
-import { buildStatement } from '../presenters/statement';
-import { buildDayTable, buildPayoutTable } from '../presenters/statementTables';
+import { buildStatementDays } from '../domain/reports/payout/statementDays';
+import { describePayoutCheck } from '../presenters/payout/formatPayout';
+import { buildStatement } from '../presenters/payout/statement';
+import { buildDayTable, buildPayoutTable } from '../presenters/payout/statementTables';
 import { formatMonthWithYear } from '../utils/formatDate';
 import { formatYen } from '../utils/formatYen';
 import { renderCaption, renderHeadline, renderLedgerSection, renderNote } from './pdf/receiptParts';

@@ -1,4 +1,4 @@
-import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../presenters/taxSummary';
+import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../presenters/tax/taxSummary';
 import { renderHeadline, renderLedgerSection } from './pdf/receiptParts';
 import { renderDocument } from './pdf/renderDocument';
 

@@ -1,7 +1,7 @@
 import { PAY_ITEM_KIND_ICONS } from '../constants/icons';
 import { isUnrepeated } from '../domain/edits/recurrences';
 import { DEFAULT_BUSINESS_USE_PCT } from '../domain/pay/businessUse';
-import { getNextOccurrenceDate } from '../domain/reports/dueOccurrences';
+import { getNextOccurrenceDate } from '../domain/reports/calendar/dueOccurrences';
 import { formatDateWithYear, formatDayAndMonth, formatLongDate } from '../utils/formatDate';
 import { formatInteger, formatQuantity, joinCaption } from '../utils/formatText';
 import { EXPENSE_CATEGORY_DETAILS } from './expenseCategories';

@@ -24,7 +24,7 @@ import {
   unarchiveWorkplace,
   updateWorkplace,
 } from '../domain/edits/workplaces';
-import { previewClosingDay } from '../domain/reports/closingDayPreview';
+import { previewClosingDay } from '../domain/reports/payout/closingDayPreview';
 
 const UNDOABLE = { isUndoable: true };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppData, listTreatmentValues } from '../builders';
-import { listTreatmentPay, saveDraft, saveDraftAndAnswer } from './paySettings/support';
+import { listTreatmentPay, saveDraft, saveDraftAndAnswer } from './settings/paySettings/support';
 import {
   expectLabels,
   fillFields,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parseBackup } from '../../src/domain/document/backup';
 import { calculateMonthCommissions } from '../../src/domain/pay/monthCommissions';
 import { calculateTotals } from '../../src/domain/pay/totals';
-import { checkPayout } from '../../src/domain/reports/payoutCheck';
+import { checkPayout } from '../../src/domain/reports/payout/payoutCheck';
 import { buildAppData, getScope, getTotals } from '../builders';
 import storedValues from '../fixtures/v1-storage.json';
 import { addExpense, loadStoredAppData, startStore } from './support';

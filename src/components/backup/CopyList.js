@@ -5,7 +5,7 @@ import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { useBusyTask, waitForPaint } from '../../hooks/useBusyTask';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
-import { formatSummary } from '../../presenters/backupCaptions';
+import { formatSummary } from '../../presenters/backup/backupCaptions';
 import { formatDateAndTime } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import IconButton from '../common/IconButton';

@@ -3,9 +3,9 @@ import {
   describeDailyCopyRecords,
   describeRemovedRecords,
   formatAppDataSummary,
-} from '../../presenters/backupCaptions';
-import { describeDamage } from '../../presenters/describeDamage';
-import { describeIssue } from '../../presenters/describeIssue';
+} from '../../presenters/backup/backupCaptions';
+import { describeDamage } from '../../presenters/backup/describeDamage';
+import { describeIssue } from '../../presenters/backup/describeIssue';
 import { MAX_COPY_COUNT } from '../../services/storage/earlierCopies';
 import { formatDateAndTime } from '../../utils/formatDate';
 import RestoreComparison from './RestoreComparison';

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { getMonth } from '../../domain/dates';
-import { buildCalendarMonth } from '../../domain/reports/calendarMonth';
+import { buildCalendarMonth } from '../../domain/reports/calendar/calendarMonth';
 import { useActions, useAppData, useAppStore } from '../../hooks/useAppStore';
 import { useLatestToday } from '../../hooks/useWorkplaceFilter';
 

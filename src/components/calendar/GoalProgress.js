@@ -1,8 +1,8 @@
-import { calculateGoalProgress } from '../../domain/reports/goalProgress';
+import { calculateGoalProgress } from '../../domain/reports/calendar/goalProgress';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeGoalProgress } from '../../presenters/goal';
+import { describeGoalProgress } from '../../presenters/calendar/goal';
 import { formatMonthName } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import LabelledGroup from '../common/LabelledGroup';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { listWorkplacePayouts } from '../../domain/reports/workplacePayouts';
+import { listWorkplacePayouts } from '../../domain/reports/payout/workplacePayouts';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describePayoutCheck } from '../../presenters/formatPayout';
+import { describePayoutCheck } from '../../presenters/payout/formatPayout';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { calculateTierProgress } from '../../domain/reports/tierProgress';
+import { calculateTierProgress } from '../../domain/reports/calendar/tierProgress';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeTierProgress } from '../../presenters/tierProgress';
+import { describeTierProgress } from '../../presenters/calendar/tierProgress';
 import { joinCaption } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';

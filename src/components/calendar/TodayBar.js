@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { getBusinessDate } from '../../domain/dates';
-import { suggestWorkplace } from '../../domain/reports/dayWorkplaces';
-import { calculateTodayTotals } from '../../domain/reports/todayTotals';
+import { calculateTodayTotals } from '../../domain/reports/calendar/todayTotals';
+import { suggestWorkplace } from '../../domain/reports/suggestions/dayWorkplaces';
 import { useAppData, useAppStore, useWorkplace } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity, joinCaption } from '../../utils/formatText';

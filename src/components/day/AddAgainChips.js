@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import {
   listFrequentCombinations,
   suggestStartTime,
-} from '../../domain/reports/treatmentSuggestions';
+} from '../../domain/reports/suggestions/treatmentSuggestions';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useRevealRecord } from '../../hooks/useRevealRecord';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { formatRecalculation } from '../../presenters/formatRecalculation';
+import { formatRecalculation } from '../../presenters/treatment/formatRecalculation';
 import AddAgainChip from './AddAgainChip';
 
 /** One row of chips, each of which logs one of the most frequent treatments in one tap. */

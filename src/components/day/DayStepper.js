@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { getYear, offsetPeriod } from '../../domain/dates';
 import { useToday } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { getHolidayName } from '../../presenters/holidays';
+import { getHolidayName } from '../../presenters/calendar/holidays';
 import { formatLongDate, formatSpokenDate } from '../../utils/formatDate';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';

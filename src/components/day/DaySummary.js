@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { listDaySummaryGroups } from '../../presenters/dayLines';
+import { listDaySummaryGroups } from '../../presenters/day/dayLines';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import LabelledGroup from '../common/LabelledGroup';

@@ -7,7 +7,7 @@ import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';
-import RecordRow from './RecordRow';
+import RecordRow from '../common/RecordRow';
 
 /** Its amount is the part used for work, which is what the day's totals count. */
 function ExpenseRow({ expense }) {

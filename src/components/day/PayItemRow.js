@@ -6,8 +6,8 @@ import { createPayItemLine } from '../../presenters/payItemLines';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';
+import RecordRow from '../common/RecordRow';
 import { getPayItemRoute } from '../payItem/getPayItemRoute';
-import RecordRow from './RecordRow';
 
 export default function PayItemRow({ payItem }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { useTheme } from '../../hooks/useTheme';
-import { describeCoveredDay } from '../../presenters/formatPayout';
+import { describeCoveredDay } from '../../presenters/payout/formatPayout';
 import Card from '../common/Card';
 import Ledger from '../common/Ledger';
 import Section from '../common/Section';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeShift } from '../../presenters/shift';
+import { describeShift } from '../../presenters/day/shift';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';

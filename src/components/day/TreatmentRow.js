@@ -7,8 +7,8 @@ import { CUSTOMER_TYPE_LABELS } from '../../presenters/labels';
 import { formatQuantity, joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';
+import RecordRow from '../common/RecordRow';
 import CustomerTypeBadge from '../treatment/CustomerTypeBadge';
-import RecordRow from './RecordRow';
 
 // Cash is the usual method, and has no caption.
 const PAYMENT_CAPTIONS = { card: 'Card', split: 'Cash and card' };

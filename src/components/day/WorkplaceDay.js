@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { isPayableDay } from '../../domain/reports/payoutCheck';
+import { isPayableDay } from '../../domain/reports/payout/payoutCheck';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity } from '../../utils/formatText';
 import AppText from '../common/AppText';

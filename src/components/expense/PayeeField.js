@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { listRecentPayeeExpenses, suggestPayees } from '../../domain/reports/payeeSuggestions';
+import {
+  listRecentPayeeExpenses,
+  suggestPayees,
+} from '../../domain/reports/suggestions/payeeSuggestions';
 import { useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getPeriodUnit } from '../../domain/dates';
 import { findPayout } from '../../domain/edits/payouts';
-import { calculatePayoutBalance } from '../../domain/reports/payoutCheck';
+import { calculatePayoutBalance } from '../../domain/reports/payout/payoutCheck';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
 import { getPeriodUnit } from '../../domain/dates';
-import { previewPayout } from '../../domain/reports/payoutCheck';
+import { previewPayout } from '../../domain/reports/payout/payoutCheck';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeRemainingCash } from '../../presenters/settlement';
+import { describeRemainingCash } from '../../presenters/day/settlement';
 import Notice from '../common/Notice';
 import SegmentedField from '../forms/SegmentedField';
 import TextField from '../forms/TextField';

@@ -1,5 +1,5 @@
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describePayoutCheck } from '../../presenters/formatPayout';
+import { describePayoutCheck } from '../../presenters/payout/formatPayout';
 import Notice from '../common/Notice';
 
 const STATUS_PROPS = {

@@ -1,9 +1,9 @@
 import { getPeriodUnit } from '../../domain/dates';
-import { findMonthPayout } from '../../domain/reports/monthPayout';
+import { findMonthPayout } from '../../domain/reports/payout/monthPayout';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describePayPeriod } from '../../presenters/describePayPeriod';
-import { describeMonthPayout } from '../../presenters/formatPayout';
+import { describePayPeriod } from '../../presenters/payout/describePayPeriod';
+import { describeMonthPayout } from '../../presenters/payout/formatPayout';
 import Notice from '../common/Notice';
 
 function describePeriod(appData, scope, formatYen) {

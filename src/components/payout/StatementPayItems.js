@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { suggestPayItemDate } from '../../domain/reports/statementDays';
+import { suggestPayItemDate } from '../../domain/reports/payout/statementDays';
 import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
 import { createPayItemLine } from '../../presenters/payItemLines';
-import AddPayItemButton from '../day/AddPayItemButton';
+import AddPayItemButton from '../payItem/AddPayItemButton';
 import { getPayItemRoute } from '../payItem/getPayItemRoute';
 import ReceiptSection from '../receipt/ReceiptSection';
 

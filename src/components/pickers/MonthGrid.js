@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getWeekdayIndex, listDates } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
-import { getHolidayName } from '../../presenters/holidays';
+import { getHolidayName } from '../../presenters/calendar/holidays';
 import { WEEKDAY_LABELS } from '../../presenters/labels';
 import AppText from '../common/AppText';
 

@@ -4,9 +4,9 @@ import { getPeriodUnit, getYear } from '../../domain/dates';
 import { listWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
-import { useSelectedMonth } from '../../hooks/useSelectedMonth';
 import { useScopeToday } from '../../hooks/useWorkplaceFilter';
 import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
+import { useSelectedMonth } from './useSelectedMonth';
 import WorkplacePicker from './WorkplacePicker';
 
 /** Adds the choice of a month or a year to the caller's choice of a workplace, which is null for all. */

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { listMonthsWithRecords } from '../../domain/reports/recordEntries';
+import { listMonthsWithRecords } from '../../domain/reports/records/recordEntries';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeEmptyResults, isFiltered } from '../../presenters/recordFilters';
+import { describeEmptyResults, isFiltered } from '../../presenters/records/recordFilters';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import IconTile from '../common/IconTile';

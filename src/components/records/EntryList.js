@@ -4,7 +4,7 @@ import { SectionList } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { formatRecordCount } from '../../presenters/recordTotals';
+import { formatRecordCount } from '../../presenters/records/recordTotals';
 import { findById } from '../../utils/arrays';
 import { formatMonthName, formatMonthWithYear } from '../../utils/formatDate';
 import AppText from '../common/AppText';

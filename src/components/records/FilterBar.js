@@ -6,7 +6,7 @@ import { useAppData, useToday, useWorkplace } from '../../hooks/useAppStore';
 import { usePickerSheet } from '../../hooks/usePickerSheet';
 import { useTheme } from '../../hooks/useTheme';
 import { ALL_WORKPLACES_LABEL } from '../../presenters/labels';
-import { formatKindFilter, formatPeriodFilter } from '../../presenters/recordFilters';
+import { formatKindFilter, formatPeriodFilter } from '../../presenters/records/recordFilters';
 import FilterChip from '../common/FilterChip';
 import WorkplacePicker from '../pickers/WorkplacePicker';
 import KindFilterPicker from './KindFilterPicker';

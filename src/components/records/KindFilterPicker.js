@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { formatKindFilter, KIND_FILTER_GROUPS } from '../../presenters/recordFilters';
+import { formatKindFilter, KIND_FILTER_GROUPS } from '../../presenters/records/recordFilters';
 import Chip from '../common/Chip';
 import Section from '../common/Section';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getYear } from '../../domain/dates';
-import { formatPeriodFilter } from '../../presenters/recordFilters';
+import { formatPeriodFilter } from '../../presenters/records/recordFilters';
 import DividedList from '../common/DividedList';
 import RadioRow from '../common/RadioRow';
 import PeriodStepper from '../pickers/PeriodStepper';

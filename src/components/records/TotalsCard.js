@@ -1,6 +1,6 @@
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
-import { describeRecordTotals } from '../../presenters/recordTotals';
+import { describeRecordTotals } from '../../presenters/records/recordTotals';
 import Caption from '../common/Caption';
 import Card from '../common/Card';
 import Figure from '../common/Figure';

@@ -4,10 +4,10 @@ import {
   createSearchIndexBuilder,
   parseQuery,
   searchRecords,
-} from '../../domain/reports/recordSearch';
+} from '../../domain/reports/records/recordSearch';
 import { useAppData } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { getEntrySearchText } from '../../presenters/recordRows';
+import { getEntrySearchText } from '../../presenters/records/recordRows';
 
 // It outlives the screen, so that only the first visit indexes the whole history.
 const buildSearchIndex = createSearchIndexBuilder(getEntrySearchText);

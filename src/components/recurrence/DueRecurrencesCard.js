@@ -1,4 +1,4 @@
-import { findDueOccurrences } from '../../domain/reports/dueOccurrences';
+import { findDueOccurrences } from '../../domain/reports/calendar/dueOccurrences';
 import { useActions, useAppData, useToday } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';

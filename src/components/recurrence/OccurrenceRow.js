@@ -6,7 +6,7 @@ import { formatDateWithYear } from '../../utils/formatDate';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import IconTile from '../common/IconTile';
-import RecordRow from '../day/RecordRow';
+import RecordRow from '../common/RecordRow';
 import { useWorkplaceCaption } from './useWorkplaceCaption';
 
 export default function OccurrenceRow({ occurrence }) {

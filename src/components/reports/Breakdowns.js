@@ -1,7 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 
 import { useAppData } from '../../hooks/useAppStore';
-import { listTakeHomeByWorkplace } from '../../presenters/breakdownRows';
+import { listTakeHomeByWorkplace } from '../../presenters/reports/breakdownRows';
 import Disclosure from '../common/Disclosure';
 import Ledger from '../common/Ledger';
 import ListCard from '../common/ListCard';

@@ -4,7 +4,7 @@ import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useTruncatedList } from '../../hooks/useTruncatedList';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { listCommissionByCourse } from '../../presenters/breakdownRows';
+import { listCommissionByCourse } from '../../presenters/reports/breakdownRows';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { listCustomerTypeShares } from '../../presenters/reportFigures';
+import { listCustomerTypeShares } from '../../presenters/reports/reportFigures';
 import { formatInteger, joinAccessibilityLabel } from '../../utils/formatText';
 import RingChart from '../charts/RingChart';
 import AppText from '../common/AppText';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAppData } from '../../hooks/useAppStore';
-import { listExpensesByCategory } from '../../presenters/breakdownRows';
+import { listExpensesByCategory } from '../../presenters/reports/breakdownRows';
 import Ledger from '../common/Ledger';
 
 /** A line for each category that has expenses in `scope`. It opens their records. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getPeriodUnit } from '../../domain/dates';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { formatPreviousSpan } from '../../presenters/reportFigures';
+import { formatPreviousSpan } from '../../presenters/reports/reportFigures';
 import { formatMonthName } from '../../utils/formatDate';
 import { formatInteger } from '../../utils/formatText';
 import AmountVisibilityButton from '../common/AmountVisibilityButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAppData } from '../../hooks/useAppStore';
-import { listReportLines } from '../../presenters/reportLedger';
+import { listReportLines } from '../../presenters/reports/reportLedger';
 import LedgerCard from '../common/LedgerCard';
 
 export default function ReportLedger({ report }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { listReportTiles } from '../../presenters/reportFigures';
+import { listReportTiles } from '../../presenters/reports/reportFigures';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 
-import { listStatements } from '../../domain/reports/workplacePayouts';
+import { listStatements } from '../../domain/reports/payout/workplacePayouts';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describePayoutCheck, formatPayoutDifference } from '../../presenters/formatPayout';
+import { describePayoutCheck, formatPayoutDifference } from '../../presenters/payout/formatPayout';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Grid from '../common/Grid';
 import Icon from '../common/Icon';

@@ -6,7 +6,7 @@ import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { WEEKDAY_LABELS } from '../../presenters/labels';
-import { formatDailyAverage } from '../../presenters/reportFigures';
+import { formatDailyAverage } from '../../presenters/reports/reportFigures';
 import { formatQuantity, joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isBackupOverdue } from '../../domain/reports/backupReminder';
+import { isBackupOverdue } from '../../domain/reports/calendar/backupReminder';
 import { useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
-import { formatLastBackup } from '../../presenters/backupCaptions';
+import { formatLastBackup } from '../../presenters/backup/backupCaptions';
 import { selectHasCopies } from '../../store/restoreActions';
 import { formatDateWithYear } from '../../utils/formatDate';
 import { useRestore } from '../backup/useRestore';

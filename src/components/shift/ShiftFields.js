@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
-import { previewShift } from '../../domain/reports/shifts';
+import { previewShift } from '../../domain/reports/suggestions/shifts';
 import { useAppData } from '../../hooks/useAppStore';
-import { describeShiftLength, listShiftLines } from '../../presenters/shift';
+import { describeShiftLength, listShiftLines } from '../../presenters/day/shift';
 import Card from '../common/Card';
 import Grid from '../common/Grid';
 import LedgerCard from '../common/LedgerCard';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { checkFiling } from '../../domain/reports/taxFigures';
+import { checkFiling } from '../../domain/reports/tax/taxFigures';
 import { useAppData, useToday } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import {
   describeLargeExpenses,
   describeMonthsWithoutIncome,
   describeUnexplainedExpenses,
-} from '../../presenters/filingChecks';
+} from '../../presenters/tax/filingChecks';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import { useOpenMonthTotals } from './useOpenMonthTotals';

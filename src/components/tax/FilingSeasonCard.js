@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { findYearToFile } from '../../domain/reports/taxYears';
+import { findYearToFile } from '../../domain/reports/tax/taxYears';
 import { useActions, useAppData, useAppStore, useToday } from '../../hooks/useAppStore';
 import DismissibleCard from '../common/DismissibleCard';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeLoggedAmounts } from '../../presenters/monthTotals';
+import { describeLoggedAmounts } from '../../presenters/tax/monthTotals';
 import { formatMonthName, formatShortMonth } from '../../utils/formatDate';
 import AppText from '../common/AppText';
 import Caption from '../common/Caption';

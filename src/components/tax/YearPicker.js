@@ -1,4 +1,4 @@
-import { listTaxYears } from '../../domain/reports/taxYears';
+import { listTaxYears } from '../../domain/reports/tax/taxYears';
 import { useAppData, useToday } from '../../hooks/useAppStore';
 import DividedList from '../common/DividedList';
 import RadioRow from '../common/RadioRow';

@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { formatPreviewSummary, listPreviewLines } from '../../presenters/previewLines';
+import { formatPreviewSummary, listPreviewLines } from '../../presenters/treatment/previewLines';
 import { joinAccessibilityLabel } from '../../utils/formatText';
 import Amount from '../common/Amount';
 import AppText from '../common/AppText';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { suggestExtensionMinutes } from '../../domain/reports/treatmentSuggestions';
+import { suggestExtensionMinutes } from '../../domain/reports/suggestions/treatmentSuggestions';
 import ChipGroup from '../forms/ChipGroup';
 import Field from '../forms/Field';
 import RadioChip from '../forms/RadioChip';

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { suggestStartTime } from '../../domain/reports/treatmentSuggestions';
+import { suggestStartTime } from '../../domain/reports/suggestions/treatmentSuggestions';
 import { useAppData, useWorkplace } from '../../hooks/useAppStore';
 import TimeField from '../forms/TimeField';
 import { useSuggestedValue } from '../forms/useSuggestedValue';

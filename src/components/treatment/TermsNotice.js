@@ -1,6 +1,6 @@
 import { useOverlays } from '../../hooks/useOverlays';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeTermsDifference } from '../../presenters/previewLines';
+import { describeTermsDifference } from '../../presenters/treatment/previewLines';
 import InlineAction from '../common/InlineAction';
 import Notice from '../common/Notice';
 import { useFormField } from '../forms/useFormField';

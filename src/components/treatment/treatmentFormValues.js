@@ -2,7 +2,7 @@ import { DRAFT_DEFAULTS } from '../../domain/edits/treatmentDraft';
 import {
   suggestCourseAndCustomer,
   suggestStartTime,
-} from '../../domain/reports/treatmentSuggestions';
+} from '../../domain/reports/suggestions/treatmentSuggestions';
 import { findById } from '../../utils/arrays';
 import { toInputText } from '../../utils/formatText';
 

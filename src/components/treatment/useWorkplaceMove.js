@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import { getSelectableMenu } from '../../domain/edits/menu';
 import { matchMenuChoices } from '../../domain/edits/menuMatching';
-import { suggestCourseAndCustomer } from '../../domain/reports/treatmentSuggestions';
+import { suggestCourseAndCustomer } from '../../domain/reports/suggestions/treatmentSuggestions';
 import { useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 

@@ -6,7 +6,7 @@ import { selectRecords } from '../document/datedRecords';
 import { listDays } from '../pay/days';
 import { getPayMonth } from '../pay/payPeriods';
 import { sumDays } from '../pay/totals';
-import { isPayoutPeriod } from '../reports/payoutCheck';
+import { isPayoutPeriod } from '../reports/payout/payoutCheck';
 import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
 function findRemainder(appData, scope) {

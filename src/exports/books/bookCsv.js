@@ -1,4 +1,4 @@
-import { joinDescription } from '../../presenters/bookLines';
+import { joinDescription } from '../../presenters/tax/bookLines';
 import { formatCsv } from '../csv';
 import { encodeUtf8 } from './encodings';
 

@@ -1,7 +1,7 @@
 import { getMonth } from '../../domain/dates';
-import { calculateTaxFigures } from '../../domain/reports/taxFigures';
-import { listBookLines } from '../../presenters/bookLines';
+import { calculateTaxFigures } from '../../domain/reports/tax/taxFigures';
 import { EXPENSE_CATEGORY_DETAILS } from '../../presenters/expenseCategories';
+import { listBookLines } from '../../presenters/tax/bookLines';
 import { groupBy } from '../../utils/arrays';
 import { formatYenDigits } from '../../utils/formatYen';
 import { renderDocument } from '../pdf/renderDocument';

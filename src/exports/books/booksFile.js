@@ -1,4 +1,4 @@
-import { listBookLines } from '../../presenters/bookLines';
+import { listBookLines } from '../../presenters/tax/bookLines';
 import { encodeBookCsv } from './bookCsv';
 import { encodeFreeeCsv } from './freeeCsv';
 import { encodeMoneyForwardCsv } from './moneyForwardCsv';

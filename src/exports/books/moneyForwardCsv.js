@@ -1,4 +1,4 @@
-import { joinDescription } from '../../presenters/bookLines';
+import { joinDescription } from '../../presenters/tax/bookLines';
 import { escapeFormula, formatCsv } from '../csv';
 import { formatSlashDate, removeLineBreaks } from './cells';
 import { encodeUtf8 } from './encodings';

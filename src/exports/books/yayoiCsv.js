@@ -1,4 +1,4 @@
-import { joinDescription } from '../../presenters/bookLines';
+import { joinDescription } from '../../presenters/tax/bookLines';
 import { formatCsvLine } from '../csv';
 import { formatSlashDate, removeLineBreaks } from './cells';
 import { encodeCp932 } from './encodings';

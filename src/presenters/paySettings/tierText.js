@@ -1,7 +1,7 @@
 import { getTierBonus, getTierMinimum, normalizeTiers } from '../../domain/pay/tiers';
 import { calculateExample } from '../../domain/reports/payExample';
 import { formatQuantity } from '../../utils/formatText';
-import { formatTierBonus } from '../tierProgress';
+import { formatTierBonus } from '../calendar/tierProgress';
 
 export const TIER_BASIS_CHOICES = {
   allNominations: { title: 'Nominations', caption: '指名本数: nominated and regular customers' },

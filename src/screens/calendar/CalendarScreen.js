@@ -1,4 +1,4 @@
-import BackupReminder from '../../components/calendar/BackupReminder';
+import BackupReminder from '../../components/backup/BackupReminder';
 import CalendarCard from '../../components/calendar/CalendarCard';
 import CalendarHeader from '../../components/calendar/CalendarHeader';
 import CalendarHero from '../../components/calendar/CalendarHero';

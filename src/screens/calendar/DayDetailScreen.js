@@ -1,17 +1,20 @@
 import { Fragment, useState } from 'react';
 
 import Notice from '../../components/common/Notice';
-import AddPayItemButton from '../../components/day/AddPayItemButton';
 import DayFooter from '../../components/day/DayFooter';
 import DayHeader from '../../components/day/DayHeader';
 import DayHero from '../../components/day/DayHero';
 import WorkplaceDay from '../../components/day/WorkplaceDay';
 import WorkplaceHeading from '../../components/day/WorkplaceHeading';
 import Screen from '../../components/layout/Screen';
+import AddPayItemButton from '../../components/payItem/AddPayItemButton';
 import { getMaxRecordDate } from '../../domain/dates';
-import { listDayWorkplaces, suggestWorkplace } from '../../domain/reports/dayWorkplaces';
+import {
+  listDayWorkplaces,
+  suggestWorkplace,
+} from '../../domain/reports/suggestions/dayWorkplaces';
 import { useAppData, useAppStore, useWorkplace } from '../../hooks/useAppStore';
-import { buildDayOverview } from '../../presenters/dayOverview';
+import { buildDayOverview } from '../../presenters/day/dayOverview';
 import { FUTURE_DATE_MESSAGE } from '../../presenters/messages';
 
 /** Takes `{ date, workplaceId }`. With `workplaceId: null` it shows every workplace's records. */

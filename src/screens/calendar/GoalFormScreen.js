@@ -10,7 +10,7 @@ import { getGoalYen } from '../../domain/edits/goals';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
-import { listRecentMonthLines } from '../../presenters/goal';
+import { listRecentMonthLines } from '../../presenters/calendar/goal';
 import { formatMonthWithYear } from '../../utils/formatDate';
 import { toInputText } from '../../utils/formatText';
 

@@ -10,13 +10,13 @@ import PayoutFields from '../../components/payout/PayoutFields';
 import { payoutFormSchema, toPayoutFormValues } from '../../components/payout/payoutFormSchema';
 import PayoutPeriodNotice from '../../components/payout/PayoutPeriodNotice';
 import { findPayout } from '../../domain/edits/payouts';
-import { calculatePayoutBalance } from '../../domain/reports/payoutCheck';
+import { calculatePayoutBalance } from '../../domain/reports/payout/payoutCheck';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
-import { describeUncheckedDates } from '../../presenters/formatPayout';
 import { formatPeriod } from '../../presenters/formatPeriod';
-import { listBalanceLines } from '../../presenters/payoutLines';
+import { describeUncheckedDates } from '../../presenters/payout/formatPayout';
+import { listBalanceLines } from '../../presenters/payout/payoutLines';
 import { joinCaption } from '../../utils/formatText';
 
 /** Takes `{ workplaceId, period }`, where the period is a day or a month. */

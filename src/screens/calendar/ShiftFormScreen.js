@@ -2,7 +2,7 @@ import FormScreen from '../../components/layout/FormScreen';
 import ShiftFields from '../../components/shift/ShiftFields';
 import { shiftFormSchema } from '../../components/shift/shiftFormSchema';
 import { getDay } from '../../domain/pay/days';
-import { suggestShift } from '../../domain/reports/shifts';
+import { suggestShift } from '../../domain/reports/suggestions/shifts';
 import { useActions, useAppData, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useRevealRecord } from '../../hooks/useRevealRecord';

@@ -17,7 +17,7 @@ import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
-import { formatRecalculation } from '../../presenters/formatRecalculation';
+import { formatRecalculation } from '../../presenters/treatment/formatRecalculation';
 import { formatLongDate } from '../../utils/formatDate';
 
 /** Takes `{ treatmentId }` to edit, or `{ workplaceId, date }` to add. */

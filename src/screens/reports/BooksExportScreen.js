@@ -10,7 +10,7 @@ import TitleHeader from '../../components/layout/TitleHeader';
 import { BOOKS_FILES } from '../../components/tax/booksFiles';
 import StepsCard from '../../components/tax/StepsCard';
 import { useYearSubtitle } from '../../components/tax/useYearSubtitle';
-import { calculateTaxFigures } from '../../domain/reports/taxFigures';
+import { calculateTaxFigures } from '../../domain/reports/tax/taxFigures';
 import { buildBookHtml } from '../../exports/books/bookHtml';
 import { buildBooksFile } from '../../exports/books/booksFile';
 import { buildFileName } from '../../exports/fileName';

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 
 import AppText from '../../components/common/AppText';
-import TakeHomeComparison from '../../components/common/TakeHomeComparison';
 import ChoiceField from '../../components/forms/ChoiceField';
 import DateField from '../../components/forms/DateField';
 import FormScreen from '../../components/layout/FormScreen';
+import TakeHomeComparison from '../../components/reports/TakeHomeComparison';
 import { getFirstDate } from '../../domain/dates';
 import { useActions, useWorkplace } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';

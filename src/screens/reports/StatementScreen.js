@@ -3,12 +3,12 @@ import PayoutButtons from '../../components/payout/PayoutButtons';
 import PayoutNotice from '../../components/payout/PayoutNotice';
 import StatementPayItems from '../../components/payout/StatementPayItems';
 import ReceiptLayout from '../../components/receipt/ReceiptLayout';
-import { isPayoutPeriod } from '../../domain/reports/payoutCheck';
+import { isPayoutPeriod } from '../../domain/reports/payout/payoutCheck';
 import { buildFileName } from '../../exports/fileName';
 import { buildStatementHtml } from '../../exports/statementHtml';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { buildStatement } from '../../presenters/statement';
+import { buildStatement } from '../../presenters/payout/statement';
 import { formatMonthWithYear } from '../../utils/formatDate';
 
 /** Takes `{ workplaceId, period }` for a month. */

@@ -12,7 +12,7 @@ import { buildFileName } from '../../exports/fileName';
 import { buildTaxSummaryHtml } from '../../exports/taxSummaryHtml';
 import { useAppData, useToday } from '../../hooks/useAppStore';
 import { EMPTY_PERIOD_MESSAGE } from '../../presenters/messages';
-import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../../presenters/taxSummary';
+import { buildTaxSummary, TAX_SUMMARY_NOTICE } from '../../presenters/tax/taxSummary';
 
 /** Takes `{ period }` for a year. */
 export default function TaxSummaryScreen({ navigation, route }) {

@@ -10,7 +10,7 @@ import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { useActions, useAppData, useToday } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatAppDataSummary, formatLastBackup } from '../../presenters/backupCaptions';
+import { formatAppDataSummary, formatLastBackup } from '../../presenters/backup/backupCaptions';
 
 /** The share sheet does not report a cancellation, so only the user can confirm a backup. */
 export default function BackupScreen({ navigation }) {

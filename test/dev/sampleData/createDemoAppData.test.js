@@ -2,9 +2,9 @@ import { createDemoAppData } from '../../../dev/sampleData/createDemoAppData';
 import { parseBackup, serializeBackup } from '../../../src/domain/document/backup';
 import { getActiveWorkplace } from '../../../src/domain/edits/workplaces';
 import { getDay, listDays } from '../../../src/domain/pay/days';
-import { findDueOccurrences } from '../../../src/domain/reports/dueOccurrences';
-import { checkPayout } from '../../../src/domain/reports/payoutCheck';
-import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
+import { findDueOccurrences } from '../../../src/domain/reports/calendar/dueOccurrences';
+import { calculateTierProgress } from '../../../src/domain/reports/calendar/tierProgress';
+import { checkPayout } from '../../../src/domain/reports/payout/payoutCheck';
 import { getByName, getLedger, getScope } from '../../builders';
 import { DEFAULT_NOW } from '../../fakes/createFakeClock';
 

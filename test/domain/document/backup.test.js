@@ -6,7 +6,7 @@ import {
   serializeBackup,
   serializeRestorableBackup,
 } from '../../../src/domain/document/backup';
-import { describeIssue } from '../../../src/presenters/describeIssue';
+import { describeIssue } from '../../../src/presenters/backup/describeIssue';
 import { REFERENCE_FIXTURES } from '../../fixtures/referenceFixtures';
 
 const [{ appData: basicBackup }] = REFERENCE_FIXTURES;

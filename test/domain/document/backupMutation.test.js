@@ -12,20 +12,23 @@ import { deleteTreatment } from '../../../src/domain/edits/treatments';
 import * as workplaces from '../../../src/domain/edits/workplaces';
 import { getDay } from '../../../src/domain/pay/days';
 import { getCurrentPayTerms } from '../../../src/domain/pay/payTerms';
-import { countDaysSinceBackup, isBackupOverdue } from '../../../src/domain/reports/backupReminder';
+import {
+  countDaysSinceBackup,
+  isBackupOverdue,
+} from '../../../src/domain/reports/calendar/backupReminder';
+import { calculateTierProgress } from '../../../src/domain/reports/calendar/tierProgress';
 import { calculateExample, getExampleCourse } from '../../../src/domain/reports/payExample';
+import { buildStatementDays } from '../../../src/domain/reports/payout/statementDays';
 import { buildReport } from '../../../src/domain/reports/report';
-import { buildStatementDays } from '../../../src/domain/reports/statementDays';
-import { calculateTierProgress } from '../../../src/domain/reports/tierProgress';
+import * as suggestions from '../../../src/domain/reports/suggestions/treatmentSuggestions';
 import { previewTreatment } from '../../../src/domain/reports/treatmentPreview';
-import * as suggestions from '../../../src/domain/reports/treatmentSuggestions';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
-import * as breakdowns from '../../../src/presenters/breakdownRows';
-import { listDayLedgerLines } from '../../../src/presenters/dayLines';
-import { describeIssue } from '../../../src/presenters/describeIssue';
-import { buildSettlement } from '../../../src/presenters/settlement';
-import { buildStatement } from '../../../src/presenters/statement';
-import { buildTaxSummary } from '../../../src/presenters/taxSummary';
+import { describeIssue } from '../../../src/presenters/backup/describeIssue';
+import { listDayLedgerLines } from '../../../src/presenters/day/dayLines';
+import { buildSettlement } from '../../../src/presenters/day/settlement';
+import { buildStatement } from '../../../src/presenters/payout/statement';
+import * as breakdowns from '../../../src/presenters/reports/breakdownRows';
+import { buildTaxSummary } from '../../../src/presenters/tax/taxSummary';
 import { createAppDataRepository } from '../../../src/services/storage/appDataRepository';
 import { findById } from '../../../src/utils/arrays';
 import { changePaySettings, createContext, editTreatment } from '../../builders';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { InvalidBackupError, parseBackup } from '../../../src/domain/document/backup';
 import { migrateAppData } from '../../../src/domain/document/migrations';
-import { describeIssue } from '../../../src/presenters/describeIssue';
+import { describeIssue } from '../../../src/presenters/backup/describeIssue';
 import salonRulesBackup from '../../fixtures/backup-salon-rules.json';
 
 const backup = migrateAppData(salonRulesBackup);

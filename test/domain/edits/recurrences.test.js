@@ -2,7 +2,7 @@ import { parseBackup, serializeBackup } from '../../../src/domain/document/backu
 import { deleteExpense, saveExpense } from '../../../src/domain/edits/expenses';
 import { deleteRecurrence, resolveOccurrences } from '../../../src/domain/edits/recurrences';
 import { deleteWorkplace } from '../../../src/domain/edits/workplaces';
-import { findDueOccurrences } from '../../../src/domain/reports/dueOccurrences';
+import { findDueOccurrences } from '../../../src/domain/reports/calendar/dueOccurrences';
 import { appendWorkplace, buildAppData, createContext } from '../../builders';
 
 const PHONE_BILL = {

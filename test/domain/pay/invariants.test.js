@@ -7,7 +7,7 @@ import { listRecordMonths, selectRecords } from '../../../src/domain/document/da
 import { deleteTreatment, saveTreatment } from '../../../src/domain/edits/treatments';
 import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions';
 import { calculateTotals } from '../../../src/domain/pay/totals';
-import { checkPayout } from '../../../src/domain/reports/payoutCheck';
+import { checkPayout } from '../../../src/domain/reports/payout/payoutCheck';
 import { listSubperiodTotals } from '../../../src/domain/reports/report';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import { sortBy, sumBy } from '../../../src/utils/arrays';

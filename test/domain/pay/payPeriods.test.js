@@ -1,6 +1,6 @@
 import { getPayPeriodRange, listPayPeriodDays } from '../../../src/domain/pay/payPeriods';
 import { calculatePayPeriodTotals } from '../../../src/domain/pay/totals';
-import { previewClosingDay } from '../../../src/domain/reports/closingDayPreview';
+import { previewClosingDay } from '../../../src/domain/reports/payout/closingDayPreview';
 import { appendRecords, buildAppData, createContext, getScope, getTotals } from '../../builders';
 
 const DATES = ['2026-09-15', '2026-09-16', '2026-10-15', '2026-10-16', '2026-10-17'];

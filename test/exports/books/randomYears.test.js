@@ -3,11 +3,11 @@ import Papa from 'papaparse';
 
 import { listDates, listMonths } from '../../../src/domain/dates';
 import { EXPENSE_CATEGORIES } from '../../../src/domain/document/enums';
-import { createSearchIndexBuilder } from '../../../src/domain/reports/recordSearch';
-import { calculateTaxFigures } from '../../../src/domain/reports/taxFigures';
+import { createSearchIndexBuilder } from '../../../src/domain/reports/records/recordSearch';
+import { calculateTaxFigures } from '../../../src/domain/reports/tax/taxFigures';
 import { buildBookHtml } from '../../../src/exports/books/bookHtml';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
-import { buildTaxSummary } from '../../../src/presenters/taxSummary';
+import { buildTaxSummary } from '../../../src/presenters/tax/taxSummary';
 import { sumBy } from '../../../src/utils/arrays';
 import { appendRecords, appendWorkplace, buildAppData } from '../../builders';
 import { createArbitraries } from '../../domain/support/arbitraries';

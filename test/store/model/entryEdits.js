@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { getLocalDate, getMonth } from '../../../src/domain/dates';
 import { PAY_ITEM_KINDS } from '../../../src/domain/document/enums';
 import { listRecurrences } from '../../../src/domain/edits/recurrences';
-import { findDueOccurrences } from '../../../src/domain/reports/dueOccurrences';
+import { findDueOccurrences } from '../../../src/domain/reports/calendar/dueOccurrences';
 import { priceArbitrary } from '../../domain/support/arbitraries';
 import { createMonthPredicate, selectItem } from './edits';
 

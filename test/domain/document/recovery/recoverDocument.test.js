@@ -5,7 +5,7 @@ import { COLLECTION_NAMES } from '../../../../src/domain/document/collections';
 import { migrateAppData } from '../../../../src/domain/document/migrations';
 import { recoverDocument } from '../../../../src/domain/document/recovery/recoverDocument';
 import { calculateTotals } from '../../../../src/domain/pay/totals';
-import { describeDamage } from '../../../../src/presenters/describeDamage';
+import { describeDamage } from '../../../../src/presenters/backup/describeDamage';
 import { appendRecords, buildAppData, changePaySettings } from '../../../builders';
 import datedRatesBackup from '../../../fixtures/backup-dated-rates.json';
 import version1Backup from '../../../fixtures/v1-backup.json';
