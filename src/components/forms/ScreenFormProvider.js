@@ -4,8 +4,8 @@ import { FormProvider, useFormState } from 'react-hook-form';
 
 import { useOverlays } from '../../hooks/useOverlays';
 
-/** Holds the `submitForm` of the enclosing form. */
-export const SubmitFormContext = createContext(null);
+/** Holds the enclosing result of useScreenForm. */
+export const ScreenFormContext = createContext(null);
 
 const DISCARD_DIALOG = {
   icon: 'create-outline',
@@ -33,7 +33,7 @@ export default function ScreenFormProvider({ screenForm, children }) {
   return (
     <FormProvider {...formMethods}>
       <DiscardGuard canExit={screenForm.canExit} />
-      <SubmitFormContext value={screenForm.submitForm}>{children}</SubmitFormContext>
+      <ScreenFormContext value={screenForm}>{children}</ScreenFormContext>
     </FormProvider>
   );
 }
