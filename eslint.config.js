@@ -53,6 +53,17 @@ const LAYER_ZONES = [
   ...SHARED_DIRECTORIES.map((directory) => createLayerZone(directory, [])),
 ];
 
+const DOMAIN_ZONES = [
+  { target: './src/domain/edits', from: './src/domain/reports' },
+  {
+    target: ['./src/domain/pay', './src/domain/document'],
+    from: ['./src/domain/reports', './src/domain/edits'],
+  },
+].map((zone) => ({
+  ...zone,
+  message: 'Imports point one way: reports → edits → pay and document.',
+}));
+
 const RESTRICTED_ZONES = [
   {
     target: ['./src', './App.js', './index.js'],
@@ -60,6 +71,7 @@ const RESTRICTED_ZONES = [
     message: 'The release must build with dev/ and test/ deleted.',
   },
   ...LAYER_ZONES,
+  ...DOMAIN_ZONES,
   {
     target: ['./src/screens', './src/components'],
     from: './src/utils/formatYen.js',

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { waitForPaint } from '../utils/waitForPaint';
 import { useActions } from './useAppStore';
-import { waitForPaint } from './useBusyTask';
 
 const CLOCK_REFRESH_INTERVAL_MS = 60_000;
 

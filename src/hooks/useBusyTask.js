@@ -1,9 +1,6 @@
+import { waitForPaint } from '../utils/waitForPaint';
 import { useOverlays } from './useOverlays';
 import { useServices } from './useServices';
-
-export function waitForPaint() {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-}
 
 /**
  * Returns `runBusyTask({ label, errorMessage }, task)`, which blocks the screen while `task` runs.

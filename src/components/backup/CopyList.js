@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useAppStore } from '../../hooks/useAppStore';
-import { useBusyTask, waitForPaint } from '../../hooks/useBusyTask';
+import { useBusyTask } from '../../hooks/useBusyTask';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useTheme } from '../../hooks/useTheme';
 import { formatSummary } from '../../presenters/backup/backupCaptions';
 import { formatDateAndTime } from '../../utils/formatDate';
 import { joinAccessibilityLabel } from '../../utils/formatText';
+import { waitForPaint } from '../../utils/waitForPaint';
 import IconButton from '../common/IconButton';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { listMonthsWithRecords } from '../../domain/reports/records/recordEntries';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
@@ -8,6 +7,7 @@ import { describeEmptyResults, isFiltered } from '../../presenters/records/recor
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import IconTile from '../common/IconTile';
+import { listMonthsWithRecords } from '../../domain/document/datedRecords';
 
 /** Stays at the top of the list, where the keyboard does not cover it. */
 export default function EmptyResults({ filter, query, onClearFilter }) {

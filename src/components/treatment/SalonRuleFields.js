@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { getDraftPayTerms, isExtensionPaid } from '../../domain/edits/treatmentDraft';
-import { getPayTermsForDate } from '../../domain/pay/payTermsHistory';
+import { getPayCycle } from '../../domain/pay/payTermsHistory';
 import { useAppData, useWorkplace } from '../../hooks/useAppStore';
 import ExtensionField from './ExtensionField';
 import PaymentFields from './PaymentFields';
@@ -22,7 +22,7 @@ export default function SalonRuleFields({ storedTreatment }) {
         isPaid={isExtensionPaid(payTerms) || isExtensionPaid(workplace)}
         unitMinutes={payTerms.extensionUnitMinutes}
       />
-      <PaymentFields isPaidDaily={getPayTermsForDate(appData, draft).payCycle === 'daily'} />
+      <PaymentFields isPaidDaily={getPayCycle(appData, draft) === 'daily'} />
     </>
   );
 }

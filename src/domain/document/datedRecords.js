@@ -1,7 +1,8 @@
-// Reads and edits of the dated collections: treatments, expenses, attendances and payouts. An index
-// by month makes their cost depend on the size of the period, not on the size of the history.
+// Reads and edits of the dated collections. An index by month makes their cost depend on the size of
+// the period, not on the size of the history.
 import { concatBy, sortBy } from '../../utils/arrays';
 import { getMonth, getPeriodUnit, listMonths } from '../dates';
+import { DATED_COLLECTION_NAMES } from './collections';
 
 const NO_RECORDS = [];
 
@@ -76,6 +77,12 @@ export function selectRecordsFrom(appData, collectionName, { startDate, workplac
 export function listRecordMonths(appData, collectionName) {
   const monthIndex = getMonthIndex(getCollection(appData, collectionName));
   return [...monthIndex.keys()].filter((month) => monthIndex.get(month).length > 0).sort();
+}
+
+/** Returns the months that have a record in any dated collection, newest first. */
+export function listMonthsWithRecords(appData) {
+  const months = concatBy(DATED_COLLECTION_NAMES, (name) => listRecordMonths(appData, name));
+  return [...new Set(months)].sort().reverse();
 }
 
 /** Returns a sort key for the order of entry. The id breaks ties, since array order has no meaning. */

@@ -2,7 +2,7 @@
 import { getFirstDate, getMonth, offsetPeriod } from '../dates';
 import { isWorkedDay, listDays } from '../pay/days';
 import { getClosingDay, getClosingMonth, getPayPeriodRange } from '../pay/payPeriods';
-import { getPayTermsForDate } from '../pay/payTermsHistory';
+import { getPayCycle } from '../pay/payTermsHistory';
 
 /** For the answer No: today if it was worked, or else the day after this month's last worked day. */
 export function findDefaultStartDate(appData, { workplaceId, today }) {
@@ -19,8 +19,7 @@ export function findDefaultStartDate(appData, { workplaceId, today }) {
  * ranges for changeHistory, oldest first. An earlier daily-paid date is closed, so it splits a range.
  */
 export function listOpenPaymentRanges(appData, { workplaceId, today }) {
-  const isPaidMonthly = (date) =>
-    getPayTermsForDate(appData, { workplaceId, date }).payCycle === 'monthly';
+  const isPaidMonthly = (date) => getPayCycle(appData, { workplaceId, date }) === 'monthly';
   const ranges = [{ startDate: today, endDate: null }];
   if (!isPaidMonthly(today)) return ranges;
 

@@ -4,9 +4,8 @@
 import { getMonth, listDates, listMonths } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { listDays } from '../pay/days';
-import { getPayMonth } from '../pay/payPeriods';
+import { getPayMonth, isPayoutPeriod } from '../pay/payPeriods';
 import { sumDays } from '../pay/totals';
-import { isPayoutPeriod } from '../reports/payout/payoutCheck';
 import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
 function findRemainder(appData, scope) {

@@ -34,6 +34,11 @@ export function isWorkedDay(day) {
   return day.treatments.length > 0 || day.attendance !== undefined;
 }
 
+/** Returns true for an entry of listDays that the salon pays or charges something for. */
+export function isPayableDay(day) {
+  return isWorkedDay(day) || day.payItems.length > 0;
+}
+
 /**
  * Returns, in date order, one entry for each date and workplace that has a record in `scope`:
  * `{ date, workplaceId, treatments, expenses, payItems, attendance, payTerms }`. Its records are in no
@@ -65,7 +70,7 @@ export function listDays(appData, scope) {
 }
 
 /** Returns `day` with its treatments in shift order, and its other records in order of entry. */
-export function sortDayRecords(appData, day) {
+function sortDayRecords(appData, day) {
   const workplace = findById(appData.workplaces, day.workplaceId);
   return {
     ...day,

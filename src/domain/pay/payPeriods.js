@@ -1,9 +1,9 @@
 // A month's pay period holds the dates that its statement and its payout cover. With a closingDay of
 // 15, October's runs from 16 September to 15 October. A daily-paid date stays in its calendar month.
 import { findById } from '../../utils/arrays';
-import { getDayOfMonth, getMonth, listDates, offsetPeriod } from '../dates';
-import { listDays } from './days';
-import { getPayTermsForDate } from './payTermsHistory';
+import { getDayOfMonth, getMonth, getPeriodUnit, listDates, offsetPeriod } from '../dates';
+import { isPayableDay, isWorkedDay, listDays } from './days';
+import { getPayCycle } from './payTermsHistory';
 
 /** Returns null when the workplace's pay closes at the end of the month. */
 export function getClosingDay(appData, workplaceId) {
@@ -31,9 +31,7 @@ export function getPayPeriodRange(month, closingDay) {
 
 /** Returns the month whose pay period holds `date`. */
 export function getPayMonth(appData, { workplaceId, date }) {
-  if (getPayTermsForDate(appData, { workplaceId, date }).payCycle === 'daily') {
-    return getMonth(date);
-  }
+  if (getPayCycle(appData, { workplaceId, date }) === 'daily') return getMonth(date);
   return getClosingMonth(date, getClosingDay(appData, workplaceId));
 }
 
@@ -48,4 +46,26 @@ export function listPayPeriodDays(appData, scope) {
   return listPayPeriodScopes(appData, scope)
     .flatMap((monthScope) => listDays(appData, monthScope))
     .filter((day) => getPayMonth(appData, day) === scope.period);
+}
+
+/** Under daily pay, the remainder of a month total was received on the days that were not logged. */
+export function isSettledRemainder(appData, day) {
+  return (
+    !isWorkedDay(day) &&
+    day.payItems.every((item) => item.isMonthTotal) &&
+    getPayCycle(appData, day) === 'daily'
+  );
+}
+
+/** Returns true for a daily-paid payable day, and for a month that pays a monthly-paid one. */
+export function isPayoutPeriod(appData, scope) {
+  const isDay = getPeriodUnit(scope.period) === 'day';
+  const days = isDay ? listDays(appData, scope) : listPayPeriodDays(appData, scope);
+  const payCycle = isDay ? 'daily' : 'monthly';
+  return days.some(
+    (day) =>
+      isPayableDay(day) &&
+      getPayCycle(appData, day) === payCycle &&
+      !isSettledRemainder(appData, day),
+  );
 }

@@ -29,3 +29,7 @@ export function getPayTermsForDate(appData, { workplaceId, date }) {
   const entries = listPayTermsHistory(appData, workplaceId);
   return (entries.findLast((entry) => entry.startDate <= date) ?? entries[0]).payTerms;
 }
+
+export function getPayCycle(appData, { workplaceId, date }) {
+  return getPayTermsForDate(appData, { workplaceId, date }).payCycle;
+}

@@ -1,6 +1,6 @@
 import { updateMenuItem } from '../../../src/domain/edits/menu';
+import { isPayoutPeriod } from '../../../src/domain/pay/payPeriods';
 import { getPayTermsForDate } from '../../../src/domain/pay/payTermsHistory';
-import { isPayoutPeriod } from '../../../src/domain/reports/payout/payoutCheck';
 import {
   appendRecords,
   buildAppData,

@@ -8,11 +8,11 @@ import { deletePayItem } from '../../../src/domain/edits/payItems';
 import { previewPaySettings } from '../../../src/domain/edits/paySettings';
 import { previewRecalculation } from '../../../src/domain/edits/recalculation';
 import { deleteWorkplace } from '../../../src/domain/edits/workplaces';
+import { isPayoutPeriod } from '../../../src/domain/pay/payPeriods';
 import { previewClosingDay } from '../../../src/domain/reports/payout/closingDayPreview';
 import {
   calculatePayoutBalance,
   checkPayout,
-  isPayoutPeriod,
 } from '../../../src/domain/reports/payout/payoutCheck';
 import {
   appendRecords,

@@ -1,4 +1,8 @@
-import { getPayPeriodRange, listPayPeriodDays } from '../../../src/domain/pay/payPeriods';
+import {
+  getPayPeriodRange,
+  isPayoutPeriod,
+  listPayPeriodDays,
+} from '../../../src/domain/pay/payPeriods';
 import { calculatePayPeriodTotals } from '../../../src/domain/pay/totals';
 import { previewClosingDay } from '../../../src/domain/reports/payout/closingDayPreview';
 import { appendRecords, buildAppData, createContext, getScope, getTotals } from '../../builders';
@@ -51,3 +55,17 @@ test('previewClosingDay lists each payout whose difference would change', () => 
     { period: '2026-10', beforeYen: -5000, afterYen: 0 },
   ]);
 });
+
+test.each([
+  ['daily', '2026-10-23', true],
+  ['daily', '2026-10-22', false],
+  ['daily', '2026-10', false],
+  ['monthly', '2026-10-23', false],
+  ['monthly', '2026-10', true],
+])(
+  'after a %s-paid shift on 23 October, isPayoutPeriod for %s is %s',
+  (payCycle, period, expected) => {
+    const appData = buildAppData({ workplace: { payCycle }, treatments: [{}] });
+    expect(isPayoutPeriod(appData, getScope(appData, period))).toBe(expected);
+  },
+);

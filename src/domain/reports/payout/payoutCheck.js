@@ -4,11 +4,16 @@ import { getMonth, getPeriodUnit } from '../../dates';
 import { selectRecords } from '../../document/datedRecords';
 import { findPayout } from '../../edits/payouts';
 import { calculateCommission } from '../../pay/commission';
-import { isWorkedDay, listDays } from '../../pay/days';
+import { isPayableDay, listDays } from '../../pay/days';
 import { calculateMonthTierMeasures, listTreatmentsWithTerms } from '../../pay/monthCommissions';
-import { getPayMonth, listPayPeriodDays, listPayPeriodScopes } from '../../pay/payPeriods';
+import {
+  getPayMonth,
+  isSettledRemainder,
+  listPayPeriodDays,
+  listPayPeriodScopes,
+} from '../../pay/payPeriods';
 import { getRecordPayTerms } from '../../pay/payTerms';
-import { getPayTermsForDate } from '../../pay/payTermsHistory';
+import { getPayCycle } from '../../pay/payTermsHistory';
 import { calculateCashSales } from '../../pay/sales';
 import { getTierMinimum, ZERO_TIER_MEASURES } from '../../pay/tiers';
 import { calculatePayPeriodTotals, calculateTotals, sumDays } from '../../pay/totals';
@@ -87,11 +92,6 @@ export function listDayChecks(appData, scope) {
   );
 }
 
-/** Returns true for an entry of listDays that the salon pays or charges something for. */
-export function isPayableDay(day) {
-  return isWorkedDay(day) || day.payItems.length > 0;
-}
-
 function listPayPeriodDayChecks(appData, scope) {
   return listPayPeriodScopes(appData, scope)
     .flatMap((monthScope) => listDayChecks(appData, monthScope))
@@ -104,15 +104,6 @@ function listUncheckedDays(appData, scope, dayChecks) {
   const checkedDates = new Set(dayChecks.map((check) => check.date));
   return listPayPeriodDays(appData, scope).filter(
     (day) => isPayableDay(day) && !checkedDates.has(day.date),
-  );
-}
-
-/** Under daily pay, the remainder of a month total was received on the days that were not logged. */
-function isSettledRemainder(appData, day) {
-  return (
-    !isWorkedDay(day) &&
-    day.payItems.every((item) => item.isMonthTotal) &&
-    getPayCycle(appData, day) === 'daily'
   );
 }
 
@@ -172,10 +163,6 @@ export function previewPayout(appData, scope, receivedYen) {
   return comparePayout(appData, scope, { ...scope, receivedYen });
 }
 
-function getPayCycle(appData, day) {
-  return getPayTermsForDate(appData, day).payCycle;
-}
-
 /**
  * Returns the `balanceYen` that the payout of `scope` itself should be: `dueYen`, less a month's
  * `receivedByDayYen`. It includes the pay of `uncheckedDailyDates`, which were paid daily.
@@ -208,17 +195,4 @@ export function calculateCashSettlement(appData, scope, receivedYen) {
   );
   const payYen = receivedYen ?? calculateTotals(appData, scope).expectedPayoutYen;
   return { cashSalesYen, payYen, cashSettlementYen: cashSalesYen - payYen };
-}
-
-/** Returns true for a daily-paid payable day, and for a month that pays a monthly-paid one. */
-export function isPayoutPeriod(appData, scope) {
-  const isDay = getPeriodUnit(scope.period) === 'day';
-  const days = isDay ? listDays(appData, scope) : listPayPeriodDays(appData, scope);
-  const payCycle = isDay ? 'daily' : 'monthly';
-  return days.some(
-    (day) =>
-      isPayableDay(day) &&
-      getPayCycle(appData, day) === payCycle &&
-      !isSettledRemainder(appData, day),
-  );
 }

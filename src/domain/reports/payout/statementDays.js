@@ -1,8 +1,8 @@
 import { sumBy } from '../../../utils/arrays';
 import { listDates } from '../../dates';
+import { isPayableDay } from '../../pay/days';
 import { getPayMonth, listPayPeriodDays, listPayPeriodScopes } from '../../pay/payPeriods';
 import { calculatePayPeriodTotals, sumDays } from '../../pay/totals';
-import { isPayableDay } from './payoutCheck';
 
 /**
  * Returns the by-day part of a month's statement. `days` has `{ date, totals }` for each payable day of

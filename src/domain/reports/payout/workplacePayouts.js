@@ -1,6 +1,7 @@
+import { isPayableDay } from '../../pay/days';
 import { listPayPeriodDays } from '../../pay/payPeriods';
 import { listScopeWorkplaces } from '../scopeWorkplaces';
-import { checkPayout, isPayableDay } from './payoutCheck';
+import { checkPayout } from './payoutCheck';
 
 /**
  * Splits a month's `scope` by workplace, since each pays by itself. Returns `{ workplace, scope,

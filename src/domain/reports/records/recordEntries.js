@@ -6,13 +6,7 @@
 import { concatBy, findById } from '../../../utils/arrays';
 import { getDayOfMonth, getPeriodUnit } from '../../dates';
 import { DATED_COLLECTION_NAMES } from '../../document/collections';
-import {
-  getCreationKey,
-  getMonthRecords,
-  getRecordPeriod,
-  listRecordMonths,
-  selectRecords,
-} from '../../document/datedRecords';
+import { getCreationKey, getMonthRecords, getRecordPeriod, selectRecords } from '../../document/datedRecords';
 import { calculateBusinessAmount } from '../../pay/businessUse';
 import { DAY_INCOME_NAMES } from '../../pay/dayRules';
 import { listDays } from '../../pay/days';
@@ -135,12 +129,6 @@ function compareEntries(first, second) {
     ENTRY_TYPES.indexOf(first.type) - ENTRY_TYPES.indexOf(second.type) ||
     (getCreationKey(first.record) > getCreationKey(second.record) ? -1 : 1)
   );
-}
-
-/** Returns the months that have a record of any type, newest first. */
-export function listMonthsWithRecords(appData) {
-  const months = concatBy(DATED_COLLECTION_NAMES, (name) => listRecordMonths(appData, name));
-  return [...new Set(months)].sort().reverse();
 }
 
 /**

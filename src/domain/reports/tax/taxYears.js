@@ -1,5 +1,5 @@
 import { getYear, offsetPeriod } from '../../dates';
-import { listMonthsWithRecords } from '../records/recordEntries';
+import { listMonthsWithRecords } from '../../document/datedRecords';
 
 /** The last day (MM-DD) for filing the previous year's return. */
 const FILING_DEADLINE = '03-15';

@@ -1,10 +1,8 @@
 import { getPeriodUnit } from '../../../../src/domain/dates';
+import { listMonthsWithRecords } from '../../../../src/domain/document/datedRecords';
 import { EXPENSE_CATEGORIES } from '../../../../src/domain/document/enums';
 import { calculateTotals } from '../../../../src/domain/pay/totals';
-import {
-  listMonthEntries,
-  listMonthsWithRecords,
-} from '../../../../src/domain/reports/records/recordEntries';
+import { listMonthEntries } from '../../../../src/domain/reports/records/recordEntries';
 import { sumBy } from '../../../../src/utils/arrays';
 import { appendWorkplace, buildAppData } from '../../../builders';
 import { REFERENCE_FIXTURES } from '../../../fixtures/referenceFixtures';
