@@ -1,4 +1,4 @@
-const MIME_TYPE_BY_FILE_TYPE = { json: 'application/json', csv: 'text/csv', txt: 'text/plain' };
+const MIME_TYPE_BY_FILE_TYPE = { json: 'application/json', csv: 'text/csv' };
 
 const objectUrls = [];
 

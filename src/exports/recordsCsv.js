@@ -3,7 +3,7 @@ import { calculateBusinessAmount } from '../domain/pay/businessUse';
 import { listDays } from '../domain/pay/days';
 import { getRecordPayTerms } from '../domain/pay/payTerms';
 import { calculateSales } from '../domain/pay/sales';
-import { sumDays, SUPPLEMENT_NAMES } from '../domain/pay/totals';
+import { RULE_SUPPLEMENT_NAMES, sumDays } from '../domain/pay/totals';
 import { toShiftMinutes } from '../domain/times';
 import { EXPENSE_CATEGORY_DETAILS } from '../presenters/expenseCategories';
 import { CUSTOMER_TYPE_LABELS } from '../presenters/labels';
@@ -22,9 +22,6 @@ const COLUMNS = [
   'expense',
 ];
 
-// Other pay is left out because each pay item has a row of its own.
-const RULE_INCOME_NAMES = SUPPLEMENT_NAMES.filter((name) => name !== 'otherIncomeYen');
-
 function createTreatmentRow(appData, treatment, workplace) {
   return {
     shiftMinutes: toShiftMinutes(treatment.startTime, workplace),
@@ -40,7 +37,7 @@ function createTreatmentRow(appData, treatment, workplace) {
 /** A rule's row type is its total's name without the unit: 'guaranteeYen' → 'guarantee'. */
 function createDayRuleRows(appData, day) {
   const totals = sumDays(appData, [day]);
-  const incomeRows = RULE_INCOME_NAMES.filter((name) => totals[name] !== 0).map((name) => ({
+  const incomeRows = RULE_SUPPLEMENT_NAMES.filter((name) => totals[name] !== 0).map((name) => ({
     type: name.replace(/Yen$/, ''),
     commission: totals[name],
   }));

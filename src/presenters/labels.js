@@ -17,8 +17,6 @@ export const PAY_SCHEME_LABELS = {
 
 export const CUSTOMER_TYPE_LABELS = { free: 'Walk-in', nominated: 'Nominated', regular: 'Regular' };
 
-export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card' };
-
 export const PAY_ITEM_KIND_LABELS = { otherIncome: 'Other pay', salonCharge: 'Salon charge' };
 
 export const ALL_WORKPLACES_LABEL = 'All workplaces';
@@ -32,6 +30,13 @@ export const DISCOUNT_POLICY_LABELS = {
   salon: 'The salon covers it',
   split: 'Split in half',
   therapist: 'I cover it',
+};
+
+/** What each `tierBasis` counts. That of 'sales' is an amount instead. */
+export const TIER_MEASURE_NOUNS = {
+  allNominations: 'nomination',
+  regularOnly: 'regular',
+  treatments: 'treatment',
 };
 
 /** For each of BONUS_KINDS, the label of one treatment's bonus and that of a period's sum. */
@@ -59,16 +64,18 @@ export const TOTAL_LABELS = {
   commissionYen: 'Commission',
   guaranteeYen: 'Minimum guarantee',
   allowanceYen: 'Transport allowance',
-  otherIncomeYen: 'Other pay',
+  otherIncomeYen: PAY_ITEM_KIND_LABELS.otherIncome,
   roundingYen: 'Rounding',
   withholdingYen: 'Tax withheld',
-  salonFeeYen: 'Salon fee',
   dayFeeYen: 'Salon fee',
   salonChargeYen: 'Salon charges',
   expectedPayoutYen: 'Due from the salon',
   expensesYen: 'Expenses',
   takeHomeYen: 'Take-home',
 };
+
+/** The sum of the totals in SUPPLEMENT_NAMES. */
+export const SUPPLEMENTS_LABEL = 'Extra pay';
 
 export const DISCLAIMER =
   'Tedori is a personal record-keeping aid. Your salon’s own rules decide what you are actually paid.';

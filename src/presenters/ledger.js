@@ -1,5 +1,6 @@
 // A ledger line is `{ label, detail, amountYen, role }`. A deduction's amount is negative. `role` is
-// 'item', 'part' (of the item above it), 'reference' (not in the sum), 'subtotal' or 'total'.
+// 'item', 'part' (of the item above it), 'compact' (an item in a footer), 'reference' (not in the
+// sum), 'subtotal' or 'total'.
 import { SUPPLEMENT_NAMES } from '../domain/pay/totals';
 import { findCommonWithholdingPct } from '../domain/pay/withholding';
 import { listEarnings } from '../domain/reports/earnings';
@@ -8,7 +9,7 @@ import { formatInteger } from '../utils/formatText';
 import { EARNING_LABELS, TOTAL_LABELS } from './labels';
 
 export const SALON_FEE_NAMES = ['dayFeeYen', 'salonChargeYen'];
-const DEDUCTION_NAMES = ['withholdingYen', 'salonFeeYen', ...SALON_FEE_NAMES, 'expensesYen'];
+const DEDUCTION_NAMES = ['withholdingYen', ...SALON_FEE_NAMES, 'expensesYen'];
 
 export function createTotalLine(totals, name, role = 'item') {
   const amountYen = DEDUCTION_NAMES.includes(name) ? 0 - totals[name] : totals[name];

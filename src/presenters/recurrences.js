@@ -14,7 +14,7 @@ function getEntryTitle({ kind, category }) {
 }
 
 /** Returns `{ title, icon, tone, caption, signedAmountYen }` for a recurrence's entry or an occurrence. */
-export function describeEntry(entry, formatYen) {
+export function describeRecurringEntry(entry, formatYen) {
   const { category, kind, amountYen, withholdingYen, businessUsePct } = entry;
   const isIncome = kind === 'otherIncome';
   return {

@@ -47,7 +47,7 @@ export function getWorkplaceRowProps(appData, workplace, formatYen) {
 }
 
 /** Words a result of countWorkplaceRecords: '2 treatments and 1 expense'. */
-export function formatRecordCounts({ treatmentCount, expenseCount, payItemCount }) {
+export function formatWorkplaceRecordCounts({ treatmentCount, expenseCount, payItemCount }) {
   const treatmentsText = formatQuantity(treatmentCount, 'treatment');
   const expensesText = formatQuantity(expenseCount, 'expense');
   if (payItemCount === 0) return `${treatmentsText} and ${expensesText}`;

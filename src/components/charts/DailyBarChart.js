@@ -29,7 +29,7 @@ function DayBar({ x, y, y0, datum, selectedX }) {
   );
 }
 
-/** `subperiods` is a month's listSubperiodTotals, with at least one record. */
+/** `subperiods` are those of a month's report, with at least one record. */
 export default function DailyBarChart({ subperiods: days }) {
   const points = days
     .filter((day) => day.hasRecords)

@@ -27,7 +27,7 @@ function MonthPoint({ x, y, datum, selectedX }) {
   );
 }
 
-/** `subperiods` is a year's listSubperiodTotals, with at least one record. */
+/** `subperiods` are those of a year's report, with at least one record. */
 export default function MonthlyLineChart({ subperiods: months, today }) {
   const { colors } = useTheme();
   const yearPoints = months.map(({ period, totals }, index) => ({

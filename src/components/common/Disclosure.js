@@ -9,9 +9,9 @@ import DisclosureButton from './DisclosureButton';
  * A row that opens `children` on a tap; while it is closed they are not mounted. It is a card unless
  * `isPlain`. Other props go to DisclosureButton.
  */
-export default function Disclosure({ isPlain, isInitiallyOpen = false, children, ...buttonProps }) {
+export default function Disclosure({ isPlain, children, ...buttonProps }) {
   const { tw } = useTheme();
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [isOpen, setIsOpen] = useState(false);
   const Container = isPlain ? View : Card;
   return (
     <Container style={tw`gap-0 py-0`}>

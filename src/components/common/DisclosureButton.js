@@ -1,9 +1,5 @@
-import { View } from 'react-native';
-
 import { useTheme } from '../../hooks/useTheme';
-import { joinAccessibilityLabel } from '../../utils/formatText';
 import AppText from './AppText';
-import Caption from './Caption';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -13,22 +9,19 @@ const VARIANTS = {
 };
 
 /** The row that opens and closes detail. Disclosure adds the state and the content. */
-export default function DisclosureButton({ title, caption, variant = 'row', isOpen, onPress }) {
+export default function DisclosureButton({ title, variant = 'row', isOpen, onPress }) {
   const { tw } = useTheme();
   const { textVariant, color } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={joinAccessibilityLabel(title, caption)}
+      aria-label={title}
       aria-expanded={isOpen}
       onPress={onPress}
       style={tw`flex-row items-center gap-3 py-3`}
     >
-      <View style={tw`flex-1`}>
-        <AppText variant={textVariant} color={color}>
-          {title}
-        </AppText>
-        {Boolean(caption) && <Caption>{caption}</Caption>}
-      </View>
+      <AppText variant={textVariant} color={color} style={tw`flex-1`}>
+        {title}
+      </AppText>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color={color} />
     </Touchable>
   );

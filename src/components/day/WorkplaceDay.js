@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { isPayableDay } from '../../domain/pay/days';
 import { useTheme } from '../../hooks/useTheme';
 import { formatQuantity } from '../../utils/formatText';
 import AppText from '../common/AppText';
@@ -13,7 +14,6 @@ import PayItemRow from './PayItemRow';
 import SettlementCard from './SettlementCard';
 import ShiftButton from './ShiftButton';
 import TreatmentRow from './TreatmentRow';
-import { isPayableDay } from '../../domain/pay/days';
 
 /** One workplace's records, shift, settlement and totals. `section` is from buildDayOverview. */
 export default function WorkplaceDay({ section: { day, settlement }, canAddRecords }) {

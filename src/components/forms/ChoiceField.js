@@ -4,10 +4,10 @@ import Field from './Field';
 import { useFormField } from './useFormField';
 
 /** Selects one of `choices`, each `{ value, title, caption, icon }`. `children` follow the cards. */
-export default function ChoiceField({ name, label, labelVariant, choices, columnCount, children }) {
+export default function ChoiceField({ name, label, choices, columnCount, children }) {
   const { value: selectedValue, setValue, errorMessage } = useFormField(name);
   return (
-    <Field label={label} labelVariant={labelVariant} errorMessage={errorMessage}>
+    <Field label={label} errorMessage={errorMessage}>
       <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
         {choices.map(({ value, ...choice }) => (
           <ChoiceCard

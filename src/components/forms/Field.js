@@ -6,11 +6,11 @@ import Caption from '../common/Caption';
 import FieldError from './FieldError';
 
 /** A label above a control, and its error or hint below. */
-export default function Field({ label, labelVariant = 'label', hint, errorMessage, children }) {
+export default function Field({ label, hint, errorMessage, children }) {
   const { tw } = useTheme();
   return (
     <View style={tw`gap-1.5`}>
-      {label && <AppText variant={labelVariant}>{label}</AppText>}
+      {label && <AppText variant="label">{label}</AppText>}
       {children}
       {errorMessage ? <FieldError message={errorMessage} /> : hint && <Caption>{hint}</Caption>}
     </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { listMonthsWithRecords } from '../../domain/document/datedRecords';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
@@ -7,7 +8,6 @@ import { describeEmptyResults, isFiltered } from '../../presenters/records/recor
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import IconTile from '../common/IconTile';
-import { listMonthsWithRecords } from '../../domain/document/datedRecords';
 
 /** Stays at the top of the list, where the keyboard does not cover it. */
 export default function EmptyResults({ filter, query, onClearFilter }) {

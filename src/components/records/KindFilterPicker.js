@@ -1,26 +1,19 @@
-import { View } from 'react-native';
-
-import { useTheme } from '../../hooks/useTheme';
 import { formatKindFilter, KIND_FILTER_GROUPS } from '../../presenters/records/recordFilters';
-import Chip from '../common/Chip';
 import Section from '../common/Section';
+import ChipGroup from '../forms/ChipGroup';
+import RadioChip from '../forms/RadioChip';
 
 const ANY_KIND = {};
 
 /** `value` and the picked choice are `{ kind, category }`. */
 export default function KindFilterPicker({ value, onPick }) {
-  const { tw } = useTheme();
-
   function renderChoice(choice) {
     const label = formatKindFilter(choice);
-    const isSelected = label === formatKindFilter(value);
     return (
-      <Chip
+      <RadioChip
         key={label}
-        role="radio"
-        aria-checked={isSelected}
         label={label}
-        isSelected={isSelected}
+        isSelected={label === formatKindFilter(value)}
         onPress={() => onPick(choice)}
       />
     );
@@ -28,10 +21,10 @@ export default function KindFilterPicker({ value, onPick }) {
 
   return (
     <>
-      <View style={tw`flex-row`}>{renderChoice(ANY_KIND)}</View>
+      <ChipGroup>{renderChoice(ANY_KIND)}</ChipGroup>
       {KIND_FILTER_GROUPS.map(({ title, choices }) => (
         <Section key={title} title={title}>
-          <View style={tw`flex-row flex-wrap gap-2`}>{choices.map(renderChoice)}</View>
+          <ChipGroup>{choices.map(renderChoice)}</ChipGroup>
         </Section>
       ))}
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeEntry, formatDuplicateWarning } from '../../presenters/recurrences';
+import { describeRecurringEntry, formatDuplicateWarning } from '../../presenters/recurrences';
 import { formatDateWithYear } from '../../utils/formatDate';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
@@ -13,7 +13,10 @@ export default function OccurrenceRow({ occurrence }) {
   const navigation = useNavigation();
   const { formatYen } = useYenFormatter();
   const { recurrenceId, workplaceId, month, date } = occurrence;
-  const { title, icon, tone, caption, signedAmountYen } = describeEntry(occurrence, formatYen);
+  const { title, icon, tone, caption, signedAmountYen } = describeRecurringEntry(
+    occurrence,
+    formatYen,
+  );
   const dateCaption = joinCaption(formatDateWithYear(date), useWorkplaceCaption(workplaceId));
   const warning = occurrence.duplicateDate && formatDuplicateWarning(occurrence);
   return (

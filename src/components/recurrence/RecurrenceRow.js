@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useWorkplace } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeEntry, formatNextOccurrence } from '../../presenters/recurrences';
+import { describeRecurringEntry, formatNextOccurrence } from '../../presenters/recurrences';
 import { joinAccessibilityLabel, joinCaption } from '../../utils/formatText';
 import Caption from '../common/Caption';
 import InlineAction from '../common/InlineAction';
@@ -16,7 +16,7 @@ export default function RecurrenceRow({ recurrence }) {
   const { formatYen } = useYenFormatter();
   const stopRecurrence = useRecurrenceDeletion();
   const { id, workplaceId, entry } = recurrence;
-  const { title, icon, tone, caption } = describeEntry(entry, formatYen);
+  const { title, icon, tone, caption } = describeRecurringEntry(entry, formatYen);
   const { archived } = useWorkplace(workplaceId);
   const detail = joinCaption(useWorkplaceCaption(workplaceId), caption);
   const stopButton = (

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { listWorkplaces } from '../../domain/edits/workplaces';
 import { useAppData } from '../../hooks/useAppStore';
-import { usePickerSheet } from '../../hooks/usePickerSheet';
-import WorkplacePicker from '../pickers/WorkplacePicker';
+import { useWorkplaceChoice } from '../pickers/useWorkplaceChoice';
 
 /** Returns a function that opens the month totals of `year`. With several workplaces, it asks which. */
 export function useOpenMonthTotals(year) {
   const navigation = useNavigation();
-  const openPicker = usePickerSheet();
+  const chooseWorkplace = useWorkplaceChoice();
   const workplaces = listWorkplaces(useAppData());
 
   function openForm(workplaceId) {
@@ -16,10 +15,6 @@ export function useOpenMonthTotals(year) {
   }
 
   return function openMonthTotals() {
-    if (workplaces.length === 1) {
-      openForm(workplaces[0].id);
-    } else {
-      openPicker('Which workplace paid you?', WorkplacePicker, { workplaces, onPick: openForm });
-    }
+    chooseWorkplace('Which workplace paid you?', { workplaces, onPick: openForm });
   };
 }

@@ -1,7 +1,7 @@
 import { countWorkplaceRecords, isLastUnarchivedWorkplace } from '../../domain/edits/workplaces';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlays } from '../../hooks/useOverlays';
-import { formatRecordCounts } from '../../presenters/workplaceSummary';
+import { formatWorkplaceRecordCounts } from '../../presenters/workplaceSummary';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
@@ -35,7 +35,7 @@ export default function WorkplaceRemovalCard({ workplace: { id, name, archived }
   }
 
   async function confirmDeletion() {
-    const message = `Its ${formatRecordCounts(countWorkplaceRecords(appData, id))} will be deleted with it. This cannot be undone.`;
+    const message = `Its ${formatWorkplaceRecordCounts(countWorkplaceRecords(appData, id))} will be deleted with it. This cannot be undone.`;
     const dialog = { ...createDeletionDialog('workplace', message), confirmationText: name };
     if (!(await showDialog(dialog))) return;
     exitForm();

@@ -13,6 +13,9 @@ import { calculateScaledWithholding, floorScaledWithholding } from './withholdin
 /** The totals that add to commissionYen to make incomeYen. */
 export const SUPPLEMENT_NAMES = [...DAY_INCOME_NAMES, 'otherIncomeYen', 'roundingYen'];
 
+/** Those that a day's rules give. Unlike other pay, they have no record of their own. */
+export const RULE_SUPPLEMENT_NAMES = SUPPLEMENT_NAMES.filter((name) => name !== 'otherIncomeYen');
+
 /** The totals that are sums over records and days. deriveTotals gives the others. */
 const ZERO_SUMS = {
   salesYen: 0,

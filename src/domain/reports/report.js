@@ -6,6 +6,7 @@ import { sumDays } from '../pay/totals';
 import { calculateAverages } from './averages';
 import { calculateRegularRatio, compareWithPreviousPeriod, splitAtToday } from './periodComparison';
 
+/** Returns `{ period, hasRecords, totals }` for each day of a month, or each month of a year. */
 function sumBySubperiod(appData, period, days) {
   const isYear = getPeriodUnit(period) === 'year';
   const daysBySubperiod = groupBy(days, ({ date }) => (isYear ? getMonth(date) : date));
@@ -14,11 +15,6 @@ function sumBySubperiod(appData, period, days) {
     hasRecords: daysBySubperiod.has(subperiod),
     totals: sumDays(appData, daysBySubperiod.get(subperiod) ?? []),
   }));
-}
-
-/** Returns `{ period, hasRecords, totals }` for each day of a month, or each month of a year. */
-export function listSubperiodTotals(appData, scope) {
-  return sumBySubperiod(appData, scope.period, listDays(appData, scope));
 }
 
 /** Months add up to their year. Days do not add up to a month, whose withholding is floored once. */

@@ -1,10 +1,5 @@
 import { formatInteger, formatQuantity, joinCaption } from '../../utils/formatText';
-
-const REMAINING_NOUNS = {
-  allNominations: 'more nomination',
-  regularOnly: 'more regular',
-  treatments: 'more treatment',
-};
+import { TIER_MEASURE_NOUNS } from '../labels';
 
 /** '+7%', '+¥500 each' or '+7% and +¥500 each'; empty for a step that adds nothing. */
 export function formatTierBonus({ bonusPct, bonusYen }, formatYen) {
@@ -25,7 +20,7 @@ export function describeTierProgress({ tierBasis, tierMeasure, reachedTier, next
 
   const remainingText = isSales
     ? `${formatYen(nextTier.remainingMeasure)} more sales`
-    : formatQuantity(nextTier.remainingMeasure, REMAINING_NOUNS[tierBasis]);
+    : formatQuantity(nextTier.remainingMeasure, `more ${TIER_MEASURE_NOUNS[tierBasis]}`);
   const gainText = nextTier.gainYen > 0 && 'raises this month’s earlier treatments too';
   return {
     title: `${remainingText} to ${formatTierBonus(nextTier, formatYen) || 'the next step'}`,

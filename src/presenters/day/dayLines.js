@@ -1,5 +1,6 @@
 // The figures of Day detail. `day` is a result of getDay.
 import { sumDays, SUPPLEMENT_NAMES } from '../../domain/pay/totals';
+import { SUPPLEMENTS_LABEL } from '../labels';
 import {
   buildDaysLedger,
   collapseLines,
@@ -18,7 +19,7 @@ export function listDaySummaryGroups(totals) {
     createTotalLine(totals, 'commissionYen'),
   ];
   const otherLines = [
-    ...collapseLines('Extra pay', listLinesWithAmount(totals, SUPPLEMENT_NAMES)),
+    ...collapseLines(SUPPLEMENTS_LABEL, listLinesWithAmount(totals, SUPPLEMENT_NAMES)),
     ...collapseLines('Costs', listLinesWithAmount(totals, COST_NAMES)),
   ];
   return [treatmentLines, otherLines];

@@ -1,9 +1,9 @@
 // Settling one daily-paid day. Its lines are ledger lines, and each label gives the money's direction.
 import { findPayout } from '../../domain/edits/payouts';
+import { isPayoutPeriod } from '../../domain/pay/payPeriods';
 import { findCoveringMonthCheck, listDayMismatches } from '../../domain/reports/payout/monthPayout';
 import { calculateCashSettlement, checkPayout } from '../../domain/reports/payout/payoutCheck';
 import { PAYOUT_LABELS } from '../payout/payoutLines';
-import { isPayoutPeriod } from '../../domain/pay/payPeriods';
 
 const PAY_LABEL = 'Your pay';
 const OPEN_LABELS = {

@@ -2,6 +2,7 @@ import { getTierBonus, getTierMinimum, normalizeTiers } from '../../domain/pay/t
 import { calculateExample } from '../../domain/reports/payExample';
 import { formatQuantity } from '../../utils/formatText';
 import { formatTierBonus } from '../calendar/tierProgress';
+import { TIER_MEASURE_NOUNS } from '../labels';
 
 export const TIER_BASIS_CHOICES = {
   allNominations: { title: 'Nominations', caption: '指名本数: nominated and regular customers' },
@@ -10,16 +11,10 @@ export const TIER_BASIS_CHOICES = {
   sales: { title: 'Sales', caption: '売上: what your customers pay' },
 };
 
-const MEASURE_NOUNS = {
-  allNominations: 'nomination',
-  regularOnly: 'regular',
-  treatments: 'treatment',
-};
-
 function formatMinimum(tier, { terms, formatYen }) {
   const minimum = getTierMinimum(tier);
   if (terms.tierBasis === 'sales') return `${formatYen(minimum)} of sales`;
-  return formatQuantity(minimum, MEASURE_NOUNS[terms.tierBasis]);
+  return formatQuantity(minimum, TIER_MEASURE_NOUNS[terms.tierBasis]);
 }
 
 /** One line for each tier, like '+5% from 3 nominations'. It is null when no tier adds anything. */

@@ -1,5 +1,6 @@
 import { SUPPLEMENT_NAMES } from '../../domain/pay/totals';
 import { listEarnings } from '../../domain/reports/earnings';
+import { SUPPLEMENTS_LABEL } from '../labels';
 import {
   createEarningLine,
   createSumLine,
@@ -9,7 +10,7 @@ import {
   SALON_FEE_NAMES,
 } from '../ledger';
 
-function listCommissionParts(appData, days) {
+function listEarningParts(appData, days) {
   return listEarnings(appData, days)
     .map(createEarningLine)
     .map((line) => ({ ...line, detail: `(${line.detail})`, role: 'part' }));
@@ -20,8 +21,8 @@ function listCommissionParts(appData, days) {
  * commission, and a line for each kind of extra pay and of charge in place of their sums.
  */
 export function listReportLines(appData, { days, totals }, { isOpen, onToggle, onPressExpenses }) {
-  const extraPayLines = listLinesWithAmount(totals, SUPPLEMENT_NAMES);
-  const hasDetail = totals.treatmentCount > 0 || extraPayLines.length > 1;
+  const supplementLines = listLinesWithAmount(totals, SUPPLEMENT_NAMES);
+  const hasDetail = totals.treatmentCount > 0 || supplementLines.length > 1;
   const sumWhileClosed = (label, lines) =>
     isOpen || lines.length < 2 ? lines : [createSumLine(label, lines)];
 
@@ -31,8 +32,8 @@ export function listReportLines(appData, { days, totals }, { isOpen, onToggle, o
       ...createTotalLine(totals, 'commissionYen'),
       ...(hasDetail && { isOpen, onPress: onToggle }),
     },
-    ...(isOpen ? listCommissionParts(appData, days) : []),
-    ...sumWhileClosed('Extra pay', extraPayLines),
+    ...(isOpen ? listEarningParts(appData, days) : []),
+    ...sumWhileClosed(SUPPLEMENTS_LABEL, supplementLines),
     createWithholdingLine(appData, days, totals),
     ...sumWhileClosed('Salon fee and charges', listLinesWithAmount(totals, SALON_FEE_NAMES)),
     {

@@ -15,7 +15,7 @@ import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useScreenForm } from '../../hooks/useScreenForm';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
-import { describeEntry } from '../../presenters/recurrences';
+import { describeRecurringEntry } from '../../presenters/recurrences';
 import { formatDateWithYear, formatMonthName } from '../../utils/formatDate';
 import { toInputText } from '../../utils/formatText';
 
@@ -29,7 +29,7 @@ export default function OccurrenceFormScreen({ navigation, route }) {
   const { showToast } = useOverlays();
   const stopRecurrence = useRecurrenceDeletion();
   const { formatYen } = useYenFormatter();
-  const { title, icon, tone, caption } = describeEntry(entry, formatYen);
+  const { title, icon, tone, caption } = describeRecurringEntry(entry, formatYen);
   const date = getOccurrenceDate(recurrence, month);
   const monthName = formatMonthName(month);
 

@@ -8,7 +8,7 @@ import RadioRow from '../../components/common/RadioRow';
 import Screen from '../../components/layout/Screen';
 import TitleHeader from '../../components/layout/TitleHeader';
 import { BOOKS_FILES } from '../../components/tax/booksFiles';
-import StepsCard from '../../components/tax/StepsCard';
+import InstructionsCard from '../../components/tax/InstructionsCard';
 import { useYearSubtitle } from '../../components/tax/useYearSubtitle';
 import { calculateTaxFigures } from '../../domain/reports/tax/taxFigures';
 import { buildBookHtml } from '../../exports/books/bookHtml';
@@ -71,7 +71,7 @@ export default function BooksExportScreen({ route }) {
           />
         ))}
       </ListCard>
-      <StepsCard title={selectedFile.stepsTitle} steps={selectedFile.steps} />
+      <InstructionsCard title={selectedFile.stepsTitle} steps={selectedFile.steps} />
       <Caption>
         For a filer exempt from consumption tax 免税事業者. The files hold your payees and memos,
         but no treatment notes.

@@ -3,13 +3,13 @@ import PayoutButtons from '../../components/payout/PayoutButtons';
 import PayoutNotice from '../../components/payout/PayoutNotice';
 import StatementPayItems from '../../components/payout/StatementPayItems';
 import ReceiptLayout from '../../components/receipt/ReceiptLayout';
+import { isPayoutPeriod } from '../../domain/pay/payPeriods';
 import { buildFileName } from '../../exports/fileName';
 import { buildStatementHtml } from '../../exports/statementHtml';
 import { useAppData } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { buildStatement } from '../../presenters/payout/statement';
 import { formatMonthWithYear } from '../../utils/formatDate';
-import { isPayoutPeriod } from '../../domain/pay/payPeriods';
 
 /** Takes `{ workplaceId, period }` for a month. */
 export default function StatementScreen({ route: { params: scope } }) {

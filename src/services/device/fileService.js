@@ -9,7 +9,6 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const SHARE_OPTIONS_BY_FILE_TYPE = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
-  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 

@@ -8,7 +8,7 @@ import { deleteTreatment, saveTreatment } from '../../../src/domain/edits/treatm
 import { listCommissionChanges } from '../../../src/domain/pay/monthCommissions';
 import { calculateTotals } from '../../../src/domain/pay/totals';
 import { checkPayout } from '../../../src/domain/reports/payout/payoutCheck';
-import { listSubperiodTotals } from '../../../src/domain/reports/report';
+import { buildReport } from '../../../src/domain/reports/report';
 import { buildRecordsCsv } from '../../../src/exports/recordsCsv';
 import { sortBy, sumBy } from '../../../src/utils/arrays';
 import {
@@ -43,7 +43,7 @@ function sumTotals(totalsList) {
 function listPastFigures(appData) {
   return PAST_MONTHS.map((month) => getScope(appData, month)).map((scope) => ({
     ledger: getLedger(appData, scope),
-    dayTotals: listSubperiodTotals(appData, scope),
+    dayTotals: buildReport(appData, scope, '2026-10-23').subperiods,
     treatments: selectRecords(appData, 'treatments', scope),
     payoutCheck: checkPayout(appData, scope),
   }));

@@ -6,13 +6,17 @@
 import { concatBy, findById } from '../../../utils/arrays';
 import { getDayOfMonth, getPeriodUnit } from '../../dates';
 import { DATED_COLLECTION_NAMES } from '../../document/collections';
-import { getCreationKey, getMonthRecords, getRecordPeriod, selectRecords } from '../../document/datedRecords';
+import {
+  getCreationKey,
+  getMonthRecords,
+  getRecordPeriod,
+  selectRecords,
+} from '../../document/datedRecords';
 import { calculateBusinessAmount } from '../../pay/businessUse';
-import { DAY_INCOME_NAMES } from '../../pay/dayRules';
 import { listDays } from '../../pay/days';
 import { getRecordPayTerms } from '../../pay/payTerms';
 import { calculateSales } from '../../pay/sales';
-import { sumDays } from '../../pay/totals';
+import { RULE_SUPPLEMENT_NAMES, sumDays } from '../../pay/totals';
 import { toShiftMinutes } from '../../times';
 import { isLargeExpense, isUnexplainedExpense } from '../tax/expenseChecks';
 import { SALON_FEE_CATEGORY } from '../tax/taxFigures';
@@ -49,8 +53,7 @@ const ENTRY_SOURCES = {
       toShiftMinutes(startTime, findById(appData.workplaces, workplaceId)),
   },
   supplement: {
-    listRecords: (appData, scope) =>
-      listDayRuleRecords(appData, scope, [...DAY_INCOME_NAMES, 'roundingYen']),
+    listRecords: (appData, scope) => listDayRuleRecords(appData, scope, RULE_SUPPLEMENT_NAMES),
     getAmount: (record) => record.amountYen,
   },
   otherIncome: {

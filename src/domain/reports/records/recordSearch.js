@@ -1,7 +1,7 @@
 // Sorting and normalising happen once, in the index, so that a keystroke only filters and sums.
+import { listMonthsWithRecords } from '../../document/datedRecords';
 import { ENTRY_TYPES, listMonthDependencies, listMonthEntries } from './recordEntries';
 import { normalizeSearchText } from './searchText';
-import { listMonthsWithRecords } from '../../document/datedRecords';
 
 // Matches a normalised word such as 8800, 8,800, ¥8800, 8800円 or −¥8,800.
 const AMOUNT_PATTERN = /^[-−]?¥?([1-9][\d,]*)円?$/;

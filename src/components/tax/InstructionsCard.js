@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-export default function StepsCard({ title, steps }) {
+export default function InstructionsCard({ title, steps }) {
   const { tw } = useTheme();
   return (
     <Card title={title} style={tw`gap-2`}>
