@@ -3,6 +3,7 @@ import CategoryField from '../../components/expense/CategoryField';
 import { createExpenseFormSchema } from '../../components/expense/expenseFormSchema';
 import PayeeField from '../../components/expense/PayeeField';
 import DateField from '../../components/forms/DateField';
+import MoreFields from '../../components/forms/MoreFields';
 import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
@@ -71,8 +72,13 @@ export default function ExpenseFormScreen({ route }) {
       <CategoryField />
       <PayeeField />
       <TextField name="memo" label="Memo" placeholder="Optional" />
-      <BusinessUseField />
-      <RecurrenceFields recurrence={recurrence} />
+      <MoreFields
+        title="More: used for work, every month"
+        fieldNames={['businessUsePct', 'isRecurring']}
+      >
+        <BusinessUseField />
+        <RecurrenceFields recurrence={recurrence} />
+      </MoreFields>
     </RecordForm>
   );
 }

@@ -2,12 +2,13 @@ import { useState } from 'react';
 
 import Grid from '../../components/common/Grid';
 import DateField from '../../components/forms/DateField';
+import MoreFields from '../../components/forms/MoreFields';
 import RecordForm from '../../components/forms/RecordForm';
 import TextField from '../../components/forms/TextField';
 import YesterdayPrompt from '../../components/forms/YesterdayPrompt';
+import AdjustmentFields from '../../components/treatment/AdjustmentFields';
 import CommissionPreview from '../../components/treatment/CommissionPreview';
 import MenuFields from '../../components/treatment/MenuFields';
-import MoreFields from '../../components/treatment/MoreFields';
 import SalonRuleFields from '../../components/treatment/SalonRuleFields';
 import StartTimeField from '../../components/treatment/StartTimeField';
 import { createTreatmentFormSchema } from '../../components/treatment/treatmentFormSchema';
@@ -77,7 +78,12 @@ export default function TreatmentFormScreen({ route }) {
       <MenuFields storedTreatment={storedTreatment} />
       <SalonRuleFields storedTreatment={storedTreatment} />
       <TextField name="note" label="Note" placeholder="Optional" />
-      <MoreFields />
+      <MoreFields
+        title="More: discount, bonus, penalty"
+        fieldNames={['discountYen', 'adjustmentAmountYen']}
+      >
+        <AdjustmentFields />
+      </MoreFields>
     </RecordForm>
   );
 }

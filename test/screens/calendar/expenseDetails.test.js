@@ -4,6 +4,7 @@ import { EXPENSE_CATEGORIES } from '../../../src/domain/document/enums';
 import { buildAppData } from '../../builders';
 import {
   expectLabels,
+  expectNoText,
   expectText,
   fillFields,
   getRadio,
@@ -83,8 +84,28 @@ describe('the payee', () => {
   });
 });
 
+test('a new expense keeps "Used for work" and "Every month" behind a button', async () => {
+  await openExpenseForm();
+
+  expectNoText(/^(Used for work|Every month)$/);
+});
+
+test('an expense that is partly used for work opens with that share shown', async () => {
+  await renderApp({
+    appData: buildAppData({ expenses: [{ amountYen: 8000, businessUsePct: 40 }] }),
+  });
+  await openDay();
+
+  await pressButtons(/^Transport, /);
+
+  expectText('¥3,200 of ¥8,000 counts as an expense.');
+});
+
 describe('"Used for work"', () => {
-  beforeEach(() => openExpenseForm());
+  beforeEach(async () => {
+    await openExpenseForm();
+    await pressButtons('More: used for work, every month');
+  });
 
   test('shows what counts', async () => {
     await fillFields({ Amount: '8000', 'Used for work': '40' });

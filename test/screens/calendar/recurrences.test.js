@@ -34,7 +34,7 @@ async function listStoredAmounts(services) {
   return (await loadStoredAppData(services)).expenses.map((expense) => expense.amountYen);
 }
 
-test('last year’s phone bills take 13 taps in February', async () => {
+test('last year’s phone bills take 14 taps in February', async () => {
   const services = await renderApp({ appData: buildAppData(), now: new Date(2027, 1, 16, 20) });
   const taps = [
     () => pressButtons(/choose a month/),
@@ -45,6 +45,7 @@ test('last year’s phone bills take 13 taps in February', async () => {
     () => fillFields({ Amount: '8000' }),
     () => pressButtons('More categories'),
     () => selectRadio('Phone'),
+    () => pressButtons('More: used for work, every month'),
     () => fillFields({ 'Used for work': '40' }),
     () => toggleSwitch(/^Every month/),
     () => pressButtons('Save'),
@@ -54,7 +55,7 @@ test('last year’s phone bills take 13 taps in February', async () => {
 
   for (const performTap of taps) await performTap();
 
-  expect(taps).toHaveLength(13);
+  expect(taps).toHaveLength(14);
   expect(getTotals(await loadStoredAppData(services), '2026').expensesYen).toBe(38400);
 });
 

@@ -55,6 +55,7 @@ export const RECORD_FORM_STATE_SCENES = {
     async (page) => {
       await pressButtons(page, TODAY_CELL, 'Add expense', 'More categories');
       await selectRadio(page, 'Phone');
+      await pressButtons(page, 'More: used for work, every month');
       await fillFields(page, { Amount: '8000', 'Used for work': '40' });
       await toggleSwitch(page, /^Every month/);
     },
