@@ -8,7 +8,7 @@ const VARIANTS = {
   field: {
     trackClasses: 'rounded-button border-border bg-surface',
     segmentClasses: 'flex-1',
-    labelClasses: 'rounded-[10px] px-1 py-0.5',
+    labelClasses: 'rounded-[10px] p-0.5',
     selectedFill: 'primary',
     selectedColor: 'onPrimary',
     color: 'muted',

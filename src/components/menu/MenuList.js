@@ -83,7 +83,7 @@ export default function MenuList({ collectionName, workplace }) {
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       ListFooterComponent={footer}
       containerStyle={tw`flex-1`}
-      contentContainerStyle={tw`pt-3`}
+      contentContainerStyle={tw`pt-4`}
     />
   );
 }

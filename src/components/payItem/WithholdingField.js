@@ -23,7 +23,7 @@ export default function WithholdingField() {
     <LimitedAmountField
       name="withholdingYen"
       label={TOTAL_LABELS.withholdingYen}
-      hint="源泉徴収. Change it if the salon withheld another amount."
+      hint="源泉徴収: change it if the salon withheld another amount."
     />
   );
 }

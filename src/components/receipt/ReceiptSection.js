@@ -14,7 +14,7 @@ export default function ReceiptSection({ section: { title, lines, note, hasChevr
         </Caption>
       </View>
       <Ledger lines={lines} ruleColor="statementRule" hasChevronColumn={hasChevronColumn} />
-      {note && <Caption>{note}</Caption>}
+      {note && <Caption style={tw`pb-4`}>{note}</Caption>}
     </View>
   );
 }

@@ -12,15 +12,12 @@ export default function ShortcutTile({ leading, title, caption, warning, style, 
   return (
     <Touchable
       aria-label={joinAccessibilityLabel(title, caption, warning)}
-      style={[
-        tw`grow rounded-card border border-tintStrong bg-tintLight py-2 pl-2.5 pr-1.5`,
-        style,
-      ]}
+      style={[tw`grow rounded-card border border-tintStrong bg-tintLight py-2 pl-2.5 pr-1`, style]}
       {...props}
     >
       <View style={tw`flex-row items-center gap-1`}>
         {leading}
-        <AppText variant="label" color="accent" numberOfLines={1} style={tw`flex-1`}>
+        <AppText variant="label" color="accent" style={tw`-mr-1 flex-1`}>
           {title}
         </AppText>
         <Icon name="chevron-forward" size={14} color="muted" />

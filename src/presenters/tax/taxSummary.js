@@ -48,7 +48,8 @@ function createMonthSection({ months, incomeYen }) {
   const items = months.map((month) => ({
     label: formatMonthName(month.period),
     amountYen: month.incomeYen,
-    recordFilter: { period: month.period, workplaceId: null, kind: 'income' },
+    recordFilter:
+      month.incomeYen === 0 ? null : { period: month.period, workplaceId: null, kind: 'income' },
   }));
   return { title: 'Income by month 月別収入金額', lines: listLines(items, incomeYen) };
 }

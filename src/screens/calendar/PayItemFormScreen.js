@@ -76,11 +76,11 @@ export default function PayItemFormScreen({ route }) {
       deletion={storedPayItem && createDeletion(storedPayItem)}
       onSave={saveDraft}
     >
+      <DateField />
+      {!storedPayItem && <YesterdayPrompt />}
       <ChoiceField name="kind" label="Kind" choices={KIND_CHOICES} />
       <TextField name="amountYen" label="Amount" unit="yen" autoFocus={!storedPayItem} />
       <WithholdingField />
-      <DateField />
-      {!storedPayItem && <YesterdayPrompt />}
       <TextField name="memo" label="Memo" placeholder="Optional" />
       <RecurrenceFields recurrence={recurrence} />
     </RecordForm>

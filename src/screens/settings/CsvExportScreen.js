@@ -71,8 +71,8 @@ export default function CsvExportScreen({ navigation }) {
         </Caption>
       </PeriodCard>
       <Caption>
-        The file has one row for each treatment and expense, and opens in a spreadsheet. Your notes
-        and memos are not in it.
+        The file opens in a spreadsheet, with a row for each treatment, expense, fee and extra pay.
+        Your notes and memos are not in it.
       </Caption>
       <ListCard>
         <ListRow

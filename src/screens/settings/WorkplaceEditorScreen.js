@@ -23,7 +23,7 @@ export default function WorkplaceEditorScreen() {
   const header = (
     <>
       <TitleHeader title={workplace.name} subtitle={workplace.archived && 'Archived'} />
-      <View style={tw`px-4 pb-1 pt-3`}>
+      <View style={tw`border-b border-border px-4 py-2`}>
         <SegmentedControl
           label="Section"
           labels={SECTION_LABELS}
