@@ -24,7 +24,12 @@ function openSalonRule(page, ruleName) {
 
 export const WORKPLACE_SCENES = {
   recalculate: (page) => openRecalculate(page),
-  'recalculate-dialog': (page) => openRecalculate(page, 'Preview'),
+  'recalculate-dialog': async (page) => {
+    await openWorkplaceEditor(page);
+    await fillFields(page, { Regular: '65' });
+    await pressButtons(page, 'Save changes', 'Save');
+    await openRecalculate(page, 'Preview');
+  },
   'workplace-new': (page) => openFromTab(page, 'Settings', 'Add workplace'),
   'workplace-editor': (page) => openWorkplaceEditor(page),
   'workplace-apply': async (page) => {
