@@ -4,7 +4,7 @@
 import { getMonth, listDates, listMonths } from '../dates';
 import { selectRecords } from '../document/datedRecords';
 import { listDays } from '../pay/days';
-import { getPayMonth, isPayoutPeriod } from '../pay/payPeriods';
+import { getClosingDay, isPayoutPeriod } from '../pay/payPeriods';
 import { sumDays } from '../pay/totals';
 import { deleteDatedEntry, saveDatedEntry } from './datedEntries';
 
@@ -57,11 +57,10 @@ export function hasExcessiveRemainderWithholding(monthTotal, logged) {
 
 /** Returns the month's last date on which a remainder changes no day's or other month's amount due. */
 function getRemainderDate(appData, { period: month, workplaceId }) {
-  const dates = listDates(month);
-  const isAvailable = (date) =>
-    getPayMonth(appData, { workplaceId, date }) === month &&
-    !isPayoutPeriod(appData, { period: date, workplaceId });
-  return dates.findLast(isAvailable) ?? dates.at(-1);
+  const dates = listDates(month).slice(0, getClosingDay(appData, workplaceId) ?? Infinity);
+  return (
+    dates.findLast((period) => !isPayoutPeriod(appData, { period, workplaceId })) ?? dates.at(-1)
+  );
 }
 
 function updateRemainder(appData, monthTotal, context) {

@@ -38,6 +38,7 @@ function validateExpense(fields, storedDate) {
     payee: '',
     businessUsePct: '',
     isRecurring: false,
+    shouldUpdateRecurrence: false,
     ...fields,
   };
   return listInvalidFields(createExpenseFormSchema({ now: DEFAULT_NOW, storedDate }), values);
