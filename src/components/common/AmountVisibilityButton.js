@@ -1,8 +1,10 @@
+import { memo } from 'react';
+
 import { useActions } from '../../hooks/useAppStore';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import IconButton from './IconButton';
 
-export default function AmountVisibilityButton({ style }) {
+function AmountVisibilityButton({ style }) {
   const { areAmountsHidden } = useYenFormatter();
   const { updatePreferences } = useActions();
   return (
@@ -15,3 +17,5 @@ export default function AmountVisibilityButton({ style }) {
     />
   );
 }
+
+export default memo(AmountVisibilityButton);

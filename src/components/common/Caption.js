@@ -1,5 +1,9 @@
+import { memo } from 'react';
+
 import AppText from './AppText';
 
-export default function Caption(props) {
+function Caption(props) {
   return <AppText variant="caption" color="muted" {...props} />;
 }
+
+export default memo(Caption);

@@ -3,10 +3,9 @@ import SaveButton from '../forms/SaveButton';
 import ScreenFormProvider from '../forms/ScreenFormProvider';
 import Screen from './Screen';
 
-/** `screenForm` is the result of useScreenForm. Without a `header`, other props go to FormHeader. */
+/** `screenForm` is the result of useScreenForm. Other props go to FormHeader. */
 export default function FormScreen({
   screenForm,
-  header,
   saveLabel,
   footer = <SaveButton label={saveLabel} />,
   children,
@@ -14,7 +13,7 @@ export default function FormScreen({
 }) {
   return (
     <ScreenFormProvider screenForm={screenForm}>
-      <Screen header={header ?? <FormHeader {...headerProps} />} footer={footer}>
+      <Screen header={<FormHeader {...headerProps} />} footer={footer}>
         {children}
       </Screen>
     </ScreenFormProvider>
