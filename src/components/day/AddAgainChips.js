@@ -24,7 +24,7 @@ export default function AddAgainChips({ workplace, date }) {
   if (combinations.length === 0) return null;
 
   function addTreatment({ course, customerType, options }) {
-    const { treatment, recalculatedCount } = saveTreatment({
+    const { treatment, ...recalculation } = saveTreatment({
       workplaceId: workplace.id,
       date,
       startTime: suggestStartTime(appData, workplace, date, clock.getNow()),
@@ -38,7 +38,7 @@ export default function AddAgainChips({ workplace, date }) {
     showToast({
       message: `${course.name} added`,
       amountYen: treatment.commissionYen,
-      detail: formatRecalculation(recalculatedCount),
+      detail: formatRecalculation(recalculation),
       canUndo: true,
     });
   }

@@ -1,12 +1,13 @@
 import { findById } from '../../utils/arrays';
 import { changeRecords } from '../document/datedRecords';
 import { listCommissionChanges, listMonthScopes } from '../pay/monthCommissions';
-import { storePayTerms } from '../pay/payTerms';
+import { getRecordPayTerms, storePayTerms } from '../pay/payTerms';
 import { calculateDraft, findStoredTreatment } from './treatmentDraft';
 
 /**
  * Applies one change, then recalculates each month that the treatment left or entered.
- * `recalculatedCount` is the number of other treatments whose rate or commission changed.
+ * `recalculatedCount` is the number of other treatments whose rate or commission changed, and
+ * `tierBasis` is that of this treatment's terms.
  */
 function changeTreatment(appData, { before, after }) {
   let nextAppData = changeRecords(appData, 'treatments', [{ before, after }]);
@@ -16,10 +17,11 @@ function changeTreatment(appData, { before, after }) {
     nextAppData = changeRecords(nextAppData, 'treatments', changes);
     recalculatedCount += changes.length;
   }
-  return { appData: nextAppData, recalculatedCount };
+  const { tierBasis } = getRecordPayTerms(appData, after ?? before);
+  return { appData: nextAppData, recalculatedCount, tierBasis };
 }
 
-/** Adds or edits a treatment. Returns `{ appData, treatment, recalculatedCount }`. */
+/** Adds or edits a treatment. Returns `{ appData, treatment, recalculatedCount, tierBasis }`. */
 export function saveTreatment(appData, draft, { now, createId }) {
   const before = findStoredTreatment(appData, draft);
   const { treatment: fields, payTerms, commission } = calculateDraft(appData, draft);
@@ -36,7 +38,7 @@ export function saveTreatment(appData, draft, { now, createId }) {
   return { ...changeTreatment(stored.appData, { before, after: treatment }), treatment };
 }
 
-/** Returns `{ appData, recalculatedCount }`. */
+/** Returns `{ appData, recalculatedCount, tierBasis }`. */
 export function deleteTreatment(appData, treatmentId) {
   return changeTreatment(appData, { before: findById(appData.treatments, treatmentId) });
 }

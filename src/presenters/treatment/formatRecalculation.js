@@ -1,7 +1,10 @@
 import { formatQuantity } from '../../utils/formatText';
 
-/** Returns the toast's second line for an edit that changed other treatments, or undefined. */
-export function formatRecalculation(recalculatedCount) {
+const NOMINATION_BASES = ['allNominations', 'regularOnly'];
+
+/** Takes a result of saveTreatment or deleteTreatment. Returns the toast's second line, or undefined. */
+export function formatRecalculation({ recalculatedCount, tierBasis }) {
   if (recalculatedCount === 0) return undefined;
-  return `Nomination step changed: ${formatQuantity(recalculatedCount, 'other treatment')} recalculated.`;
+  const subject = NOMINATION_BASES.includes(tierBasis) ? 'Nomination step' : 'Step';
+  return `${subject} changed: ${formatQuantity(recalculatedCount, 'other treatment')} recalculated.`;
 }

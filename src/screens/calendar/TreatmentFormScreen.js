@@ -41,11 +41,11 @@ export default function TreatmentFormScreen({ route }) {
   }
 
   function saveDraft(draft) {
-    const { treatment, recalculatedCount } = saveTreatment(draft);
+    const { treatment, ...recalculation } = saveTreatment(draft);
     showToast({
       message: `${treatment.courseNameSnap} saved`,
       amountYen: treatment.commissionYen,
-      detail: formatRecalculation(recalculatedCount),
+      detail: formatRecalculation(recalculation),
     });
   }
 
@@ -54,7 +54,7 @@ export default function TreatmentFormScreen({ route }) {
       noun: 'treatment',
       message: `${courseNameSnap} at ${startTime} on ${formatLongDate(date)}.`,
       onConfirm() {
-        const detail = formatRecalculation(deleteTreatment(id).recalculatedCount);
+        const detail = formatRecalculation(deleteTreatment(id));
         showToast({ message: 'Treatment deleted', detail, canUndo: true });
       },
     };

@@ -1,5 +1,5 @@
 import { appendWorkplace, buildAppData } from '../../builders';
-import { expectText, renderApp } from '../support';
+import { expectText, logTreatment, renderApp } from '../support';
 
 const SALES_STEP = {
   workplace: { tierBasis: 'sales' },
@@ -25,6 +25,16 @@ test('says when the top step is reached', async () => {
   });
 
   expectText('Top step reached · +7%');
+});
+
+test('the toast for reaching a step by sales names no nomination', async () => {
+  await renderApp({
+    appData: buildAppData({ ...SALES_STEP, tiers: [{ minMonthlySalesYen: 20000, bonusPct: 7 }] }),
+  });
+
+  await logTreatment();
+
+  expectText('Step changed: 1 other treatment recalculated.');
 });
 
 test('names its workplace under All', async () => {
