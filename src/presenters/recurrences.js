@@ -30,19 +30,20 @@ export function describeRecurringEntry(entry, formatYen) {
   };
 }
 
-export function formatNextOccurrence(recurrence) {
-  return `Next on ${formatDateWithYear(getNextOccurrenceDate(recurrence))}`;
+export function formatNextOccurrence(recurrence, today) {
+  const date = getNextOccurrenceDate(recurrence);
+  return `${date < today ? 'Due since' : 'Next on'} ${formatDateWithYear(date)}`;
 }
 
 /** Says what saving a record with these form values does to its `recurrence`, which may be undefined. */
-export function describeRecurrenceChoice(recurrence, { isRecurring, date }) {
+export function describeRecurrenceChoice(recurrence, { isRecurring, date }, today) {
   if (!isRecurring) {
     return recurrence
       ? 'Saving stops the repeat. What it added stays.'
       : 'For an amount that repeats.';
   }
   const schedule = recurrence && !isUnrepeated(recurrence) ? recurrence : { startDate: date };
-  return `${formatNextOccurrence(schedule)}. The calendar asks before it adds one.`;
+  return `${formatNextOccurrence(schedule, today)}. The calendar asks before it adds one.`;
 }
 
 /** Names an expense or a pay item, and what deleting it does to its `recurrence`, if it has one. */
@@ -68,7 +69,7 @@ export function describeDueOccurrences({ occurrences, dueCount }) {
       ? `The first ${occurrences.length} of ${formatInteger(dueCount)} due.`
       : `${dueCount} due.`;
   return {
-    caption: `${countText} Tap one to correct it, skip it or stop.`,
+    caption: `${countText} Tap ${dueCount === 1 ? 'it' : 'one'} to correct, skip or stop it.`,
     buttonLabel:
       addedCount > 0
         ? `Add ${formatQuantity(addedCount, 'record')}`

@@ -58,7 +58,7 @@ export function createBackupFailureDialog(issue) {
     ...WARNING,
     title: 'Some records are damaged',
     message:
-      'A backup of them could not be restored, so no file was made. Recover them first, then back up.',
+      'A backup of them would fail to restore, so no file was made. Recover them first, then back up.',
     confirmLabel: RECOVERY_LABEL,
   };
 }

@@ -18,7 +18,7 @@ export default function FixedPayCard({ workplace }) {
         name="hasFixedPay"
         icon="cash-outline"
         title="Fixed pay"
-        caption={`A set amount, instead of your rate of ${formatRateRange(workplace)}`}
+        caption={`Instead of your rate of ${formatRateRange(workplace)}`}
       />
       {hasFixedPay && (
         <View style={tw`gap-3 pb-4 pt-3`}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useWorkplace } from '../../hooks/useAppStore';
+import { useToday, useWorkplace } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { useYenFormatter } from '../../hooks/useYenFormatter';
 import { describeRecurringEntry, formatNextOccurrence } from '../../presenters/recurrences';
@@ -14,6 +14,7 @@ import { useWorkplaceCaption } from './useWorkplaceCaption';
 export default function RecurrenceRow({ recurrence }) {
   const { tw } = useTheme();
   const { formatYen } = useYenFormatter();
+  const today = useToday();
   const stopRecurrence = useRecurrenceDeletion();
   const { id, workplaceId, entry } = recurrence;
   const { title, icon, tone, caption } = describeRecurringEntry(entry, formatYen);
@@ -34,7 +35,9 @@ export default function RecurrenceRow({ recurrence }) {
         tone={tone}
         title={`${title} ${formatYen(entry.amountYen)}`}
         caption={
-          archived ? 'Paused while its workplace is archived' : formatNextOccurrence(recurrence)
+          archived
+            ? 'Paused while its workplace is archived'
+            : formatNextOccurrence(recurrence, today)
         }
         trailing={stopButton}
       />

@@ -76,6 +76,7 @@ const hourlyGuarantee = {
   formatValue: ({ terms, formatYen }) =>
     formatAmountPer(terms.hourlyGuaranteeYen, 'an hour', formatYen),
   formatExample({ terms, course, formatYen }) {
+    if (terms.hourlyGuaranteeYen === 0) return 'Set an amount to see what a shift pays.';
     const attendance = EXAMPLE_SHIFT;
     const { commissionYen, guaranteeYen } = calculateExampleDay(course, terms, { attendance });
     return `A shift from ${attendance.startTime} to ${attendance.endTime} with ${formatYen(commissionYen)} of commission is topped up by ${formatYen(guaranteeYen)}.`;

@@ -53,7 +53,7 @@ const lateNightBonus = {
   label: 'Late-night bonus',
   icon: 'cloudy-night-outline',
   summary: '深夜手当: extra for a late treatment',
-  description: 'It is added to each treatment that starts from this time until before 05:00.',
+  description: 'It is added to each treatment that starts between this time and 04:59.',
   fields: [
     { name: 'lateNightBonusYen', kind: 'yen', label: 'Bonus a treatment' },
     { name: 'lateNightBonusStartTime', kind: 'time', label: 'From' },
@@ -91,7 +91,7 @@ const rateBase = {
     {
       name: 'rateBase',
       kind: 'choice',
-      label: 'Your share is taken of',
+      label: 'Your rate applies to',
       choices: listChoices(RATE_BASE_LABELS, RATE_BASE_CAPTIONS),
     },
   ],

@@ -49,7 +49,7 @@ export default function BackupScreen({ navigation }) {
           caption={formatAppDataSummary(appData)}
         />
       </ListCard>
-      <Section title="This phone holds your only copy">
+      <Section title="Keep a copy off this phone">
         <ListCard>
           <ListRow
             icon="share-outline"

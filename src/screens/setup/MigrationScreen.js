@@ -11,7 +11,7 @@ export default function MigrationScreen() {
     <StatusLayout
       icon="sync-outline"
       title={TITLE}
-      message="This version of Tedori keeps them in a new way. No figure changes."
+      message="This version of Tedori keeps them in a new way. Your figures stay the same."
     >
       <ActivityIndicator aria-label={TITLE} size="large" color={colors.accent} style={tw`mb-12`} />
     </StatusLayout>

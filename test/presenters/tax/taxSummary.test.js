@@ -37,6 +37,11 @@ describe('with a current, an archived and a former workplace', () => {
     });
   });
 
+  test('links only the months with income to their records', () => {
+    const linkedLines = months.lines.filter((line) => line.recordFilter);
+    expect(linkedLines.map((line) => line.label)).toEqual(['January', 'December']);
+  });
+
   test('lists the tax withheld by each of them, even when it is 0', () => {
     expect(withholding).toMatchObject({
       title: 'Tax withheld 源泉徴収税額',

@@ -86,6 +86,12 @@ describe('with two months due', () => {
     expect(await listStoredAmounts(services)).toEqual([8000]);
   });
 
+  test('Settings says since when the repeat is due', async () => {
+    await openSetting('Every month');
+
+    expectText('Due since 5 Sep 2026');
+  });
+
   test('a double tap adds each once', async () => {
     await pressButtonTwice('Add 2 records');
 

@@ -135,6 +135,12 @@ test.each([
   expect(listTreatmentPay()).toEqual([`Standard 60, Walk-in, ${payText} yen`]);
 });
 
+test('an unset hourly guarantee does not show the minimum guarantee as its example', async () => {
+  await renderRule('Hourly guarantee', { workplace: { dailyGuaranteeYen: 10000 } });
+
+  expectText('Set an amount to see what a shift pays.');
+});
+
 test('an hourly guarantee of ¥1,000 tops a shift of 8 hours up from ¥6,000', async () => {
   await renderRule('Hourly guarantee', {
     treatments: [{ customerType: 'nominated' }],
