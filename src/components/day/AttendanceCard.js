@@ -31,7 +31,7 @@ export default function AttendanceCard({ day }) {
       <SwitchRow
         icon="time-outline"
         title="I worked, no customers"
-        caption={isPaid ? 'Counts your guarantee and allowance' : 'Counts as a day worked'}
+        caption={isPaid ? 'Earns your guarantee or allowance' : 'Counts as a day worked'}
         isOn={Boolean(day.attendance)}
         onChange={setAttendance}
       />

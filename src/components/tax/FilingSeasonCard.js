@@ -16,7 +16,7 @@ export default function FilingSeasonCard() {
     <DismissibleCard
       icon="document-text-outline"
       title={`Your ${year} tax summary`}
-      caption="The figures for your return 確定申告"
+      caption="確定申告: the figures for your return"
       onPress={() => navigation.navigate('TaxSummary', { period: year })}
       dismissLabel="Dismiss tax summary reminder"
       onDismiss={() => updatePreferences({ filingCardDismissedYear: year })}

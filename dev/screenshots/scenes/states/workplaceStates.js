@@ -1,5 +1,6 @@
 import {
   fillFields,
+  getControl,
   pressButtons,
   selectRadio,
   toggleSwitch,
@@ -38,8 +39,17 @@ export const WORKPLACE_STATE_SCENES = {
     openWorkplaceEditor(page),
   ),
   'pay-fixed': createTemplateScene(FIXED_PAY_SALON, (page) => openWorkplaceEditor(page)),
-  'pay-fixed-by-type': createTemplateScene(FIXED_PAY_SALON, (page) =>
-    openWorkplaceEditor(page, 'Pay differs by customer type'),
+  'pay-fixed-by-type': createTemplateScene(FIXED_PAY_SALON, async (page) => {
+    await openWorkplaceEditor(page, 'Pay differs by customer type');
+    await getControl(page, 'radio', 'Fixed').scrollIntoViewIfNeeded();
+  }),
+  'pay-hourly': createTemplateScene(
+    { workplace: { payMethod: 'hourly', hourlyRateYen: 2400 } },
+    (page) => openWorkplaceEditor(page),
+  ),
+  'pay-steps-percent-and-yen': createTemplateScene(
+    { tiers: [{ minMonthlyNominations: 20, bonusPct: 2.5, bonusYen: 1000 }] },
+    (page) => openWorkplaceEditor(page),
   ),
   'pay-steps-by-sales': createTemplateScene(
     {
