@@ -49,7 +49,7 @@ export default function BackupScreen({ navigation }) {
           caption={formatAppDataSummary(appData)}
         />
       </ListCard>
-      <Section title="Keep a copy off this phone">
+      <Section title="Keep a copy somewhere safe">
         <ListCard>
           <ListRow
             icon="share-outline"
