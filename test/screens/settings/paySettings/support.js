@@ -61,3 +61,19 @@ export function listHeadings(pattern) {
 export function listTreatmentPay() {
   return listTreatmentLabels().map((label) => label.slice('HH:mm, '.length));
 }
+
+export const FIXED_PAY_COURSES = [
+  { name: 'Body 30', minutes: 30, fixedPayYen: createFixedPay(1120) },
+  { name: 'Body 60', fixedPayYen: createFixedPay(2230) },
+];
+
+export function renderFixedPayEditor(description) {
+  return renderWorkplaceEditor({ courses: FIXED_PAY_COURSES, ...description });
+}
+
+/** Ends in the course editor, before Save. */
+export async function typeNewCourse() {
+  await selectRadio('Courses');
+  await pressButtons('Add course');
+  await fillFields({ Name: 'Body 90', Length: '90', Price: '6000' });
+}
