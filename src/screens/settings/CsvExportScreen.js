@@ -52,7 +52,9 @@ export default function CsvExportScreen({ navigation }) {
       header={<TitleHeader title="Export CSV" />}
       footer={<Button icon="share-outline" label="Export" onPress={exportCsv} />}
     >
-      <PickerField label="Workplace" valueText={workplaceName} onPress={openWorkplacePicker} />
+      {appData.workplaces.length > 1 && (
+        <PickerField label="Workplace" valueText={workplaceName} onPress={openWorkplacePicker} />
+      )}
       <Field label="Period">
         <SegmentedControl
           label="Period"
