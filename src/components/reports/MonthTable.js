@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -75,8 +76,12 @@ function MonthRow({ month: { period, hasRecords, totals }, onPress }) {
   );
 }
 
+/** It is below the first screen, so it mounts after that screen is drawn. */
 export default function MonthTable({ months, onSelectMonth }) {
   const { tw } = useTheme();
+  const shouldRender = useDeferredValue(true, false);
+  if (!shouldRender) return null;
+
   return (
     <Card style={tw`gap-0 py-0`}>
       <HeadingRow />
