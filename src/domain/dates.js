@@ -46,8 +46,12 @@ export function offsetDate(date, offset, unit) {
   return dayjs(date).add(offset, unit).format(PERIOD_FORMATS.day);
 }
 
+function padTwoDigits(number) {
+  return String(number).padStart(2, '0');
+}
+
 function listSubperiods(period, count) {
-  return createRange(1, count).map((number) => `${period}-${String(number).padStart(2, '0')}`);
+  return createRange(1, count).map((number) => `${period}-${padTwoDigits(number)}`);
 }
 
 export function listMonths(year) {
@@ -63,9 +67,13 @@ export function countDaysBetween(fromDate, toDate) {
   return dayjs(toDate).diff(fromDate, 'day');
 }
 
-/** Returns the local date of `timestamp`, which is a Date or an ISO string. */
+/**
+ * Returns the local date of `timestamp`, which is a Date or an ISO string. Selectors call it on every
+ * change of the store, so it avoids dayjs.
+ */
 export function getLocalDate(timestamp) {
-  return dayjs(timestamp).format(PERIOD_FORMATS.day);
+  const date = new Date(timestamp);
+  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 /** Returns "today" at `workplace`: the previous date until its dayCutoffHour. */

@@ -53,7 +53,9 @@ export function isAttendancePaid(payTerms) {
 export function calculateDayPay(day) {
   const commissionYen = sumBy(day.treatments, (treatment) => treatment.commissionYen);
   const dayPay = { commissionYen, salonFeeYen: calculateSalonFee(day, commissionYen) };
-  for (const name of DAY_INCOME_NAMES) dayPay[name] = DAY_INCOME_RULES[name](day, commissionYen);
+  DAY_INCOME_NAMES.forEach((name) => {
+    dayPay[name] = DAY_INCOME_RULES[name](day, commissionYen);
+  });
   return dayPay;
 }
 

@@ -34,15 +34,20 @@ export function getNominationFee(customerType, terms) {
 }
 
 export function calculateExtensionSales(treatment, terms) {
+  if (treatment.extensionMinutes === 0) return 0;
   const { extensionPriceYen, extensionUnitMinutes } = terms;
   return prorateAmount(extensionPriceYen, treatment.extensionMinutes, extensionUnitMinutes);
+}
+
+function getOptionPrice(option) {
+  return option.priceYen;
 }
 
 export function calculateSales(treatment, terms) {
   return (
     treatment.coursePriceSnap +
     calculateExtensionSales(treatment, terms) +
-    sumBy(treatment.optionSnap, (option) => option.priceYen) +
+    sumBy(treatment.optionSnap, getOptionPrice) +
     getNominationFee(treatment.customerType, terms).feeYen -
     (treatment.discountYen ?? 0)
   );
