@@ -9,7 +9,8 @@ import { renderNumberTable } from '../pdf/renderNumberTable';
 import { renderText } from '../pdf/renderText';
 import { BOOK_COLUMNS, createBookRow } from './bookCsv';
 
-const NOTICE = '金額の単位は円です。源泉徴収された収入は、差引後の額と源泉所得税に分けて記載しています。本人の記録をもとに Tedori で作成しました。';
+const NOTICE =
+  '金額の単位は円です。源泉徴収された収入は、差引後の額と源泉所得税に分けて記載しています。本人の記録をもとに Tedori で作成しました。';
 const WITHHOLDING_LABEL = 'うち源泉所得税';
 
 /** '2026-01' → '1月'. */

@@ -49,7 +49,11 @@ test('activateWorkplace switches the active workplace', () => {
 });
 
 test('countWorkplaceRecords counts the records of one workplace', () => {
-  expect(countWorkplaceRecords(appData, midori.id)).toEqual({ treatmentCount: 2, expenseCount: 1, payItemCount: 0 });
+  expect(countWorkplaceRecords(appData, midori.id)).toEqual({
+    treatmentCount: 2,
+    expenseCount: 1,
+    payItemCount: 0,
+  });
 });
 
 describe('an archived workplace', () => {
