@@ -24,9 +24,9 @@ export const BONUS_KINDS = BONUS_RULES.map((rule) => rule.kind);
 /** Takes `{ treatment, terms, tierBonus }`. Returns `{ kind, amountYen }` for each rule that pays. */
 export function calculateBonuses(input) {
   const bonuses = [];
-  for (const { kind, calculateAmount } of BONUS_RULES) {
+  BONUS_RULES.forEach(({ kind, calculateAmount }) => {
     const amountYen = calculateAmount(input);
     if (amountYen > 0) bonuses.push({ kind, amountYen });
-  }
+  });
   return bonuses;
 }

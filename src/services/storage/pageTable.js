@@ -55,27 +55,29 @@ export function subtractPages(pageTable, otherPageTable) {
 
 // Records are immutable, so identity is equality. A save runs this on every page, and
 // without a JIT a plain loop is several times faster than every().
-function hasSameRecords(pageRecords, records, startIndex) {
-  const recordCount = pageRecords.length;
-  for (let index = 0; index < recordCount; index += 1) {
-    if (pageRecords[index] !== records[startIndex + index]) {
-      return false;
-    }
+function hasSamePage(storedRecords, records, startIndex) {
+  const endIndex = startIndex + PAGE_RECORD_COUNT;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (storedRecords[index] !== records[index]) return false;
   }
   return true;
 }
 
-/** Returns the table for content. It shares unchanged pages; a changed one gets its unused slot. */
-export function planPageTable(content, storedPageTable) {
+/**
+ * Returns the table for content. It shares the pages that are as in storedContent; a changed one gets
+ * its unused slot.
+ */
+export function planPageTable(content, storedPageTable, storedContent = {}) {
   return mapValues(storedPageTable, (storedPages, collectionName) => {
     const records = content[collectionName] ?? [];
+    const storedRecords = storedContent[collectionName] ?? [];
+    if (records === storedRecords) return storedPages;
+
     const pageCount = Math.floor(records.length / PAGE_RECORD_COUNT);
     return Array.from({ length: pageCount }, (_, pageIndex) => {
       const storedPage = storedPages[pageIndex];
       const startIndex = pageIndex * PAGE_RECORD_COUNT;
-      if (storedPage?.records && hasSameRecords(storedPage.records, records, startIndex)) {
-        return storedPage;
-      }
+      if (storedPage && hasSamePage(storedRecords, records, startIndex)) return storedPage;
       return {
         collectionName,
         pageIndex,

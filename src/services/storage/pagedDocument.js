@@ -27,7 +27,8 @@ const EMPTY_ROOT_TEXT = '{"isEmpty":true}';
 export function createPagedDocument(storage, rootKey) {
   const emptyPageTable = createPageTable();
 
-  // The { rootText, pageTable } that is known to be stored, or null before it has been read.
+  // The { rootText, pageTable, content } that is known to be stored, or null before it has been read.
+  // Without content, the next write reuses no page.
   let committed = null;
   // A root write that reported failure may or may not have been stored. A read cannot tell, because
   // iOS answers it from a cache of the attempt. Only writing the root again settles it.
@@ -70,7 +71,11 @@ export function createPagedDocument(storage, rootKey) {
     if (!listedPageTable) throw new TypeError(`${rootKey} has a malformed page table`);
     const pageTable = createPageTable(await Promise.all(listPages(listedPageTable).map(readPage)));
     const content = assembleContent(root, pageTable);
-    committed = { rootText, pageTable: canReusePages ? pageTable : listedPageTable };
+    committed = {
+      rootText,
+      pageTable: listedPageTable,
+      content: canReusePages ? content : undefined,
+    };
     return content;
   }
 
@@ -95,11 +100,11 @@ export function createPagedDocument(storage, rootKey) {
     return { ...rawDocument, hasFailedRead: hasFailed || hasFailedPageRead };
   }
 
-  async function commitRoot({ rootText, pageTable }) {
+  async function commitRoot({ rootText, pageTable, content }) {
     isRootUncertain = committed !== null;
     await (rootText === null ? storage.remove(rootKey) : storage.set(rootKey, rootText));
     isRootUncertain = false;
-    committed = { rootText, pageTable };
+    committed = { rootText, pageTable, content };
   }
 
   function commitEmptyRoot() {
@@ -124,7 +129,7 @@ export function createPagedDocument(storage, rootKey) {
     if (committed === null) await commitEmptyRoot();
 
     const storedPageTable = committed.pageTable;
-    const pageTable = planPageTable(content, storedPageTable);
+    const pageTable = planPageTable(content, storedPageTable, committed.content);
     const changedPages = subtractPages(pageTable, storedPageTable);
     const orphanedPages = mayHaveOrphanedPages ? null : subtractPages(storedPageTable, pageTable);
     const isFirstWrite = committed.rootText === null && listPages(storedPageTable).length === 0;
@@ -134,7 +139,11 @@ export function createPagedDocument(storage, rootKey) {
     for (const page of changedPages) {
       await storage.set(getPageKey(rootKey, page), serializePage(page));
     }
-    await commitRoot({ rootText: serializeValue(buildRoot(content, pageTable)), pageTable });
+    await commitRoot({
+      rootText: serializeValue(buildRoot(content, pageTable)),
+      pageTable,
+      content,
+    });
     await removeOrphanedPages(orphanedPages).catch(ignoreError);
   }
 

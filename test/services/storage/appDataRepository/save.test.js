@@ -174,3 +174,12 @@ describe('clean-up', () => {
     expect(listKeys(storage)).toEqual([ROOT_KEY]);
   });
 });
+
+test('pages a long collection that was stored whole in the root', async () => {
+  const { storage, repository } = createHarness([[ROOT_KEY, JSON.stringify(oldAppData)]]);
+  const appData = editTreatment((await repository.loadAppData()).appData, 449);
+
+  await repository.saveAppData(appData);
+
+  expect((await loadAfterRestart(storage)).appData).toEqual(appData);
+});
