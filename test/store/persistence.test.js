@@ -93,6 +93,9 @@ describe('overlapping saves', () => {
     await addExpense(store, 200);
   });
 
+  // A write that stays suspended would leave its save timeout running.
+  afterEach(() => resumeWrite());
+
   test('show each edit before it is stored', () => {
     expect(listExpenseAmounts(store.getState().appData)).toEqual([100, 200]);
   });
